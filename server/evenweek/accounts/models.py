@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import BigInteger, Field, SQLModel
+
+from evenweek.accounts.schemas import ProfileContent
+from evenweek.database import DATETIME_COLUMN
+from evenweek.sync.models import SyncedRow, configure_synced_table
+
+
+class Account(SQLModel, table=True):
+    __tablename__ = "accounts"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    email: str = Field(unique=True)
+    password_hash: str
+    created_at: datetime = Field(sa_type=DATETIME_COLUMN)
+    # The highest version given to any record of this account.
+    sync_version: int = Field(default=0, sa_type=BigInteger)
+    # Replaced after a restore from backup, which invalidates every cursor.
+    sync_epoch: UUID = Field(default_factory=uuid4)
+
+
+@configure_synced_table
+class Profile(ProfileContent, SyncedRow, table=True):
+    __tablename__ = "profiles"

@@ -1,0 +1,50 @@
+from collections.abc import Mapping, Sequence
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from starlette.exceptions import HTTPException
+
+from evenweek.schemas import ApiModel
+
+MAX_REPORTED_FIELD_COUNT = 10
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+
+
+class ApiError(HTTPException):
+    def __init__(self, status: HTTPStatus, code: str, message: str) -> None:
+        super().__init__(status, message)
+        self.code = code
+
+
+def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name each invalid field without echoing its value, which can be a password."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc'])) or 'content'}: {error['msg']}"
+        for error in errors[:MAX_REPORTED_FIELD_COUNT]
+    )
+
+
+def create_error_response(status: int, code: str, message: str) -> Response:
+    body = ErrorResponse(code=code, message=message).model_dump_json()
+    return Response(body, status, media_type="application/json")
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> Response:
+        return create_error_response(error.status_code, error.code, error.detail)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> Response:
+        return create_error_response(error.status_code, HTTPStatus(error.status_code).name.lower(), error.detail)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
+        message = format_validation_errors(error.errors())
+        return create_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)

@@ -1,0 +1,18 @@
+from fastapi import APIRouter
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from evenweek.auth.router import router as auth_router
+from evenweek.catalog.router import router as catalog_router
+from evenweek.errors import ErrorResponse
+from evenweek.sync.router import router as sync_router
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+router = APIRouter(generate_unique_id_function=get_operation_id, responses={"4XX": {"model": ErrorResponse}})
+router.include_router(auth_router)
+router.include_router(catalog_router)
+router.include_router(sync_router)

@@ -1,0 +1,38 @@
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.databases import drop_database, get_database_url, prepare_database
+from evenweek.main import create_app
+from evenweek.settings import Settings
+from tests.members import create_member
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = get_database_url(f"evenweek_test_{uuid4().hex}")
+    prepare_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(database_url=database_url, media_directory=tmp_path_factory.mktemp("media"))
+
+
+@pytest.fixture(scope="session")
+def client(settings):
+    with TestClient(create_app(settings)) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def member(client):
+    return create_member(client)
+
+
+@pytest.fixture
+def other_member(client):
+    return create_member(client)

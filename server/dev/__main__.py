@@ -9,6 +9,8 @@ import uvicorn
 
 from dev.app import create_dev_app, create_dev_settings
 from dev.databases import drop_database, get_database_url, prepare_database
+from evenweek.content.files import ContentError
+from evenweek.load_content import load_content
 
 
 def run_dev_server() -> None:
@@ -21,6 +23,9 @@ def run_dev_server() -> None:
         if scratch_database:
             drop_database(settings.database_url)
         prepare_database(settings.database_url)
+        load_content(settings)
+    except ContentError as error:
+        sys.exit(f"Cannot load the content: {error}")
     except (OSError, asyncpg.PostgresError) as error:
         sys.exit(
             f"Cannot use PostgreSQL ({error}). Start it, or set DATABASE_URL to postgresql://USER:PASSWORD@HOST/NAME."

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import StringConstraints
+from pydantic import Field, SecretStr, StringConstraints
 from pydantic_settings import BaseSettings
 
 
@@ -12,6 +12,8 @@ class Settings(BaseSettings):
 
     database_url: Annotated[str, StringConstraints(pattern=r"^postgres(ql)?://")]
     media_directory: Path
+    # Without it the admin routes are closed.
+    editor_token: Annotated[SecretStr, Field(min_length=32)] | None = None
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -1,12 +1,11 @@
-from sqlmodel import Field
-
 from evenweek.catalog.schemas import RecipeFields
+from evenweek.content.models import ContentRow
 
 
-class CatalogRecipe(RecipeFields, table=True):
+class CatalogRecipe(RecipeFields, ContentRow, table=True):
     __tablename__ = "catalog_recipes"
 
-    id: str = Field(primary_key=True)
-    # Set by the editor's API. The content loader leaves such a row alone, so a deleted recipe keeps its row.
-    is_edited: bool = False
+    # A recipe that the editor deleted keeps its row, so that the content loader does not revive it.
     is_deleted: bool = False
+    # The names of the recipe and its ingredients, without case or accents.
+    search_text: str

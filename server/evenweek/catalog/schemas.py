@@ -5,12 +5,14 @@ from pydantic import StringConstraints
 from sqlmodel import Field, Text
 
 from evenweek.database import JSON_COLUMN
+from evenweek.pagination import PageQuery
 from evenweek.schemas import ApiModel, Name, RecordId, StorableText
 from evenweek.vocabularies import Aisle, Cuisine, DietTag, MealSlot, Unit
 
 Servings = Annotated[int, Interval(ge=1, le=12)]
 PrepMinutes = Annotated[int, Interval(ge=0, le=1440)]
 Quantity = Annotated[float, Interval(ge=0, le=1_000_000_000)]
+FdcId = Annotated[int, Interval(ge=1, le=2**31 - 1)]
 Step = Annotated[StorableText, StringConstraints(min_length=1, max_length=2000)]
 # A path on this server. The app sends its token with the request, so another host must never appear here.
 MediaUrl = Annotated[str, StringConstraints(pattern=r"^/media/[A-Za-z0-9/_-]+\.webp$", max_length=200)]
@@ -37,7 +39,7 @@ class RecipeIngredient(ApiModel):
     qty: Quantity = Field(description='0 means that no amount is stated, as in "salt to taste".')
     unit: Unit
     aisle: Aisle
-    fdc_id: int | None = Field(ge=1, le=2**31 - 1)
+    fdc_id: FdcId | None
     substitutes: list[Name] = Field(max_length=20)
     nutrient_match: NutrientMatch | None
 
@@ -74,10 +76,8 @@ class Ingredient(Macros):
     substitutes: list[Name]
 
 
-class RecipeQuery(ApiModel):
+class RecipeQuery(PageQuery):
     cuisine: Cuisine | None = None
     diet: list[DietTag] = Field(default=[], description="A recipe must have every listed tag.")
     max_prep: PrepMinutes | None = None
     q: StorableText = Field(default="", max_length=120, description="Matches recipe and ingredient names.")
-    cursor: RecordId | None = None
-    limit: int = Field(default=200, ge=1, le=200)

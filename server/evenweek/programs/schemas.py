@@ -51,10 +51,13 @@ class ProgramDay(ProgramDayRef):
     exercises: list[ProgramExercise] = Field(min_length=1, max_length=30)
 
 
-class ProgramFields(ApiModel):
+class ProgramSummary(ApiModel):
     name: Name
     description: StorableText = Field(max_length=500)
     weeks: int = Field(ge=1, le=52)
+
+
+class ProgramFields(ProgramSummary):
     days: list[ProgramDay] = Field(min_length=1, max_length=364, sa_type=JSON_COLUMN)
 
 

@@ -2,16 +2,23 @@ from http import HTTPStatus
 from pathlib import Path
 from typing import Annotated
 
-from fastapi import APIRouter
+from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 from pydantic import StringConstraints
 
+from evenweek.auth.dependencies import BearerToken, CurrentAccount
+from evenweek.auth.tokens import authenticate_token
+from evenweek.database import SessionFactoryDependency
 from evenweek.errors import ApiError
 from evenweek.media.covers import get_cover_path
 from evenweek.media.files import FILE_NAME_PATTERN
+from evenweek.media.images import convert_upload
+from evenweek.media.photos import get_photo_directory, store_photo
+from evenweek.media.schemas import UploadResponse
 from evenweek.settings import SettingsDependency
 
 COVER_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
+PHOTO_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable", "Vary": "Authorization"}
 
 FileName = Annotated[str, StringConstraints(pattern=FILE_NAME_PATTERN)]
 
@@ -20,6 +27,25 @@ router = APIRouter(prefix="/media", tags=["media"])
 
 class WebpResponse(FileResponse):
     media_type = "image/webp"
+
+
+@router.post("", status_code=HTTPStatus.CREATED)
+async def upload_photo(
+    file: UploadFile, token: BearerToken, session_factory: SessionFactoryDependency, settings: SettingsDependency
+) -> UploadResponse:
+    # Two transactions, so that uploads waiting to be decoded do not exhaust the connection pool.
+    async with session_factory.begin() as session:
+        await authenticate_token(session, token)
+    webp_bytes = await convert_upload(file)
+    async with session_factory.begin() as session:
+        account = await authenticate_token(session, token)
+        url = await store_photo(session, settings.media_directory, account, webp_bytes)
+    return UploadResponse(url=url)
+
+
+@router.get("/photos/{file_name}", response_class=WebpResponse)
+def get_photo(file_name: FileName, account: CurrentAccount, settings: SettingsDependency) -> WebpResponse:
+    return create_image_response(get_photo_directory(settings.media_directory, account.id) / file_name, PHOTO_HEADERS)
 
 
 @router.get("/covers/{file_name}", response_class=WebpResponse)

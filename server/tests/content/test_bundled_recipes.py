@@ -56,3 +56,11 @@ def test_each_ingredient_has_one_unit_across_the_catalog(recipes):
 
 def test_energy_per_serving_is_plausible(recipes):
     assert [recipe.id for recipe in recipes if not 50 <= recipe.kcal <= 900] == []
+
+
+def test_every_recipe_has_a_cover(recipes):
+    assert [recipe.id for recipe in recipes if recipe.image_url is None] == []
+
+
+def test_no_two_recipes_share_a_cover(recipes):
+    assert len({recipe.image_url for recipe in recipes}) == len(recipes)

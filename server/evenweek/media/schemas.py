@@ -1,0 +1,6 @@
+from evenweek.catalog.schemas import MediaUrl
+from evenweek.schemas import ApiModel
+
+
+class UploadResponse(ApiModel):
+    url: MediaUrl

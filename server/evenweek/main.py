@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from evenweek.body_limit import BodyLimitMiddleware
 from evenweek.database import create_engine, create_session_factory
 from evenweek.errors import register_error_handlers
+from evenweek.nutrients.index import build_word_index
 from evenweek.router import router
 from evenweek.settings import Settings
 from evenweek.sync.notifications import run_change_relay
@@ -14,6 +15,8 @@ from evenweek.sync.notifications import run_change_relay
 def create_app(settings: Settings) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
+        # Reads the bundled food tables now, so that no request waits for them.
+        build_word_index()
         engine = create_engine(settings.database_url)
         async with run_change_relay(settings.database_url) as change_relay:
             yield {

@@ -2,11 +2,13 @@ from fastapi import APIRouter
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from evenweek.admin.router import router as admin_router
 from evenweek.auth.router import router as auth_router
 from evenweek.catalog.router import router as catalog_router
 from evenweek.errors import ErrorResponse
 from evenweek.ingredients.router import router as ingredients_router
 from evenweek.media.router import router as media_router
+from evenweek.nutrients.router import router as nutrients_router
 from evenweek.programs.router import router as programs_router
 from evenweek.sync.router import router as sync_router
 
@@ -16,9 +18,11 @@ def get_operation_id(route: APIRoute) -> str:
 
 
 router = APIRouter(generate_unique_id_function=get_operation_id, responses={"4XX": {"model": ErrorResponse}})
+router.include_router(admin_router)
 router.include_router(auth_router)
 router.include_router(catalog_router)
 router.include_router(ingredients_router)
 router.include_router(media_router)
+router.include_router(nutrients_router)
 router.include_router(programs_router)
 router.include_router(sync_router)

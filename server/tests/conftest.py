@@ -6,7 +6,9 @@ from fastapi.testclient import TestClient
 from dev.databases import drop_database, get_database_url, prepare_database
 from evenweek.main import create_app
 from evenweek.settings import Settings
+from tests.editors import EDITOR_TOKEN, Editor
 from tests.members import create_member
+from tests.transactions import execute_sql
 
 
 @pytest.fixture(scope="session")
@@ -19,7 +21,11 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def settings(database_url, tmp_path_factory):
-    return Settings(database_url=database_url, media_directory=tmp_path_factory.mktemp("media"))
+    return Settings(
+        database_url=database_url,
+        media_directory=tmp_path_factory.mktemp("media"),
+        editor_token=EDITOR_TOKEN,
+    )
 
 
 @pytest.fixture(scope="session")
@@ -36,3 +42,14 @@ def member(client):
 @pytest.fixture
 def other_member(client):
     return create_member(client)
+
+
+@pytest.fixture
+def empty_catalog(client):
+    execute_sql(client, "DELETE FROM catalog_recipes")
+    execute_sql(client, "DELETE FROM catalog_programs")
+
+
+@pytest.fixture
+def editor(client, empty_catalog):
+    return Editor(client)

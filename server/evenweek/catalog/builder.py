@@ -44,7 +44,7 @@ def calculate_macros_per_serving(draft: RecipeDraft) -> Macros:
     kcal = protein = carbs = fat = 0.0
     for line in draft.ingredients:
         ingredient = line.resolve_ingredient()
-        grams_per_serving = line.qty * ingredient.grams_per_unit[line.unit] / draft.servings
+        grams_per_serving = line.calculate_weight_g() / draft.servings
         kcal += ingredient.kcal * grams_per_serving / 100
         protein += ingredient.protein * grams_per_serving / 100
         carbs += ingredient.carbs * grams_per_serving / 100

@@ -6,11 +6,13 @@ from typing import Self
 from pydantic import model_validator
 from sqlmodel import Field
 
-from evenweek.catalog.schemas import FdcId, Ingredient, MediaUrl, PrepMinutes, Servings, Step
+from evenweek.catalog.schemas import FdcId, Ingredient, MediaUrl, PrepMinutes, Quantity, Servings, Step
 from evenweek.ingredients.schemas import IngredientDraft
 from evenweek.ingredients.table import build_ingredient, read_ingredient_table
 from evenweek.schemas import ApiModel, Name
 from evenweek.vocabularies import Aisle, Cuisine, MealSlot, Unit
+
+MAX_INGREDIENT_WEIGHT_G = 20_000
 
 
 class IngredientDefinition(IngredientDraft):
@@ -19,7 +21,7 @@ class IngredientDefinition(IngredientDraft):
 
 class RecipeIngredientDraft(ApiModel):
     name: Name
-    qty: float = Field(ge=0, le=10_000)
+    qty: Quantity
     unit: Unit
     fdc_id: FdcId | None = None
     definition: IngredientDefinition | None = Field(
@@ -30,6 +32,9 @@ class RecipeIngredientDraft(ApiModel):
         if self.definition is None:
             return read_ingredient_table()[self.name]
         return build_ingredient(self.name, self.definition.aisle, self.definition)
+
+    def calculate_weight_g(self) -> float:
+        return self.qty * self.resolve_ingredient().grams_per_unit[self.unit]
 
     @model_validator(mode="after")
     def validate_name(self) -> Self:
@@ -49,6 +54,13 @@ class RecipeIngredientDraft(ApiModel):
         expected_unit = self.resolve_ingredient().default_unit
         if self.unit != expected_unit:
             raise ValueError(f"unit must be '{expected_unit}' for {self.name!r}, received '{self.unit}'")
+        return self
+
+    @model_validator(mode="after")
+    def validate_weight(self) -> Self:
+        weight_g = self.calculate_weight_g()
+        if weight_g > MAX_INGREDIENT_WEIGHT_G:
+            raise ValueError(f"qty must weigh at most {MAX_INGREDIENT_WEIGHT_G} g, received {weight_g:.0f} g")
         return self
 
 

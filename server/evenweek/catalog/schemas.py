@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from annotated_types import Interval
-from pydantic import StringConstraints
+from pydantic import StringConstraints, model_validator
 from sqlmodel import Field, Text
 
 from evenweek.database import JSON_COLUMN
@@ -81,3 +81,9 @@ class RecipeQuery(PageQuery):
     diet: list[DietTag] = Field(default=[], description="A recipe must have every listed tag.")
     max_prep: PrepMinutes | None = None
     q: StorableText = Field(default="", max_length=120, description="Matches recipe and ingredient names.")
+
+    @model_validator(mode="before")
+    @classmethod
+    def remove_blank_parameters(cls, parameters: dict[str, object]) -> dict[str, object]:
+        """Read `?cuisine=&diet=` as no filter."""
+        return {name: value for name, value in parameters.items() if value not in ("", [""])}

@@ -16,3 +16,8 @@ def store_cover(media_directory: Path, webp_bytes: bytes) -> str:
     file_name = build_file_name(webp_bytes)
     write_file_atomically(get_cover_path(media_directory, file_name), webp_bytes)
     return COVER_URL_PREFIX + file_name
+
+
+def is_stored_cover(media_directory: Path, url: str) -> bool:
+    _, _, file_name = url.rpartition("/")
+    return url == COVER_URL_PREFIX + file_name and get_cover_path(media_directory, file_name).is_file()

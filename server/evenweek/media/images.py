@@ -1,5 +1,6 @@
 """Re-encodes an upload as WebP, so that nothing but its pixels is stored."""
 
+import math
 import struct
 from contextlib import suppress
 from http import HTTPStatus
@@ -14,7 +15,7 @@ from evenweek.errors import ApiError
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_STORED_SIZE = (1600, 1600)
+MAX_STORED_SIDE = 1600
 WEBP_QUALITY = 80
 
 # Decoding the largest image takes several hundred MB, so each worker decodes one at a time.
@@ -43,17 +44,18 @@ def convert_to_webp(image_bytes: bytes) -> bytes:
 
 
 def decode_image(image_bytes: bytes) -> Image.Image:
-    """Return the image upright and within MAX_STORED_SIZE."""
+    """Return the image upright and at most MAX_STORED_SIDE pixels wide and high."""
     with Image.open(BytesIO(image_bytes), formats=ACCEPTED_FORMATS) as source:
         # Only the header has been read so far.
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         # A JPEG can be decoded at a reduced scale, which is several times faster.
-        source.draft(None, MAX_STORED_SIZE)
+        scale = MAX_STORED_SIDE / max(source.size)
+        source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
         image = source.convert("RGBA" if source.has_transparency_data else "RGB")
-    image.thumbnail(MAX_STORED_SIZE)
+    image.thumbnail((MAX_STORED_SIDE, MAX_STORED_SIDE))
     if 0 in image.size:
-        raise create_content_error(f"file must have an aspect ratio of at most {max(MAX_STORED_SIZE)}:1")
+        raise create_content_error(f"file must have an aspect ratio of at most {MAX_STORED_SIDE}:1")
     # Damaged EXIF data is no reason to refuse an image whose pixels decode.
     with suppress(LookupError, TypeError, struct.error):
         ImageOps.exif_transpose(image, in_place=True)

@@ -8,14 +8,20 @@ from evenweek.nutrients.schemas import Food, FoodForm
 from evenweek.nutrients.usda import UsdaFood
 from evenweek.nutrients.words import QueryTerm, parse_term, split_words
 
+# One or two letters begin thousands of USDA names, so such a query searches the ingredient table alone.
+MIN_USDA_QUERY_LENGTH = 3
+
 
 def search_foods(query: str, limit: int) -> list[Food]:
-    vocabulary = list(build_word_index())
-    terms = [parse_term(word, vocabulary) for word in dict.fromkeys(split_words(query))]
-    if not terms:
+    words = split_words(query)
+    if not words:
         return []
+    vocabulary = list(build_word_index())
+    terms = [parse_term(word, vocabulary) for word in dict.fromkeys(words)]
     required_terms = [term for term in terms if not term.is_optional] or terms
     names = find_candidates(required_terms)
+    if max(map(len, words)) < MIN_USDA_QUERY_LENGTH:
+        names = {name for name in names if name.ingredient}
     return [build_food(name) for name in islice(deduplicate_foods(sort_by_relevance(names, terms)), limit)]
 
 

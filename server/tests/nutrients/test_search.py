@@ -79,3 +79,10 @@ def test_invalid_parameter_is_named(client, params, field):
 
     assert response.status_code == 422
     assert response.json()["message"].startswith(f"query.{field}:")
+
+
+@pytest.mark.parametrize(("query", "is_okra_listed"), [("ok", False), ("okr", True)])
+def test_usda_table_is_searched_from_the_third_letter(client, query, is_okra_listed):
+    names = [food["name"] for food in fetch_foods(client, query)]
+
+    assert ("Okra, raw" in names) == is_okra_listed

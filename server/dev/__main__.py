@@ -23,13 +23,15 @@ def run_dev_server() -> None:
         if scratch_database:
             drop_database(settings.database_url)
         prepare_database(settings.database_url)
-        load_content(settings)
-    except ContentError as error:
-        sys.exit(f"Cannot load the content: {error}")
     except (OSError, asyncpg.PostgresError) as error:
         sys.exit(
             f"Cannot use PostgreSQL ({error}). Start it, or set DATABASE_URL to postgresql://USER:PASSWORD@HOST/NAME."
         )
+
+    try:
+        load_content(settings)
+    except ContentError as error:
+        sys.exit(f"Cannot load the content: {error}")
 
     port = int(os.environ.get("API_PORT", "8000"))
     print(f"API: http://localhost:{port}", flush=True)

@@ -5,11 +5,13 @@ import sys
 from pathlib import Path
 
 import asyncpg
+from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from evenweek.content.files import CONTENT_DIRECTORY, ContentError
 from evenweek.content.loader import Content, prepare_content, store_content
 from evenweek.database import create_engine, create_session_factory
+from evenweek.errors import format_validation_errors
 from evenweek.settings import Settings
 
 
@@ -31,6 +33,8 @@ async def commit_content(database_url: str, content: Content) -> None:
 def run_command() -> None:
     try:
         content = load_content(Settings())
+    except ValidationError as error:
+        sys.exit(f"Invalid settings: {format_validation_errors(error.errors())}")
     except (ContentError, OSError, asyncpg.PostgresError) as error:
         sys.exit(f"Cannot load the content: {error}")
     except DBAPIError as error:

@@ -1,19 +1,35 @@
+import os
+from pathlib import Path
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import make_url
 
 from dev.databases import SERVER_DIRECTORY
+from dev.mailer import FileMailer
 from evenweek.main import create_app
+from evenweek.services import Services
 from evenweek.settings import Settings
 
 
+def get_data_directory(database_url: str) -> Path:
+    return SERVER_DIRECTORY / ".data" / str(make_url(database_url).database)
+
+
 def create_dev_settings(database_url: str) -> Settings:
-    data_directory = SERVER_DIRECTORY / ".data" / str(make_url(database_url).database)
-    return Settings(database_url=database_url, media_directory=data_directory / "media")
+    return Settings(
+        database_url=database_url,
+        media_directory=get_data_directory(database_url) / "media",
+        # Browser tests create all of their accounts from one address.
+        ip_rate_limit_multiplier=10_000,
+        passkey_domain="localhost",
+        passkey_origin=f"http://localhost:{os.environ.get('PREVIEW_PORT', '8082')}",
+    )
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
-    app = create_app(settings)
+    mailer = FileMailer(get_data_directory(settings.database_url) / "mail")
+    app = create_app(settings, Services(mailer=mailer))
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,

@@ -17,8 +17,8 @@ class ErrorResponse(ApiModel):
 
 
 class ApiError(HTTPException):
-    def __init__(self, status: HTTPStatus, code: str, message: str) -> None:
-        super().__init__(status, message)
+    def __init__(self, status: HTTPStatus, code: str, message: str, headers: Mapping[str, str] | None = None) -> None:
+        super().__init__(status, message, headers)
         self.code = code
 
 
@@ -30,19 +30,20 @@ def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     )
 
 
-def create_error_response(status: int, code: str, message: str) -> Response:
+def create_error_response(status: int, code: str, message: str, headers: Mapping[str, str] | None = None) -> Response:
     body = ErrorResponse(code=code, message=message).model_dump_json()
-    return Response(body, status, media_type="application/json")
+    return Response(body, status, headers, media_type="application/json")
 
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
-        return create_error_response(error.status_code, error.code, error.detail)
+        return create_error_response(error.status_code, error.code, error.detail, error.headers)
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
-        return create_error_response(error.status_code, HTTPStatus(error.status_code).name.lower(), error.detail)
+        code = HTTPStatus(error.status_code).name.lower()
+        return create_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:

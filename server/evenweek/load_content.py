@@ -12,10 +12,10 @@ from evenweek.content.files import CONTENT_DIRECTORY, ContentError
 from evenweek.content.loader import Content, prepare_content, store_content
 from evenweek.database import create_engine, create_session_factory
 from evenweek.errors import format_validation_errors
-from evenweek.settings import Settings
+from evenweek.settings import StorageSettings
 
 
-def load_content(settings: Settings, content_directory: Path = CONTENT_DIRECTORY) -> Content:
+def load_content(settings: StorageSettings, content_directory: Path = CONTENT_DIRECTORY) -> Content:
     content = prepare_content(content_directory, settings.media_directory)
     asyncio.run(commit_content(settings.database_url, content))
     return content
@@ -32,7 +32,7 @@ async def commit_content(database_url: str, content: Content) -> None:
 
 def run_command() -> None:
     try:
-        content = load_content(Settings())
+        content = load_content(StorageSettings())
     except ValidationError as error:
         sys.exit(f"Invalid settings: {format_validation_errors(error.errors())}")
     except (ContentError, OSError, asyncpg.PostgresError) as error:

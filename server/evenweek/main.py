@@ -6,13 +6,15 @@ from fastapi import FastAPI
 from evenweek.body_limit import BodyLimitMiddleware
 from evenweek.database import create_engine, create_session_factory
 from evenweek.errors import register_error_handlers
+from evenweek.mail import SmtpMailer
 from evenweek.nutrients.index import build_word_index
 from evenweek.router import router
-from evenweek.settings import Settings
+from evenweek.services import Services
+from evenweek.settings import ProductionSettings, Settings
 from evenweek.sync.notifications import run_change_relay
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[dict[str, object]]:
         # Reads the bundled food tables now, so that no request waits for them.
@@ -21,6 +23,7 @@ def create_app(settings: Settings) -> FastAPI:
         async with run_change_relay(settings.database_url) as change_relay:
             yield {
                 "settings": settings,
+                "services": services,
                 "session_factory": create_session_factory(engine),
                 "change_relay": change_relay,
             }
@@ -35,4 +38,5 @@ def create_app(settings: Settings) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings())
+    settings = ProductionSettings()
+    return create_app(settings, Services(mailer=SmtpMailer(settings)))

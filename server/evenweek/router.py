@@ -9,6 +9,9 @@ from evenweek.errors import ErrorResponse
 from evenweek.ingredients.router import router as ingredients_router
 from evenweek.media.router import router as media_router
 from evenweek.nutrients.router import router as nutrients_router
+from evenweek.passkeys.associations import router as associations_router
+from evenweek.passkeys.router import router as passkeys_router
+from evenweek.password_resets.router import router as password_resets_router
 from evenweek.programs.router import router as programs_router
 from evenweek.sync.router import router as sync_router
 
@@ -19,10 +22,13 @@ def get_operation_id(route: APIRoute) -> str:
 
 router = APIRouter(generate_unique_id_function=get_operation_id, responses={"4XX": {"model": ErrorResponse}})
 router.include_router(admin_router)
+router.include_router(associations_router)
 router.include_router(auth_router)
 router.include_router(catalog_router)
 router.include_router(ingredients_router)
 router.include_router(media_router)
 router.include_router(nutrients_router)
+router.include_router(passkeys_router)
+router.include_router(password_resets_router)
 router.include_router(programs_router)
 router.include_router(sync_router)

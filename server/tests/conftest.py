@@ -5,8 +5,10 @@ from fastapi.testclient import TestClient
 
 from dev.databases import drop_database, get_database_url, prepare_database
 from evenweek.main import create_app
+from evenweek.services import Services
 from evenweek.settings import Settings
 from tests.editors import EDITOR_TOKEN, Editor
+from tests.fakes import RecordingMailer
 from tests.members import create_member
 from tests.transactions import execute_sql
 
@@ -25,12 +27,24 @@ def settings(database_url, tmp_path_factory):
         database_url=database_url,
         media_directory=tmp_path_factory.mktemp("media"),
         editor_token=EDITOR_TOKEN,
+        ip_rate_limit_multiplier=10_000,
+        passkey_domain="evenweek.example",
     )
 
 
 @pytest.fixture(scope="session")
-def client(settings):
-    with TestClient(create_app(settings)) as test_client:
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture(scope="session")
+def services(mailer):
+    return Services(mailer=mailer)
+
+
+@pytest.fixture(scope="session")
+def client(settings, services):
+    with TestClient(create_app(settings, services)) as test_client:
         yield test_client
 
 

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import uuid4
 
 from fastapi.testclient import TestClient
@@ -19,6 +19,13 @@ class Member:
     def headers(self):
         return {"Authorization": f"Bearer {self.token}"}
 
+    def send_request(self, method, path, json=None):
+        return self.client.request(method, path, json=json, headers=self.headers)
+
+    def log_in_again(self):
+        """Return the same account on a second phone."""
+        return replace(self, token=post_login(self.client, self.email).raise_for_status().json()["token"])
+
     def post_sync(self, changes=(), cursor=None, **params):
         body = {"cursor": cursor, "changes": list(changes)}
         return self.client.post("/sync", json=body, params=params, headers=self.headers)
@@ -34,6 +41,14 @@ def create_email():
     return f"{uuid4().hex}@example.com"
 
 
+def post_login(client, email, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def post_signup(client, email):
+    return client.post("/auth/signup", json={"email": email, "password": PASSWORD})
+
+
 def create_member(client):
-    body = client.post("/auth/signup", json={"email": create_email(), "password": PASSWORD}).raise_for_status().json()
+    body = post_signup(client, create_email()).raise_for_status().json()
     return Member(client, body["accountId"], body["email"], body["token"])

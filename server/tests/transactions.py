@@ -12,4 +12,4 @@ def run_in_transaction(client, operation, *arguments):
 
 
 def execute_sql(client, statement, **parameters):
-    run_in_transaction(client, lambda session: session.exec(text(statement), params=parameters))
+    return run_in_transaction(client, lambda session: session.exec(text(statement), params=parameters))

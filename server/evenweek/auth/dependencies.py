@@ -5,7 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from evenweek.accounts.models import Account
 from evenweek.auth.tokens import authenticate_token
-from evenweek.database import SessionDependency
+from evenweek.database import SessionDependency, SessionFactoryDependency
 
 
 async def get_bearer_token(authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]) -> str:
@@ -20,3 +20,12 @@ async def get_current_account(session: SessionDependency, token: BearerToken) ->
 
 
 CurrentAccount = Annotated[Account, Depends(get_current_account)]
+
+
+async def get_detached_account(session_factory: SessionFactoryDependency, token: BearerToken) -> Account:
+    async with session_factory.begin() as session:
+        return await authenticate_token(session, token)
+
+
+# For a route that must not hold a pooled connection from its start, because it hashes or opens its own transactions.
+DetachedAccount = Annotated[Account, Depends(get_detached_account)]

@@ -12,4 +12,5 @@ class AuthToken(SQLModel, table=True):
     token_hash: str = Field(primary_key=True)
     # Null once the account is deleted, which tells the account's other phones to wipe themselves.
     user_id: UUID | None = Field(foreign_key="accounts.id", ondelete="SET NULL", index=True)
-    last_used_at: datetime = Field(sa_type=DATETIME_COLUMN)
+    # Null once the token is revoked or expired. The row stays, so that its phone still learns of a later deletion.
+    last_used_at: datetime | None = Field(sa_type=DATETIME_COLUMN)

@@ -3,27 +3,47 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from evenweek.accounts.service import create_account
-from evenweek.auth.dependencies import BearerToken
+from evenweek.auth.dependencies import BearerToken, DetachedAccount
 from evenweek.auth.passwords import hash_password
-from evenweek.auth.schemas import AuthResponse, Credentials
-from evenweek.auth.service import authenticate_credentials
-from evenweek.auth.tokens import issue_token, revoke_token
-from evenweek.database import SessionDependency
+from evenweek.auth.schemas import AuthResponse, Credentials, PasswordChange
+from evenweek.auth.service import change_account_password, log_in_with_password
+from evenweek.auth.tokens import delete_token, issue_token
+from evenweek.database import SessionDependency, SessionFactoryDependency
+from evenweek.rate_limits.dependencies import RateLimiterDependency
+from evenweek.rate_limits.limits import SIGN_UP_LIMIT
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/signup", status_code=HTTPStatus.CREATED)
-async def sign_up(credentials: Credentials, session: SessionDependency) -> AuthResponse:
+async def sign_up(
+    credentials: Credentials, session: SessionDependency, rate_limiter: RateLimiterDependency
+) -> AuthResponse:
+    await rate_limiter.count_attempt(SIGN_UP_LIMIT)
+    # The session takes its connection at its first statement, which follows the hashing.
     account = await create_account(session, credentials.email, await hash_password(credentials.password))
     return issue_token(session, account)
 
 
 @router.post("/login")
-async def log_in(credentials: Credentials, session: SessionDependency) -> AuthResponse:
-    return issue_token(session, await authenticate_credentials(session, credentials))
+async def log_in(
+    credentials: Credentials, session_factory: SessionFactoryDependency, rate_limiter: RateLimiterDependency
+) -> AuthResponse:
+    return await log_in_with_password(session_factory, rate_limiter, credentials)
 
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
 async def log_out(token: BearerToken, session: SessionDependency) -> None:
-    await revoke_token(session, token)
+    await delete_token(session, token)
+
+
+@router.post("/password", status_code=HTTPStatus.NO_CONTENT)
+async def change_password(
+    change: PasswordChange,
+    account: DetachedAccount,
+    token: BearerToken,
+    session_factory: SessionFactoryDependency,
+    rate_limiter: RateLimiterDependency,
+) -> None:
+    """Replace the password and sign the other phones out. A wrong current password is a 403 `incorrect_password`."""
+    await change_account_password(session_factory, rate_limiter, account.email, change, token)

@@ -14,6 +14,11 @@ class Credentials(ApiModel):
     password: Password
 
 
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: Password
+
+
 class AuthResponse(ApiModel):
     token: str
     account_id: UUID

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from evenweek.accounts.locking import lock_account
 from evenweek.accounts.models import Account
 from evenweek.sync.cursor import format_cursor, parse_cursor
 from evenweek.sync.notifications import publish_change
@@ -24,7 +25,7 @@ class SyncResult:
 async def exchange_changes(session: AsyncSession, account: Account, request: SyncRequest, limit: int) -> SyncResult:
     valid_changes, rejected_records = validate_changes(request.changes)
     if valid_changes:
-        await session.refresh(account, with_for_update=True)
+        account = await lock_account(session, account.id)
     cursor_version = parse_cursor(account, request.cursor)
     version_before_push = account.sync_version
 

@@ -5,7 +5,7 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from evenweek.accounts.models import Account
-from evenweek.auth.tokens import authenticate_token
+from evenweek.auth.dependencies import get_detached_account
 from evenweek.database import SessionFactory
 from evenweek.errors import ApiError
 from evenweek.sync.notifications import ChangeRelay
@@ -39,8 +39,7 @@ async def authenticate_socket(websocket: WebSocket, session_factory: SessionFact
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
     authentication = SocketAuthentication.model_validate_json(message.get("text") or "")
-    async with session_factory.begin() as session:
-        return await authenticate_token(session, authentication.token)
+    return await get_detached_account(session_factory, authentication.token)
 
 
 async def send_notifications(websocket: WebSocket, change_event: asyncio.Event) -> None:

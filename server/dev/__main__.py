@@ -1,6 +1,7 @@
 """The development entry: python -m dev"""
 
 import argparse
+import asyncio
 import os
 import sys
 
@@ -10,6 +11,8 @@ import uvicorn
 from dev.app import create_dev_app, create_dev_settings
 from dev.databases import drop_database, get_database_url, prepare_database
 from evenweek.content.files import ContentError
+from evenweek.jobs.queue import run_job
+from evenweek.jobs.schedule import SCHEDULES_BY_JOB
 from evenweek.load_content import load_content
 
 
@@ -30,6 +33,8 @@ def run_dev_server() -> None:
 
     try:
         load_content(settings)
+        for job in SCHEDULES_BY_JOB:
+            asyncio.run(run_job(job, settings))
     except ContentError as error:
         sys.exit(f"Cannot load the content: {error}")
 

@@ -1,11 +1,12 @@
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from functools import partial
 from typing import Annotated
 
 import asyncpg
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime
+from sqlalchemy import DateTime, exc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,21 +14,43 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 JSON_COLUMN = JSONB(none_as_null=True)
 DATETIME_COLUMN = DateTime(timezone=True)
 
+CONNECT_TIMEOUT_SECONDS = 5
+# The app gives up on a request after this long.
+POOL_TIMEOUT_SECONDS = 10
+
+# PostgreSQL is unreachable, restarting or overloaded, so the same request can succeed later.
+TRANSIENT_DATABASE_ERRORS = (ConnectionError, exc.InterfaceError, exc.OperationalError, exc.TimeoutError)
+
 SessionFactory = async_sessionmaker[AsyncSession]
+
+
+async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+    try:
+        # asyncpg parses the address itself, so libpq parameters such as sslmode work.
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise ConnectionError(f"cannot connect to PostgreSQL at DATABASE_URL: {error!r}") from error
 
 
 def create_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg parses the address itself, so libpq parameters such as sslmode work.
-        async_creator=partial(asyncpg.connect, database_url),
+        async_creator=partial(open_connection, database_url),
+        # Replaces the connections that a restart of PostgreSQL has closed, before a request uses them.
+        pool_pre_ping=True,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters hold emails and health data, which must not reach the logs.
         hide_parameters=True,
     )
 
 
-def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    engine = create_engine(database_url)
+    try:
+        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    finally:
+        await engine.dispose()
 
 
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
@@ -6,9 +7,12 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
+from evenweek.database import TRANSIENT_DATABASE_ERRORS
 from evenweek.schemas import ApiModel
 
 MAX_REPORTED_FIELD_COUNT = 10
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -49,3 +53,17 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
         message = format_validation_errors(error.errors())
         return create_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
+
+    # Starlette raises the error again afterwards, and Uvicorn logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        return create_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "unexpected server error")
+
+    for error_type in TRANSIENT_DATABASE_ERRORS:
+        app.add_exception_handler(error_type, handle_transient_error)
+
+
+async def handle_transient_error(_request: Request, error: Exception) -> Response:
+    logger.warning("PostgreSQL is unavailable (%s)", type(error.__cause__ or error).__name__)
+    message = "database is unavailable, retry later"
+    return create_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", message)

@@ -4,15 +4,12 @@ import asyncio
 import sys
 from pathlib import Path
 
-import asyncpg
-from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
 from evenweek.content.files import CONTENT_DIRECTORY, ContentError
 from evenweek.content.loader import Content, prepare_content, store_content
-from evenweek.database import create_engine, create_session_factory
-from evenweek.errors import format_validation_errors
-from evenweek.settings import StorageSettings
+from evenweek.database import open_session_factory
+from evenweek.settings import StorageSettings, load_settings
 
 
 def load_content(settings: StorageSettings, content_directory: Path = CONTENT_DIRECTORY) -> Content:
@@ -22,20 +19,14 @@ def load_content(settings: StorageSettings, content_directory: Path = CONTENT_DI
 
 
 async def commit_content(database_url: str, content: Content) -> None:
-    engine = create_engine(database_url)
-    try:
-        async with create_session_factory(engine).begin() as session:
-            await store_content(session, content)
-    finally:
-        await engine.dispose()
+    async with open_session_factory(database_url) as session_factory, session_factory.begin() as session:
+        await store_content(session, content)
 
 
 def run_command() -> None:
     try:
-        content = load_content(StorageSettings())
-    except ValidationError as error:
-        sys.exit(f"Invalid settings: {format_validation_errors(error.errors())}")
-    except (ContentError, OSError, asyncpg.PostgresError) as error:
+        content = load_content(load_settings(StorageSettings))
+    except (ContentError, OSError) as error:
         sys.exit(f"Cannot load the content: {error}")
     except DBAPIError as error:
         sys.exit(f"Cannot load the content: {error.orig}. Check DATABASE_URL, and run `alembic upgrade head` first.")

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from evenweek.jobs.queue import JobQueue
 from evenweek.mail import Mailer
 
 
@@ -11,6 +12,7 @@ class Services:
     """The clients of other servers. Each entry point constructs its own."""
 
     mailer: Mailer
+    job_queue: JobQueue
 
 
 async def get_services(request: Request) -> Services:

@@ -1,9 +1,24 @@
+import os
+import sys
+from collections.abc import Mapping
+from ipaddress import ip_network
 from pathlib import Path
-from typing import Annotated, Literal, Self, TypeVar
+from typing import Annotated, Any, Literal, Self, TypeVar
+from urllib.parse import urlsplit
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import BeforeValidator, EmailStr, Field, SecretStr, StringConstraints, model_validator
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    EmailStr,
+    Field,
+    IPvAnyNetwork,
+    SecretStr,
+    StringConstraints,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -11,8 +26,26 @@ def split_at_commas(value: object) -> object:
     return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
 
 
+def check_writable_directory(path: Path) -> Path:
+    if not path.is_dir() or not os.access(path, os.W_OK):
+        raise ValueError(f"{path} must be an existing, writable directory")
+    return path
+
+
+def check_url_port(url: str) -> str:
+    """An unescaped special character in the password ends up in the port, and the drivers' errors would quote it."""
+    try:
+        _ = urlsplit(url).port
+    except ValueError:
+        raise ValueError("URL must have a numeric port and a percent-encoded password") from None
+    return url
+
+
 ItemT = TypeVar("ItemT")
 CommaSeparated = Annotated[list[ItemT], NoDecode, BeforeValidator(split_at_commas)]
+WritableDirectory = Annotated[Path, AfterValidator(check_writable_directory)]
+DatabaseUrl = Annotated[str, StringConstraints(pattern=r"^postgres(ql)?://"), AfterValidator(check_url_port)]
+RedisUrl = Annotated[str, StringConstraints(pattern=r"^rediss?://[^/]+(/[0-9]*)?$"), AfterValidator(check_url_port)]
 Port = Annotated[int, Field(ge=1, le=65535)]
 DomainName = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]+(\.[a-z0-9-]+)*$")]
 SecureOrigin = Annotated[str, StringConstraints(pattern=r"^(https://[a-z0-9.-]+|http://localhost)(:[0-9]+)?$")]
@@ -28,11 +61,12 @@ class EnvironmentSettings(BaseSettings):
 
 
 class StorageSettings(EnvironmentSettings):
-    database_url: Annotated[str, StringConstraints(pattern=r"^postgres(ql)?://")]
+    database_url: DatabaseUrl
     media_directory: Path
 
 
 class Settings(StorageSettings):
+    deletion_log_directory: WritableDirectory
     # Without it the admin routes are closed.
     editor_token: Annotated[SecretStr, Field(min_length=32)] | None = None
     # Raises every per-IP rate limit, for a network where many members share one address.
@@ -72,6 +106,30 @@ class SmtpSettings(EnvironmentSettings):
 
 class ProductionSettings(Settings, SmtpSettings):
     """Adds the settings that the development entry does not need."""
+
+    # It has to exist, so that a mistyped path or an unmounted volume is noticed at start.
+    media_directory: WritableDirectory
+    redis_url: RedisUrl
+    api_host: str = "127.0.0.1"
+    api_port: Port = 8000
+    api_worker_count: int = Field(default=1, ge=1)
+    # Only these peers can set the client address, with X-Forwarded-For.
+    trusted_proxies: CommaSeparated[IPvAnyNetwork] = Field(default=[ip_network("127.0.0.1"), ip_network("::1")])
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_settings(settings_type: type[SettingsT], overrides: Mapping[str, Any] = {}) -> SettingsT:
+    """Exit with one line that names each missing or invalid environment variable."""
+    try:
+        return settings_type(**overrides)
+    except ValidationError as error:
+        messages = [
+            f"{str(details['loc'][0]).upper()}: {details['msg']}" if details["loc"] else details["msg"]
+            for details in error.errors()
+        ]
+        sys.exit(f"Invalid settings: {'; '.join(messages)}")
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -4,6 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.databases import drop_database, get_database_url, prepare_database
+from dev.job_queue import InProcessJobQueue
 from evenweek.main import create_app
 from evenweek.services import Services
 from evenweek.settings import Settings
@@ -26,6 +27,7 @@ def settings(database_url, tmp_path_factory):
     return Settings(
         database_url=database_url,
         media_directory=tmp_path_factory.mktemp("media"),
+        deletion_log_directory=tmp_path_factory.mktemp("deleted-accounts"),
         editor_token=EDITOR_TOKEN,
         ip_rate_limit_multiplier=10_000,
         passkey_domain="evenweek.example",
@@ -38,8 +40,8 @@ def mailer():
 
 
 @pytest.fixture(scope="session")
-def services(mailer):
-    return Services(mailer=mailer)
+def services(settings, mailer):
+    return Services(mailer=mailer, job_queue=InProcessJobQueue(settings))
 
 
 @pytest.fixture(scope="session")

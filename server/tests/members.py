@@ -26,6 +26,9 @@ class Member:
         """Return the same account on a second phone."""
         return replace(self, token=post_login(self.client, self.email).raise_for_status().json()["token"])
 
+    def delete_account(self):
+        self.send_request("DELETE", "/me").raise_for_status()
+
     def post_sync(self, changes=(), cursor=None, **params):
         body = {"cursor": cursor, "changes": list(changes)}
         return self.client.post("/sync", json=body, params=params, headers=self.headers)

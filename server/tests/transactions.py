@@ -1,5 +1,7 @@
 from sqlalchemy import text
 
+from tests.polling import wait_until
+
 
 def run_in_transaction(client, operation, *arguments):
     """Await `operation(session, *arguments)` on the application's event loop, and commit."""
@@ -13,3 +15,13 @@ def run_in_transaction(client, operation, *arguments):
 
 def execute_sql(client, statement, **parameters):
     return run_in_transaction(client, lambda session: session.exec(text(statement), params=parameters))
+
+
+def open_transaction(client):
+    """A context manager for a session whose locks are held until the block ends and commits."""
+    return client.portal.wrap_async_context_manager(client.app_state["session_factory"].begin())
+
+
+def wait_until_blocked(client):
+    statement = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    wait_until(lambda: execute_sql(client, statement).scalar_one() > 0)

@@ -1,6 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from evenweek.accounts.models import Account
@@ -24,3 +25,7 @@ async def lock_account(session: AsyncSession, account_id: UUID) -> Account:
     if account is None:
         raise AccountDeletedError
     return account
+
+
+async def lock_account_by_email(session: AsyncSession, email: str) -> Account | None:
+    return (await session.exec(select(Account).where(Account.email == email).with_for_update())).first()

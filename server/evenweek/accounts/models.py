@@ -21,6 +21,14 @@ class Account(SQLModel, table=True):
     sync_epoch: UUID = Field(default_factory=uuid4)
 
 
+class PendingDeletion(SQLModel, table=True):
+    """A deleted account whose files have yet to be removed."""
+
+    __tablename__ = "pending_deletions"
+
+    user_id: UUID = Field(primary_key=True)
+
+
 @configure_synced_table
 class Profile(ProfileContent, SyncedRow, table=True):
     __tablename__ = "profiles"

@@ -1,9 +1,18 @@
+from datetime import datetime
+from uuid import UUID
+
 from sqlmodel import Field, Text
 
 from evenweek.catalog.schemas import Servings
 from evenweek.database import JSON_COLUMN
 from evenweek.schemas import ApiModel, Weekday
 from evenweek.vocabularies import DietTag, EffortType, UnitSystem
+
+
+class AccountResponse(ApiModel):
+    id: UUID
+    email: str
+    created_at: datetime
 
 
 class ProfileContent(ApiModel):

@@ -34,6 +34,11 @@ async def revoke_tokens(session: AsyncSession, account_id: UUID, excluded_token:
     await session.exec(statement)
 
 
+async def expire_idle_tokens(session: AsyncSession) -> None:
+    is_idle = col(AuthToken.last_used_at) < datetime.now(UTC) - TOKEN_IDLE_TIMEOUT
+    await session.exec(update(AuthToken).where(is_idle).values(last_used_at=None))
+
+
 async def authenticate_token(session: AsyncSession, token: str) -> Account:
     statement = select(AuthToken, Account).outerjoin(Account).where(AuthToken.token_hash == calculate_sha256(token))
     row = (await session.exec(statement)).first()

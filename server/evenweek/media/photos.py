@@ -9,6 +9,7 @@ from anyio import to_thread
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from evenweek.accounts.locking import lock_account
 from evenweek.accounts.models import Account
 from evenweek.errors import ApiError
 from evenweek.media.files import build_file_name, write_file_atomically
@@ -25,7 +26,7 @@ def get_photo_directory(media_directory: Path, account_id: UUID) -> Path:
 async def store_photo(session: AsyncSession, media_directory: Path, account: Account, webp_bytes: bytes) -> str:
     """Return the photo's URL. A retried upload gets the same URL and counts once."""
     # The row lock keeps concurrent uploads within the limit, and makes a deletion of the account wait for the file.
-    await session.refresh(account, with_for_update=True)
+    await lock_account(session, account.id)
 
     file_name = build_file_name(webp_bytes)
     # This lock waits for a cleanup that is removing the same file.

@@ -9,8 +9,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from evenweek.accounts.locking import lock_account
-from evenweek.accounts.service import find_account_by_email
+from evenweek.accounts.locking import lock_account, lock_account_by_email
 from evenweek.auth.passwords import hash_password
 from evenweek.auth.schemas import AuthResponse
 from evenweek.auth.service import replace_password
@@ -54,7 +53,7 @@ class StartedReset:
 
 
 async def start_reset(session: AsyncSession, email: str) -> StartedReset:
-    account = await find_account_by_email(session, email)
+    account = await lock_account_by_email(session, email)
     reset_token = secrets.token_urlsafe(32)
     code = "".join(secrets.choice(string.digits) for _ in range(CODE_DIGIT_COUNT))
     session.add(

@@ -11,6 +11,8 @@ import asyncpg
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from evenweek.database import open_connection
+
 CHANNEL = "account_changes"
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_INTERVAL_SECONDS = 5
@@ -44,11 +46,11 @@ class ChangeRelay:
             try:
                 await self._listen_until_disconnected(database_url)
             except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
-                logger.warning("LISTEN connection lost (%s), reconnecting", type(error).__name__)
+                logger.warning("LISTEN connection lost (%s), reconnecting", type(error.__cause__ or error).__name__)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self, database_url: str) -> None:
-        connection = await asyncpg.connect(database_url)
+        connection = await open_connection(database_url)
         try:
             await connection.add_listener(CHANNEL, self._handle_notification)
             # Notifications sent while there was no listener are gone, so every subscriber has to sync.

@@ -6,7 +6,7 @@ from pydantic import ValidationError
 
 from evenweek.accounts.models import Account
 from evenweek.auth.dependencies import get_detached_account
-from evenweek.database import SessionFactory
+from evenweek.database import TRANSIENT_DATABASE_ERRORS, SessionFactory
 from evenweek.errors import ApiError
 from evenweek.sync.notifications import ChangeRelay
 from evenweek.sync.schemas import SocketAuthentication
@@ -22,6 +22,9 @@ async def serve_socket(websocket: WebSocket, session_factory: SessionFactory, re
         return
     except (ApiError, TimeoutError, ValidationError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        return
+    except TRANSIENT_DATABASE_ERRORS:
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         return
 
     with relay.subscribe(account.id) as change_event:

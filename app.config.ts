@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.evenweek';
+
+const config: ExpoConfig = {
+  name: 'Evenweek',
+  slug: 'evenweek',
+  scheme: 'evenweek',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: '#F8994F',
+    },
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    'expo-sqlite',
+    'expo-status-bar',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Evenweek uses the photo that you choose as the picture of your recipe.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 140,
+        backgroundColor: '#FDF7EC',
+        dark: { backgroundColor: '#1F1915' },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        ios: { enableSceneSupport: true },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

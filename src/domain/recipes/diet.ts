@@ -1,0 +1,13 @@
+import type { DietTag } from '@/api/generated/schema';
+
+const IMPLIED_TAGS: Partial<Record<DietTag, DietTag[]>> = {
+  vegan: ['vegetarian', 'pescatarian', 'dairy_free'],
+  vegetarian: ['pescatarian'],
+};
+
+/** Tells whether `food` has every one of `requiredTags`, itself or through a stricter tag. */
+export function matchesDiet(food: { dietTags: DietTag[] }, requiredTags: DietTag[]): boolean {
+  return requiredTags.every((requiredTag) =>
+    food.dietTags.some((tag) => tag === requiredTag || IMPLIED_TAGS[tag]?.includes(requiredTag))
+  );
+}

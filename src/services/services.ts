@@ -1,0 +1,50 @@
+import type { ReminderNotifier } from './reminder-notifier';
+
+export type SqlValue = string | number | null;
+
+export type SqlConnection = {
+  /** Runs one statement and returns its rows as arrays of column values. */
+  executeSql: (sql: string, params: SqlValue[]) => Promise<SqlValue[][]>;
+  close: () => Promise<void>;
+};
+
+export type Databases = {
+  openDatabase: (name: string) => Promise<SqlConnection>;
+  /** The database must be closed. */
+  deleteDatabase: (name: string) => Promise<void>;
+};
+
+export type TokenStorage = {
+  readValue: () => Promise<string | null>;
+  writeValue: (value: string) => Promise<void>;
+  deleteValue: () => Promise<void>;
+};
+
+export type Files = {
+  /** Copies a JPEG out of the purgeable cache, under a name that stays valid across app updates. */
+  savePhoto: (name: string, sourceUri: string) => Promise<void>;
+  getPhotoUri: (name: string) => Promise<string>;
+  /** Returns a multipart body with the photo in the field `file`. */
+  createPhotoForm: (name: string) => Promise<FormData>;
+  deletePhoto: (name: string) => Promise<void>;
+  readText: (uri: string) => Promise<string>;
+  /** Deletes photos, exports and the pickers' copies. */
+  deleteAllFiles: () => Promise<void>;
+};
+
+export type SharedFile = { name: string; mimeType: string; content: string };
+
+export type Sharing = {
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+};
+
+/** What differs between a phone, the browser preview and a test. Each entry constructs it. */
+export type Services = {
+  apiUrl: string;
+  databases: Databases;
+  tokenStorage: TokenStorage;
+  reminderNotifier: ReminderNotifier;
+  files: Files;
+  sharing: Sharing;
+};

@@ -1,0 +1,19 @@
+import type { ReminderNotifier, ScheduledReminder } from '@/services/reminder-notifier';
+
+export class RecordingNotifier implements ReminderNotifier {
+  /** What the member answers to the system prompt. */
+  promptAnswer = true;
+  promptCount = 0;
+  isGranted = false;
+  readonly scheduledReminders = new Map<string, ScheduledReminder>();
+
+  requestPermission = async () => {
+    this.promptCount += 1;
+    this.isGranted = this.promptAnswer;
+    return this.isGranted;
+  };
+  hasPermission = async () => this.isGranted;
+  schedule = async (reminder: ScheduledReminder) => void this.scheduledReminders.set(reminder.id, reminder);
+  cancel = async (id: string) => void this.scheduledReminders.delete(id);
+  cancelAll = async () => this.scheduledReminders.clear();
+}

@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import checkIn from '@assets/images/empty/check-in.webp';
+import offline from '@assets/images/empty/offline.webp';
+import pantry from '@assets/images/empty/pantry.webp';
+import plan from '@assets/images/empty/plan.webp';
+import progress from '@assets/images/empty/progress.webp';
+import recipes from '@assets/images/empty/recipes.webp';
+import shopping from '@assets/images/empty/shopping.webp';
+import workout from '@assets/images/empty/workout.webp';
+import { Text } from './text';
+
+const ILLUSTRATIONS = { checkIn, offline, pantry, plan, progress, recipes, shopping, workout };
+
+type Props = PropsWithChildren<{ illustration: keyof typeof ILLUSTRATIONS; title: string; message: string }>;
+
+/** `children` are the actions that fill the screen. */
+export function EmptyState({ illustration, title, message, children }: Props) {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.container}>
+      <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height: height * 0.19 }} />
+      <Text role="heading" variant="headingSmall" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 12 },
+  actions: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', gap: 8, marginTop: 8 },
+});

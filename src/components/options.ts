@@ -1,0 +1,8 @@
+export type Option<Value> = { value: Value; label: string };
+
+export function buildOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>
+): Option<Value>[] {
+  return values.map((value) => ({ value, label: labels[value] }));
+}

@@ -1,0 +1,113 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import X from 'lucide-react-native/icons/x';
+import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { GUTTER, RADIUS } from '@/constants/layout';
+import { useColors } from '@/hooks/use-colors';
+import { OpenedSheetContext } from './use-sheet';
+
+export type SheetProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  /** Stays under the title while the content scrolls, such as a search field. */
+  header?: ReactNode;
+  /** Stays at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the full height instead of the content's, for results that change while typing. */
+  isTall?: boolean;
+  /** Replaces the default dismissal by swipe, back button and close button. */
+  onDismissRequest?: () => void;
+}>;
+
+/** The root of every element that `useSheet` opens. */
+export function Sheet({ title, subtitle, header, footer, isTall, onDismissRequest, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sheetRef = useRef<TrueSheet>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const openedSheet = use(OpenedSheetContext);
+  const isClosing = openedSheet?.isClosing;
+
+  useEffect(() => {
+    if (isClosing) void sheetRef.current?.dismiss();
+  }, [isClosing]);
+
+  const headerElement = (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon={X}
+          label="Close"
+          color="textSecondary"
+          onPress={onDismissRequest ?? (() => sheetRef.current?.dismiss())}
+        />
+      </View>
+      {header}
+    </View>
+  );
+  const footerElement = (
+    <View
+      style={[
+        styles.footer,
+        { paddingBottom: insets.bottom + 12, backgroundColor: colors.background },
+        isClosing && styles.inert,
+      ]}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      initialDetentIndex={0}
+      detents={[isTall ? 1 : 'auto']}
+      maxContentHeight={height - insets.top - 12}
+      insetAdjustment="never"
+      cornerRadius={RADIUS.sheet}
+      backgroundColor={colors.background}
+      grabberOptions={{ width: 56, height: 4, topMargin: 10, color: colors.borderMuted, adaptive: false }}
+      accessibilityOptions={{ paneTitle: title }}
+      dismissible={!onDismissRequest}
+      onDismissAttempt={onDismissRequest}
+      onDidDismiss={openedSheet?.handleDismissed}
+      scrollableRef={scrollRef}
+      header={headerElement}
+      footer={footer ? footerElement : undefined}
+      footerOptions={{ position: 'absolute', keyboardOffset: -insets.bottom }}
+    >
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        style={isClosing && styles.inert}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? 8 : insets.bottom + 16 }]}
+      >
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 24, paddingBottom: 12 },
+  titleRow: { flexDirection: 'row', marginRight: -10 },
+  title: { flex: 1, justifyContent: 'center' },
+  content: { gap: 16, paddingHorizontal: GUTTER },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 12 },
+  // A second tap during the closing animation must not repeat the action.
+  inert: { pointerEvents: 'none' },
+});

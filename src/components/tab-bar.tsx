@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type Tab = { name: string; label: string; icon: LucideIcon };
+
+type Props = { tabs: Tab[]; selectedIndex: number; onSelect: (name: string) => void };
+
+export function TabBar({ tabs, selectedIndex, onSelect }: Props) {
+  const styles = useStyles();
+  const offsets = useBottomOffsets();
+  const pillIndex = useDerivedValue(() => withSpring(selectedIndex, { duration: 250, dampingRatio: 0.85 }));
+  const pillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${pillIndex.get() * 100}%` }] }));
+
+  return (
+    <View style={[styles.capsule, { bottom: offsets.tabBar }]}>
+      <View role="tablist" style={styles.tabs}>
+        <Animated.View style={[styles.pill, { width: `${100 / tabs.length}%` }, pillStyle]} />
+        {tabs.map((tab, index) => {
+          const isSelected = index === selectedIndex;
+          const color = isSelected ? 'onPrimary' : 'onTabBar';
+          return (
+            <Touchable
+              key={tab.name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(tab.name)}
+              style={styles.tab}
+            >
+              <Icon icon={tab.icon} size={22} color={color} />
+              <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.15}>
+                {tab.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  capsule: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    height: TAB_BAR_HEIGHT,
+    padding: 5,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.tabBar,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  pill: {
+    position: 'absolute',
+    height: '100%',
+    borderRadius: RADIUS.full,
+    borderWidth: 2,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primary,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
+}));

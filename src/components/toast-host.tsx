@@ -1,0 +1,65 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
+import { useAtom } from 'jotai';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { toastAtom } from '@/hooks/use-toast';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const TOAST_DURATION_MS = 6000;
+
+export function ToastHost() {
+  const styles = useStyles();
+  const offsets = useBottomOffsets();
+  const [toast, setToast] = useAtom(toastAtom);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  if (!toast) return null;
+  return (
+    <TrueSheetOverlay>
+      <Animated.View role="status" entering={FadeIn.duration(120)} style={[styles.toast, { bottom: offsets.content }]}>
+        <Text variant="bodySmall" weight="bold" color="onTabBar" numberOfLines={3} style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text weight="black" color="primary">
+              {toast.action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </TrueSheetOverlay>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.tabBar,
+  },
+  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 16 },
+}));

@@ -1,0 +1,39 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { formatDateRange } from '@/domain/date-format';
+import { useSelectedWeek } from '@/hooks/use-selected-week';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export function WeekPager() {
+  const { week, isCurrentWeek, shiftWeek, selectDate } = useSelectedWeek();
+  const title = (
+    <Text role="heading" variant="bodyLarge" weight="black" align="center">
+      {formatDateRange(week)}
+    </Text>
+  );
+
+  return (
+    <View style={styles.pager}>
+      <IconButton icon={ChevronLeft} label="Previous week" onPress={() => shiftWeek(-1)} />
+      {isCurrentWeek ? (
+        <View style={styles.title}>{title}</View>
+      ) : (
+        <Touchable onPress={() => selectDate(null)} style={styles.title}>
+          {title}
+          <Text variant="caption" weight="bold" color="mealAccent" align="center">
+            Back to this week
+          </Text>
+        </Touchable>
+      )}
+      <IconButton icon={ChevronRight} label="Next week" onPress={() => shiftWeek(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', paddingHorizontal: 10 },
+  title: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,1 @@
+export { MealsScreen as default } from '@/features/meal-plan/meals-screen';

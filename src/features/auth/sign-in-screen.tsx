@@ -1,0 +1,20 @@
+import { logIn } from '@/api/auth';
+import { usePublicClient } from '@/api/client';
+import { StackScreen } from '@/components/screens/stack-screen';
+import { CredentialsForm } from './credentials-form';
+import { useSession } from './session-provider';
+
+export function SignInScreen() {
+  const client = usePublicClient();
+  const { startSession } = useSession();
+
+  return (
+    <StackScreen title="Welcome back">
+      <CredentialsForm
+        introduction="Everything is where you left it."
+        submitLabel="Sign in"
+        onSubmit={async (credentials) => startSession(await logIn(client, credentials))}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Text } from '@/components/text';
+
+export function MedicalNote() {
+  return (
+    <Text variant="bodySmall" color="textSecondary" align="center">
+      Evenweek is wellness planning, not medical advice.
+    </Text>
+  );
+}

@@ -1,0 +1,10 @@
+import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/api/catalog';
+
+/** Runs what has to continue on every screen while a member is signed in. */
+export function BackgroundTasks(): null {
+  // The catalog is cached before it is first needed, which may be offline.
+  useCatalogRecipes();
+  useCatalogIngredients();
+  useCatalogPrograms();
+  return null;
+}

@@ -1,0 +1,5 @@
+import { registerApp } from '@/register-app';
+import { createPreviewServices } from './stand-ins/preview-services';
+import './preview.css';
+
+registerApp(createPreviewServices());

@@ -1,0 +1,52 @@
+import { desc, eq, inArray } from 'drizzle-orm';
+import { groupBy } from 'remeda';
+import type { Database } from '@/database/database';
+import { findRecords } from '@/database/record-tables';
+import type { RecordWriter } from '@/database/record-writer';
+import { setEntries, workoutSessions } from '@/database/schema/training';
+import type { WorkoutSession } from '@/domain/records';
+import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
+
+async function attachSets(database: Database, sessions: WorkoutSession[]): Promise<Workout[]> {
+  if (sessions.length === 0) return [];
+  const sessionIds = sessions.map((session) => session.id);
+  const sets = await database
+    .select()
+    .from(setEntries)
+    .where(inArray(setEntries.sessionId, sessionIds))
+    .orderBy(setEntries.order, setEntries.completedAt);
+  const setsBySessionId = groupBy(sets, (set) => set.sessionId);
+  return sessions.map((session) => ({ session, sets: setsBySessionId[session.id] ?? [] }));
+}
+
+export async function findWorkout(database: Database, sessionId: string): Promise<Workout | null> {
+  const [workout] = await attachSets(database, await findRecords(database, 'workoutSession', [sessionId]));
+  return workout ?? null;
+}
+
+/** Returns the workouts in progress, newest first. Two phones that were offline can each have started one. */
+export async function listOpenWorkouts(database: Database): Promise<Workout[]> {
+  const sessions = await database
+    .select()
+    .from(workoutSessions)
+    .where(eq(workoutSessions.status, 'in_progress'))
+    .orderBy(desc(workoutSessions.date), desc(workoutSessions.startedAt));
+  return attachSets(database, sessions);
+}
+
+/** Stores `session`, new or existing, as saved. The caller sets its `endedAt`. */
+export async function saveWorkoutSession(writer: RecordWriter, session: WorkoutSession): Promise<void> {
+  const savedSession: WorkoutSession = { ...session, status: 'saved' };
+  await writer.saveRecord('workoutSession', savedSession);
+}
+
+/** Saves a session that is in progress. A second call changes nothing. */
+export async function finishWorkoutSession(writer: RecordWriter, sessionId: string, now: number): Promise<void> {
+  const workout = await findWorkout(writer.database, sessionId);
+  if (workout?.session.status !== 'in_progress') return;
+  await saveWorkoutSession(writer, { ...workout.session, endedAt: selectEndedAt(workout, now) });
+}
+
+export async function discardWorkoutSession(writer: RecordWriter, sessionId: string): Promise<void> {
+  await writer.updateRecord('workoutSession', sessionId, { status: 'discarded' });
+}

@@ -1,0 +1,53 @@
+import type { LocalDate } from '@/domain/dates';
+import type { SetEntry, WorkoutSession } from '@/domain/records';
+
+const IDLE_TIMEOUT_MS = 2 * 60 * 60_000;
+
+/** A session with its saved sets. */
+export type Workout = { session: WorkoutSession; sets: SetEntry[] };
+
+/** What a session starts from: nothing, a program day or a previous session. */
+export type WorkoutTemplate = Pick<
+  WorkoutSession,
+  'name' | 'kind' | 'plannedExercises' | 'variant' | 'enrollmentId' | 'programDayRef'
+>;
+
+export function buildWorkoutSession(
+  { name, kind, plannedExercises, variant, enrollmentId, programDayRef }: WorkoutTemplate,
+  start: { id: string; date: LocalDate; startedAt: number }
+): WorkoutSession {
+  return {
+    ...start,
+    name,
+    kind,
+    plannedExercises,
+    variant,
+    enrollmentId,
+    programDayRef,
+    endedAt: null,
+    status: 'in_progress',
+  };
+}
+
+export function isSameProgramDay(first: WorkoutTemplate, second: WorkoutTemplate): boolean {
+  return (
+    first.enrollmentId !== null &&
+    first.enrollmentId === second.enrollmentId &&
+    first.programDayRef?.week === second.programDayRef?.week &&
+    first.programDayRef?.day === second.programDayRef?.day
+  );
+}
+
+function getLastActivityAt({ session, sets }: Workout): number {
+  return Math.max(session.startedAt, ...sets.map((set) => set.completedAt));
+}
+
+/** Whether an open workout has gone without a set for hours. */
+export function isWorkoutIdle(workout: Workout, now: number): boolean {
+  return now - getLastActivityAt(workout) >= IDLE_TIMEOUT_MS;
+}
+
+/** A workout that is saved hours late ends at its last set. */
+export function selectEndedAt(workout: Workout, now: number): number {
+  return isWorkoutIdle(workout, now) ? getLastActivityAt(workout) : Math.max(now, workout.session.startedAt);
+}

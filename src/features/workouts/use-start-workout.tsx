@@ -1,0 +1,51 @@
+import { useSheet } from '@/components/sheets/use-sheet';
+import { createRecordId } from '@/database/record-id';
+import {
+  discardWorkoutSession,
+  finishWorkoutSession,
+  listOpenWorkouts,
+} from '@/database/repositories/workout-sessions';
+import {
+  buildWorkoutSession,
+  isSameProgramDay,
+  type Workout,
+  type WorkoutTemplate,
+} from '@/domain/training/workout-sessions';
+import { useAccount } from '@/hooks/use-account';
+import { useToday } from '@/hooks/use-today';
+import { useWrite } from '@/hooks/use-write';
+import { navigateToWorkout } from './navigate-to-workout';
+import { OpenWorkoutSheet, type OpenWorkoutChoice } from './open-workout-sheet';
+
+/** Returns the function that starts a session and opens it, after dealing with one that is already in progress. */
+export function useStartWorkout(): (template: WorkoutTemplate) => Promise<void> {
+  const { store } = useAccount();
+  const today = useToday();
+  const openSheet = useSheet();
+  const write = useWrite();
+
+  async function resolveOpenWorkout(
+    { session, sets }: Workout,
+    template: WorkoutTemplate
+  ): Promise<OpenWorkoutChoice | undefined> {
+    if (isSameProgramDay(session, template) && session.variant === template.variant) return 'resume';
+    if (session.plannedExercises.length === 0 && sets.length === 0) return 'discard';
+    return openSheet<OpenWorkoutChoice>((close) => <OpenWorkoutSheet workoutName={session.name} onChoose={close} />);
+  }
+
+  return async (template) => {
+    const [openWorkout] = await listOpenWorkouts(store.database);
+    const choice = openWorkout && (await resolveOpenWorkout(openWorkout, template));
+    if (openWorkout && choice === undefined) return;
+    if (openWorkout && choice === 'resume') return navigateToWorkout(openWorkout.session);
+
+    const session = buildWorkoutSession(template, { id: createRecordId(), date: today, startedAt: Date.now() });
+    const isStored = await write(async (writer) => {
+      if (openWorkout && choice === 'save')
+        await finishWorkoutSession(writer, openWorkout.session.id, session.startedAt);
+      if (openWorkout && choice === 'discard') await discardWorkoutSession(writer, openWorkout.session.id);
+      await writer.saveRecord('workoutSession', session);
+    });
+    if (isStored) navigateToWorkout(session);
+  };
+}

@@ -2,13 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { formatDateRange } from '@/domain/date-format';
-import { useSelectedWeek } from '@/hooks/use-selected-week';
+import { useSelectedWeek, type SelectedWeek } from '@/hooks/use-selected-week';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** Pages the week that the plan and the shopping list share. */
 export function WeekPager() {
-  const { week, isCurrentWeek, shiftWeek, selectDate } = useSelectedWeek();
+  const selectedWeek = useSelectedWeek();
+  return <ControlledWeekPager {...selectedWeek} />;
+}
+
+export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate }: SelectedWeek) {
   const title = (
     <Text role="heading" variant="bodyLarge" weight="black" align="center">
       {formatDateRange(week)}

@@ -6,7 +6,7 @@ import { useToday } from './use-today';
 // A selection lasts for the day on which it was made, so the app never reopens on a forgotten week.
 const selectionAtom = atom<{ date: LocalDate; selectedOn: LocalDate } | null>(null);
 
-type SelectedWeek = {
+export type SelectedWeek = {
   week: DateRange;
   isCurrentWeek: boolean;
   shiftWeek: (weekCount: number) => void;

@@ -1,8 +1,22 @@
 import { and, between, eq, inArray, or } from 'drizzle-orm';
+import { omit } from 'remeda';
+import type { Recipe, Substitution } from '@/api/generated/schema';
 import type { Database } from '@/database/database';
+import { createRecordId } from '@/database/record-id';
+import { findRecord } from '@/database/record-tables';
+import type { RecordWriter } from '@/database/record-writer';
 import { ownRecipes, planEntries } from '@/database/schema/meals';
 import { isInRange, type DateRange } from '@/domain/dates';
-import { buildMeals, compareCells, type Meal } from '@/domain/meal-plan/meals';
+import {
+  buildMeals,
+  buildPlanEntry,
+  compareCells,
+  detachLeftovers,
+  type Meal,
+  type PlanCell,
+} from '@/domain/meal-plan/meals';
+import { normaliseName } from '@/domain/names';
+import type { PlanEntry } from '@/domain/records';
 
 /**
  * Returns the meals of `range` by date and slot. A planned entry of an own recipe has the current recipe in
@@ -24,4 +38,75 @@ export async function listMeals(database: Database, range: DateRange): Promise<M
   return buildMeals(entries)
     .filter((meal) => isInRange(meal.date, range))
     .sort((first, second) => compareCells(first, second) || first.id.localeCompare(second.id));
+}
+
+/** A null `recipe` adds a free-text meal, named by `note`. */
+export async function addPlanEntry(
+  writer: RecordWriter,
+  fields: PlanCell & { recipe: Recipe | null; servings: number; note?: string }
+): Promise<void> {
+  await writer.saveRecord('planEntry', buildPlanEntry({ ...fields, id: createRecordId() }));
+}
+
+export async function movePlanEntry(writer: RecordWriter, entryId: string, { date, slot }: PlanCell): Promise<void> {
+  await writer.updateRecord('planEntry', entryId, { date, slot });
+}
+
+/** Clears the substitutions and leftover links. Leaves a cooked entry alone, because its deductions are spent. */
+export async function swapPlanEntryRecipe(writer: RecordWriter, entryId: string, recipe: Recipe): Promise<void> {
+  const entry = await findRecord(writer.database, 'planEntry', entryId);
+  if (!entry || entry.status === 'done') return;
+  // The note of a free-text meal is its name.
+  const note = entry.recipeId === null ? '' : entry.note;
+  await detachLinkedEntries(writer, entry);
+  await writer.saveRecord('planEntry', buildPlanEntry({ ...entry, recipe, note }));
+}
+
+export async function deletePlanEntry(writer: RecordWriter, entryId: string): Promise<void> {
+  const entry = await findRecord(writer.database, 'planEntry', entryId);
+  if (!entry) return;
+  await detachLinkedEntries(writer, entry);
+  await writer.deleteRecords('planEntry', [entryId]);
+}
+
+async function detachLinkedEntries(writer: RecordWriter, source: PlanEntry): Promise<void> {
+  const linkedEntries = await writer.database
+    .select()
+    .from(planEntries)
+    .where(eq(planEntries.sourceEntryId, source.id));
+  const detachedEntries = linkedEntries.map((entry) => detachLeftovers(entry, source));
+  await writer.saveRecords('planEntry', detachedEntries);
+}
+
+export async function addLeftovers(
+  writer: RecordWriter,
+  sourceEntryId: string,
+  fields: PlanCell & { servings: number }
+): Promise<void> {
+  const source = await findRecord(writer.database, 'planEntry', sourceEntryId);
+  if (!source) return;
+  // A source that once was leftovers keeps an inactive link, and links do not chain.
+  if (source.sourceEntryId !== null) await writer.saveRecord('planEntry', { ...source, sourceEntryId: null });
+  const entry = buildPlanEntry({ ...fields, id: createRecordId(), recipe: source.recipeSnapshot });
+  await writer.saveRecord('planEntry', { ...entry, sourceEntryId });
+}
+
+/** A null `substitution` leaves the ingredient out. */
+export async function saveSubstitution(
+  writer: RecordWriter,
+  entryId: string,
+  ingredientName: string,
+  substitution: Substitution | null
+): Promise<void> {
+  const entry = await findRecord(writer.database, 'planEntry', entryId);
+  if (!entry) return;
+  const substitutions = { ...entry.substitutions, [normaliseName(ingredientName)]: substitution };
+  await writer.saveRecord('planEntry', { ...entry, substitutions });
+}
+
+export async function deleteSubstitution(writer: RecordWriter, entryId: string, ingredientName: string): Promise<void> {
+  const entry = await findRecord(writer.database, 'planEntry', entryId);
+  if (!entry) return;
+  const substitutions = omit(entry.substitutions, [normaliseName(ingredientName)]);
+  await writer.saveRecord('planEntry', { ...entry, substitutions });
 }

@@ -61,7 +61,16 @@ export function isInLeftoverRange(source: PlanCell, target: PlanCell): boolean {
 
 function isLeftoversOf(entry: PlanEntry, source: PlanEntry): boolean {
   if (entry.sourceEntryId !== source.id || entry.recipeId !== source.recipeId) return false;
-  return source.status === 'done' || (source.status === 'planned' && isInLeftoverRange(source, entry));
+  const isCooked = source.status === 'done' || source.id === entry.id;
+  // Links do not chain: a source that can turn out to be leftovers itself would cook for nobody.
+  const isToBeCooked = source.status === 'planned' && source.sourceEntryId === null;
+  return isCooked || (isToBeCooked && isInLeftoverRange(source, entry));
+}
+
+/** Returns `entry` without its link to `source`. Food that is already cooked stays leftovers, as its own source. */
+export function detachLeftovers(entry: PlanEntry, source: PlanEntry): PlanEntry {
+  const isCooked = source.status === 'done' && isLeftoversOf(entry, source);
+  return { ...entry, sourceEntryId: isCooked ? entry.id : null };
 }
 
 /**

@@ -9,7 +9,13 @@ export function listPantryItems(database: Database): Promise<PantryItem[]> {
   return database.select().from(pantryItems).orderBy(pantryItems.id);
 }
 
-export async function addPantryItem(writer: RecordWriter, fields: Omit<PantryItem, 'id'>): Promise<void> {
-  const storedItems = await listPantryItems(writer.database);
-  await writer.saveRecord('pantryItem', mergePantryItem(storedItems, { ...fields, id: createRecordId() }));
+export async function addPantryItems(writer: RecordWriter, additions: Omit<PantryItem, 'id'>[]): Promise<void> {
+  const itemsById = new Map((await listPantryItems(writer.database)).map((item) => [item.id, item]));
+  const changedItemsById = new Map<string, PantryItem>();
+  for (const addition of additions) {
+    const item = mergePantryItem([...itemsById.values()], { ...addition, id: createRecordId() });
+    itemsById.set(item.id, item);
+    changedItemsById.set(item.id, item);
+  }
+  await writer.saveRecords('pantryItem', [...changedItemsById.values()]);
 }

@@ -1,5 +1,5 @@
 import { useSheet } from '@/components/sheets/use-sheet';
-import { addPantryItem } from '@/database/repositories/pantry-items';
+import { addPantryItems } from '@/database/repositories/pantry-items';
 import { capitaliseName } from '@/domain/names';
 import type { PantryItem } from '@/domain/records';
 import { IngredientSheet } from '@/features/ingredients/ingredient-sheet';
@@ -18,7 +18,7 @@ export function usePantrySheets(): PantrySheets {
       <IngredientSheet
         title="Add to pantry"
         subtitle={QUANTITY_HINT}
-        onSave={(fields) => write((writer) => addPantryItem(writer, fields))}
+        onSave={(fields) => write((writer) => addPantryItems(writer, [fields]))}
         onClose={close}
       />
     ));

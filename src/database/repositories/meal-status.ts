@@ -1,0 +1,74 @@
+import type { Deduction, Unit } from '@/api/generated/schema';
+import type { Database } from '@/database/database';
+import { findRecord, findRecords } from '@/database/record-tables';
+import type { RecordWriter } from '@/database/record-writer';
+import { getWeekRange } from '@/domain/dates';
+import type { Meal } from '@/domain/meal-plan/meals';
+import type { PlanEntry } from '@/domain/records';
+import { QTY_TOLERANCE } from '@/domain/shopping/coverage';
+import { calculateDeductions, sumDeductions } from '@/domain/shopping/deductions';
+import { listPantryItems } from './pantry-items';
+import { listMeals } from './plan-entries';
+import { listShoppingItems } from './shopping-items';
+
+/** `weekStart` is the profile's weekday, which decides the week whose checks the meal uses. */
+type StatusChange = { entryId: string; status: PlanEntry['status']; weekStart: number };
+
+export async function findMeal(database: Database, entryId: string): Promise<Meal | null> {
+  const entry = await findRecord(database, 'planEntry', entryId);
+  if (!entry) return null;
+  const meals = await listMeals(database, { startDate: entry.date, endDate: entry.date });
+  return meals.find(({ id }) => id === entryId) ?? null;
+}
+
+/** Subtracts `deductions` from their records when `sign` is -1, and returns them when it is 1. */
+async function adjustStock(writer: RecordWriter, deductions: Deduction[], sign: 1 | -1): Promise<void> {
+  const recordIds = deductions.map(({ recordId }) => recordId);
+  const pantryItems = await findRecords(writer.database, 'pantryItem', recordIds);
+  const shoppingItems = await findRecords(writer.database, 'shoppingItem', recordIds);
+
+  function adjustQty(id: string, qty: number, unit: Unit): number {
+    const adjustedQty = qty + sign * sumDeductions(deductions, id, unit);
+    return adjustedQty < QTY_TOLERANCE ? 0 : adjustedQty;
+  }
+
+  await writer.saveRecords(
+    'pantryItem',
+    pantryItems.map((item) => ({
+      ...item,
+      qty: item.qty === null ? null : adjustQty(item.id, item.qty, item.unit ?? 'piece'),
+    }))
+  );
+  await writer.saveRecords(
+    'shoppingItem',
+    shoppingItems
+      // An unchecked manual item was not bought after all. An unchecked plan line was moved to the pantry.
+      .filter((item) => item.checked || item.source === 'plan')
+      .map((item) => ({ ...item, checked: true, checkedQty: adjustQty(item.id, item.checkedQty, item.unit) }))
+  );
+}
+
+async function completeMeal(writer: RecordWriter, entryId: string, weekStart: number): Promise<void> {
+  const meal = await findMeal(writer.database, entryId);
+  if (!meal) return;
+
+  const pantryItems = await listPantryItems(writer.database);
+  const shoppingItems = await listShoppingItems(writer.database, getWeekRange(meal.date, weekStart).startDate);
+  const deductions = calculateDeductions(meal, pantryItems, shoppingItems);
+  await adjustStock(writer, deductions, -1);
+  await writer.updateRecord('planEntry', entryId, { status: 'done', deductions, recipeSnapshot: meal.recipeSnapshot });
+}
+
+/** Becoming `done` deducts the meal's ingredients and refreshes its snapshot. Leaving `done` returns them. */
+export async function setMealStatus(writer: RecordWriter, { entryId, status, weekStart }: StatusChange): Promise<void> {
+  const entry = await findRecord(writer.database, 'planEntry', entryId);
+  if (!entry || entry.status === status) return;
+
+  // Every change passes through `planned`, in which an entry reads its current recipe and counts its leftovers.
+  if (entry.status !== 'planned') {
+    await adjustStock(writer, entry.deductions, 1);
+    await writer.updateRecord('planEntry', entryId, { status: 'planned', deductions: [] });
+  }
+  if (status === 'done') await completeMeal(writer, entryId, weekStart);
+  else if (status !== 'planned') await writer.updateRecord('planEntry', entryId, { status });
+}

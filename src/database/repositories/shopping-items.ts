@@ -1,0 +1,84 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '@/database/database';
+import { createRecordId } from '@/database/record-id';
+import { findRecord } from '@/database/record-tables';
+import type { RecordWriter } from '@/database/record-writer';
+import { shoppingItems } from '@/database/schema/meals';
+import { getWeekRange, shiftDate, type LocalDate } from '@/domain/dates';
+import type { ShoppingItem } from '@/domain/records';
+import { listCheckedStock } from '@/domain/shopping/checked-items';
+import { getLineKey, type ShoppingLine } from '@/domain/shopping/shopping-list';
+import { addPantryItems } from './pantry-items';
+
+const DAYS_TO_MIDWEEK = 3;
+const UNCHECKED = { checked: false, checkedQty: 0 };
+
+export type ManualItemFields = Pick<ShoppingItem, 'name' | 'qty' | 'unit' | 'aisle'>;
+
+export function listShoppingItems(database: Database, weekStart: LocalDate): Promise<ShoppingItem[]> {
+  return database.select().from(shoppingItems).where(eq(shoppingItems.weekStart, weekStart)).orderBy(shoppingItems.id);
+}
+
+async function listItemsOfLines(database: Database, weekStart: LocalDate, lines: ShoppingLine[]) {
+  const keys = new Set(lines.map(({ key }) => key));
+  return (await listShoppingItems(database, weekStart)).filter((item) => keys.has(getLineKey(item)));
+}
+
+export function addManualItem(writer: RecordWriter, weekStart: LocalDate, fields: ManualItemFields): Promise<void> {
+  const id = createRecordId();
+  return writer.saveRecord('shoppingItem', { ...fields, ...UNCHECKED, id, weekStart, source: 'manual' });
+}
+
+export async function updateManualItem(writer: RecordWriter, id: string, fields: ManualItemFields): Promise<void> {
+  const item = await findRecord(writer.database, 'shoppingItem', id);
+  if (item) await writer.saveRecord('shoppingItem', { ...item, ...fields, checkedQty: item.checked ? fields.qty : 0 });
+}
+
+/** Stores the shortfall that `line` shows as bought. On a checked line, this takes in its `extraQty`. */
+export async function checkLine(writer: RecordWriter, weekStart: LocalDate, line: ShoppingLine): Promise<void> {
+  const { key, name, qty, unit, aisle, source } = line;
+  const check = { checked: true, checkedQty: line.shortfallQty };
+  if (source === 'manual') return writer.updateRecord('shoppingItem', key, check);
+
+  const [storedCheck] = await listItemsOfLines(writer.database, weekStart, [line]);
+  // Two phones that check the same line derive the same id.
+  const id = storedCheck?.id ?? `${weekStart}:${key}`;
+  await writer.saveRecord('shoppingItem', { id, weekStart, name, qty, unit, aisle, source, ...check });
+}
+
+export async function uncheckLine(writer: RecordWriter, weekStart: LocalDate, line: ShoppingLine): Promise<void> {
+  if (line.source === 'manual') return writer.updateRecord('shoppingItem', line.key, UNCHECKED);
+
+  const checkIds = (await listItemsOfLines(writer.database, weekStart, [line])).map(({ id }) => id);
+  await writer.deleteRecords('shoppingItem', checkIds);
+}
+
+export async function moveLinesToPantry(
+  writer: RecordWriter,
+  weekStart: LocalDate,
+  lines: ShoppingLine[]
+): Promise<void> {
+  const checkedItems = (await listItemsOfLines(writer.database, weekStart, lines)).filter(({ checked }) => checked);
+  const manualIds = checkedItems.filter(({ source }) => source === 'manual').map(({ id }) => id);
+  // A cleared check is kept, so that reopening a meal can return what the meal deducted from it.
+  const clearedChecks = checkedItems
+    .filter(({ source }) => source === 'plan')
+    .map((check) => ({ ...check, ...UNCHECKED }));
+
+  await addPantryItems(writer, listCheckedStock(checkedItems));
+  await writer.deleteRecords('shoppingItem', manualIds);
+  await writer.saveRecords('shoppingItem', clearedChecks);
+}
+
+/**
+ * Moves every item to the week that begins on the weekday `weekStart` and overlaps its own week most. Ids stay as they
+ * are, because deductions refer to them.
+ */
+export async function moveShoppingItemsToWeekStart(writer: RecordWriter, weekStart: number): Promise<void> {
+  const items = await writer.database.select().from(shoppingItems);
+  const movedItems = items.flatMap((item) => {
+    const { startDate } = getWeekRange(shiftDate(item.weekStart, DAYS_TO_MIDWEEK), weekStart);
+    return startDate === item.weekStart ? [] : [{ ...item, weekStart: startDate }];
+  });
+  await writer.saveRecords('shoppingItem', movedItems);
+}

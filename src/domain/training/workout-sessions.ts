@@ -51,3 +51,12 @@ export function isWorkoutIdle(workout: Workout, now: number): boolean {
 export function selectEndedAt(workout: Workout, now: number): number {
   return isWorkoutIdle(workout, now) ? getLastActivityAt(workout) : Math.max(now, workout.session.startedAt);
 }
+
+export const BLANK_WORKOUT: WorkoutTemplate = {
+  name: 'Workout',
+  kind: 'strength',
+  plannedExercises: [],
+  variant: 'full',
+  enrollmentId: null,
+  programDayRef: null,
+};

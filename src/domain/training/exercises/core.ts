@@ -1,0 +1,88 @@
+import type { Exercise } from './exercise';
+
+export const CORE_EXERCISES: Exercise[] = [
+  {
+    name: 'Plank',
+    measureType: 'duration',
+    equipment: 'none',
+    cue: 'Make one line from head to heels and keep breathing.',
+  },
+  {
+    name: 'Side plank',
+    measureType: 'duration',
+    equipment: 'none',
+    cue: 'Put your elbow under your shoulder and lift your hips.',
+  },
+  { name: 'Hollow hold', measureType: 'duration', equipment: 'none', cue: 'Press your lower back into the floor.' },
+  {
+    name: 'Dead bug',
+    measureType: 'reps',
+    equipment: 'none',
+    cue: 'Lower the opposite arm and leg with your back flat.',
+  },
+  {
+    name: 'Bird dog',
+    measureType: 'reps',
+    equipment: 'none',
+    cue: 'Reach the opposite arm and leg with your hips level.',
+  },
+  { name: 'Crunch', measureType: 'reps', equipment: 'none', cue: 'Curl your ribs towards your hips.' },
+  { name: 'Bicycle crunch', measureType: 'reps', equipment: 'none', cue: 'Turn slowly from your ribs, not your neck.' },
+  {
+    name: 'Reverse crunch',
+    measureType: 'reps',
+    equipment: 'none',
+    cue: 'Roll your hips off the floor without swinging.',
+  },
+  { name: 'Sit-up', measureType: 'reps', equipment: 'none', cue: 'Roll up smoothly and lower slowly.' },
+  {
+    name: 'Russian twist',
+    measureType: 'reps',
+    equipment: 'none',
+    cue: 'Lean back and turn your shoulders from side to side.',
+    aliases: ['Russian Twist (Bodyweight)'],
+  },
+  {
+    name: 'Lying leg raise',
+    measureType: 'reps',
+    equipment: 'none',
+    cue: 'Lower only as far as your back stays flat.',
+    aliases: ['Flat Leg Raise'],
+  },
+  { name: 'Mountain climber', measureType: 'reps', equipment: 'none', cue: 'Keep your shoulders over your hands.' },
+  {
+    name: 'Hanging knee raise',
+    measureType: 'reps',
+    equipment: 'other',
+    cue: 'Lift your knees to your chest without swinging.',
+  },
+  { name: 'Hanging leg raise', measureType: 'reps', equipment: 'other', cue: 'Curl your hips up at the top.' },
+  {
+    name: 'Ab wheel rollout',
+    measureType: 'reps',
+    equipment: 'other',
+    cue: 'Roll out only as far as your back stays flat.',
+    aliases: ['Ab Wheel'],
+  },
+  { name: 'Cable crunch', measureType: 'weight_reps', equipment: 'cable', cue: 'Hold your hips still and curl down.' },
+  {
+    name: 'Pallof press',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'Press straight out and resist the turn.',
+    aliases: ['Cable Core Palloff Press'],
+  },
+  {
+    name: 'Cable woodchop',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'Turn through your hips with long arms.',
+  },
+  {
+    name: 'Turkish get-up',
+    measureType: 'weight_reps',
+    equipment: 'kettlebell',
+    cue: 'Watch the weight and take one position at a time.',
+    aliases: ['Kettlebell Turkish Get Up'],
+  },
+];

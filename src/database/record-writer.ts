@@ -1,4 +1,5 @@
 import type { RecordOf, RecordType } from '@/domain/records';
+import { readLocalValue, saveLocalValue, type LocalValue } from './local-values';
 import { findRecord, findRecords, replaceRows } from './record-tables';
 import { markRecordsDirty } from './record-versions';
 import type { Store, Transaction } from './store';
@@ -9,6 +10,8 @@ export type RecordWriter = Transaction & {
   /** Merges `fields` into the stored record, so that a stale screen reverts no other field. Skips a deleted record. */
   updateRecord: <T extends RecordType>(type: T, id: string, fields: Partial<RecordOf<T>>) => Promise<void>;
   deleteRecords: (type: RecordType, ids: string[]) => Promise<void>;
+  /** Saves state that stays on this phone, and includes it in the operation's undo. */
+  saveLocalValue: <T>(localValue: LocalValue<T>, value: T) => Promise<void>;
 };
 
 export type WriteOperation = (writer: RecordWriter) => Promise<unknown>;
@@ -55,5 +58,10 @@ function createRecordWriter(transaction: Transaction, now: number, undoSteps: Wr
       if (record) await replaceRecords(type, [id], [{ ...record, ...fields }]);
     },
     deleteRecords: (type, ids) => replaceRecords(type, ids, []),
+    async saveLocalValue(localValue, value) {
+      const previousValue = await readLocalValue(database, localValue);
+      await saveLocalValue(transaction, localValue, value);
+      undoSteps.unshift((writer) => writer.saveLocalValue(localValue, previousValue));
+    },
   };
 }

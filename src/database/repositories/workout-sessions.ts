@@ -6,6 +6,7 @@ import type { RecordWriter } from '@/database/record-writer';
 import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { WorkoutSession } from '@/domain/records';
 import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
+import { advanceEnrollment } from './enrollments';
 
 async function attachSets(database: Database, sessions: WorkoutSession[]): Promise<Workout[]> {
   if (sessions.length === 0) return [];
@@ -38,6 +39,7 @@ export async function listOpenWorkouts(database: Database): Promise<Workout[]> {
 export async function saveWorkoutSession(writer: RecordWriter, session: WorkoutSession): Promise<void> {
   const savedSession: WorkoutSession = { ...session, status: 'saved' };
   await writer.saveRecord('workoutSession', savedSession);
+  await advanceEnrollment(writer, savedSession);
 }
 
 /** Saves a session that is in progress. A second call changes nothing. */

@@ -1,0 +1,69 @@
+import type { ProgramDay, ProgramDayRef } from '@/api/generated/schema';
+import type { LocalDate } from '@/domain/dates';
+import type { Enrollment } from '@/domain/records';
+import type { WorkoutTemplate } from '@/domain/training/workout-sessions';
+import { getCurrentDay, isSameDayRef } from './enrollments';
+import { getDueDate, isSkipped, type Schedule } from './schedule';
+import {
+  buildWorkoutVersion,
+  getDefaultAdaptation,
+  getVariant,
+  type Adaptation,
+  type TrainingPreferences,
+  type WorkoutVersion,
+} from './workout-versions';
+
+/** An active enrollment with the stored state that decides its next session. */
+export type ActiveProgram = {
+  enrollment: Enrollment;
+  schedule: Schedule;
+  hasSessionInProgress: boolean;
+  /** Applies only to the program day for which it was selected. */
+  selectedAdaptation: (Adaptation & ProgramDayRef) | null;
+};
+
+export type NextSession = {
+  enrollment: Enrollment;
+  schedule: Schedule;
+  programDay: ProgramDay;
+  version: WorkoutVersion;
+  dueDate: LocalDate;
+  /** `saved` and `skipped` describe today, and become `pending` tomorrow. */
+  status: 'pending' | 'in_progress' | 'saved' | 'skipped';
+};
+
+function getStatus({ schedule, hasSessionInProgress }: ActiveProgram, today: LocalDate): NextSession['status'] {
+  if (hasSessionInProgress) return 'in_progress';
+  if (schedule.savedDates.includes(today)) return 'saved';
+  return isSkipped(schedule, today) ? 'skipped' : 'pending';
+}
+
+export function buildNextSession(
+  activeProgram: ActiveProgram,
+  today: LocalDate,
+  preferences: TrainingPreferences
+): NextSession {
+  const { enrollment, schedule, selectedAdaptation } = activeProgram;
+  const programDay = getCurrentDay(enrollment);
+  const hasSelection = selectedAdaptation !== null && isSameDayRef(selectedAdaptation, programDay);
+  const adaptation = hasSelection ? selectedAdaptation : getDefaultAdaptation(preferences);
+  return {
+    enrollment,
+    schedule,
+    programDay,
+    version: buildWorkoutVersion(programDay, adaptation, preferences),
+    dueDate: getDueDate(schedule, today),
+    status: getStatus(activeProgram, today),
+  };
+}
+
+export function buildWorkoutTemplate({ enrollment, programDay, version }: NextSession): WorkoutTemplate {
+  return {
+    name: programDay.name,
+    kind: programDay.kind,
+    plannedExercises: version.exercises,
+    variant: getVariant(version),
+    enrollmentId: enrollment.id,
+    programDayRef: { week: programDay.week, day: programDay.day },
+  };
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { OfflineNotice } from '@/components/offline-notice';
+import { Section } from '@/components/section';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { formatProgramLength } from '@/domain/programs/program-format';
+import { EnrollmentProgress } from './enrollment-progress';
+import { ProgramCover } from './program-cover';
+import { usePrograms, type ProgramListing } from './use-programs';
+
+export function ProgramsSection() {
+  const { listings, isCatalogUnavailable, reloadCatalog } = usePrograms();
+  return (
+    <Section title="Programs">
+      <View style={styles.list}>
+        {!listings && (
+          <Skeleton style={styles.list}>
+            <SkeletonBlock height={170} />
+            <SkeletonBlock height={170} />
+          </Skeleton>
+        )}
+        {listings?.map((listing) => (
+          <ProgramCard key={listing.latestProgram.id} {...listing} />
+        ))}
+        {isCatalogUnavailable && <OfflineNotice onRetry={reloadCatalog} />}
+      </View>
+    </Section>
+  );
+}
+
+function ProgramCard({ latestProgram, enrollment }: ProgramListing) {
+  const program = enrollment?.programSnapshot ?? latestProgram;
+  return (
+    <Touchable onPress={() => router.navigate({ pathname: '/programs/[id]', params: { id: program.id } })}>
+      <Card>
+        <ProgramCover program={program} height={100} />
+        <View style={styles.body}>
+          <View style={styles.header}>
+            <View style={styles.title}>
+              <Text variant="headingSmall">{program.name}</Text>
+              <Text variant="bodySmall" color="textSecondary">
+                {formatProgramLength(program)}
+              </Text>
+            </View>
+            <Icon icon={ChevronRight} />
+          </View>
+          {enrollment && enrollment.status !== 'left' && <EnrollmentProgress enrollment={enrollment} />}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 12 },
+  body: { gap: 8, padding: 14 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
+});

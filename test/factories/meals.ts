@@ -1,6 +1,6 @@
 import type { Recipe, RecipeIngredient } from '@/api/generated/schema';
 import { buildMeals, buildPlanEntry, type Meal } from '@/domain/meal-plan/meals';
-import type { PantryItem, PlanEntry } from '@/domain/records';
+import type { PantryItem, PlanEntry, ShoppingItem } from '@/domain/records';
 import { createId } from './ids';
 
 export function createIngredient(overrides: Partial<RecipeIngredient> = {}): RecipeIngredient {
@@ -52,4 +52,20 @@ export function createMeal(overrides: PlanEntryOverrides = {}): Meal {
 
 export function createPantryItem(overrides: Partial<PantryItem> = {}): PantryItem {
   return { id: createId('pantry'), name: 'onion', qty: 1, unit: 'piece', aisle: 'produce', ...overrides };
+}
+
+/** Returns the check of a plan line, unless `overrides` say otherwise. */
+export function createShoppingItem(overrides: Partial<ShoppingItem> = {}): ShoppingItem {
+  return {
+    id: createId('shopping'),
+    weekStart: '2027-01-11',
+    name: 'onion',
+    qty: 1,
+    unit: 'piece',
+    aisle: 'produce',
+    source: 'plan',
+    checked: true,
+    checkedQty: 1,
+    ...overrides,
+  };
 }

@@ -4,11 +4,12 @@ import { createRecordId } from '@/database/record-id';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { shoppingItems } from '@/database/schema/meals';
-import { getWeekRange, shiftDate, type LocalDate } from '@/domain/dates';
+import { getWeekRange, shiftDate, type DateRange, type LocalDate } from '@/domain/dates';
 import type { ShoppingItem } from '@/domain/records';
 import { listCheckedStock } from '@/domain/shopping/checked-items';
-import { getLineKey, type ShoppingLine } from '@/domain/shopping/shopping-list';
-import { addPantryItems } from './pantry-items';
+import { buildShoppingList, getLineKey, type ShoppingLine } from '@/domain/shopping/shopping-list';
+import { addPantryItems, listPantryItems } from './pantry-items';
+import { listMeals } from './plan-entries';
 
 const DAYS_TO_MIDWEEK = 3;
 const UNCHECKED = { checked: false, checkedQty: 0 };
@@ -17,6 +18,14 @@ export type ManualItemFields = Pick<ShoppingItem, 'name' | 'qty' | 'unit' | 'ais
 
 export function listShoppingItems(database: Database, weekStart: LocalDate): Promise<ShoppingItem[]> {
   return database.select().from(shoppingItems).where(eq(shoppingItems.weekStart, weekStart)).orderBy(shoppingItems.id);
+}
+
+export async function readShoppingList(database: Database, week: DateRange): Promise<ShoppingLine[]> {
+  return buildShoppingList({
+    meals: await listMeals(database, week),
+    pantryItems: await listPantryItems(database),
+    shoppingItems: await listShoppingItems(database, week.startDate),
+  });
 }
 
 async function listItemsOfLines(database: Database, weekStart: LocalDate, lines: ShoppingLine[]) {

@@ -82,3 +82,7 @@ export function buildShoppingList({ meals, pantryItems = [], shoppingItems = [] 
 export function isCoveredByPantry(line: ShoppingLine): boolean {
   return line.coverage !== 'missing' && !line.checked;
 }
+
+export function isStillToBuy(line: ShoppingLine): boolean {
+  return line.checked ? line.extraQty > 0 : line.coverage === 'missing';
+}

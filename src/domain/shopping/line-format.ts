@@ -1,0 +1,42 @@
+import type { UnitSystem } from '@/api/generated/schema';
+import { formatDateRange } from '@/domain/date-format';
+import type { DateRange } from '@/domain/dates';
+import { groupByAisle } from '@/domain/ingredients/aisles';
+import { formatAmount } from '@/domain/ingredients/amount-format';
+import { AISLE_LABELS } from '@/domain/labels';
+import { capitaliseName } from '@/domain/names';
+import { isStillToBuy, type ShoppingLine } from './shopping-list';
+
+/** Returns the amount beside the name: what a plan line's check holds, otherwise the shortfall. */
+export function formatLineAmount(line: ShoppingLine, unitSystem: UnitSystem): string {
+  const qty = line.checked && line.source === 'plan' ? line.checkedQty : line.shortfallQty;
+  return formatAmount({ qty, unit: line.unit }, unitSystem);
+}
+
+/** Returns the text under the name, such as "Need 2, have 1 · Shakshuka". It can be empty. */
+export function formatLineDetail(line: ShoppingLine, unitSystem: UnitSystem): string {
+  const formatQty = (qty: number) => formatAmount({ qty, unit: line.unit }, unitSystem);
+
+  if (line.source === 'manual') {
+    if (!line.checked || line.checkedQty >= line.qty) return '';
+    return line.checkedQty === 0 ? 'Used up' : `${formatQty(line.checkedQty)} left`;
+  }
+  if (line.recipeNames.length === 0) return 'No longer in the plan';
+
+  const recipeNames = line.recipeNames.join(', ');
+  const coveredQty = line.qty - (line.extraQty > 0 ? line.extraQty : line.shortfallQty);
+  return coveredQty > 0 ? `Need ${formatQty(line.qty)}, have ${formatQty(coveredQty)} · ${recipeNames}` : recipeNames;
+}
+
+/** Returns what is still to buy as plain text, by aisle. */
+export function formatShoppingList(lines: ShoppingLine[], week: DateRange, unitSystem: UnitSystem): string {
+  function formatLine({ name, unit, checked, extraQty, shortfallQty }: ShoppingLine): string {
+    const amount = formatAmount({ qty: checked ? extraQty : shortfallQty, unit }, unitSystem);
+    return `- ${capitaliseName(name)} ${amount}`.trimEnd();
+  }
+
+  const sections = groupByAisle(lines.filter(isStillToBuy)).map(({ aisle, items }) =>
+    [AISLE_LABELS[aisle], ...items.map(formatLine)].join('\n')
+  );
+  return [`Shopping list, ${formatDateRange(week)}`, ...sections].join('\n\n');
+}

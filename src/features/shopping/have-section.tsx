@@ -1,0 +1,101 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { sortBy } from 'remeda';
+import { Badge } from '@/components/badge';
+import { ListCard } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
+import { formatAmount } from '@/domain/ingredients/amount-format';
+import { capitaliseName, normaliseName } from '@/domain/names';
+import type { ShoppingLine } from '@/domain/shopping/shopping-list';
+import { usePantryItems } from '@/features/pantry/use-pantry-items';
+import { usePantrySheets } from '@/features/pantry/use-pantry-sheets';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { useProfile } from '@/hooks/use-profile';
+
+/** The lines that the pantry covers, collapsed until tapped. */
+export function HaveSection({ lines }: { lines: ShoppingLine[] }) {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const uncertainCount = lines.filter(({ coverage }) => coverage === 'check_amount').length;
+
+  return (
+    <View role="region" aria-label="Have" style={styles.section}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
+        <Icon icon={PackageCheck} color="workoutAccent" />
+        <Text weight="bold" color="workoutAccent" style={styles.title}>
+          {`Have (${lines.length})`}
+        </Text>
+        {uncertainCount > 0 && <Text variant="bodySmall" color="workoutAccent">{`${uncertainCount} to check`}</Text>}
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="workoutAccent" />
+      </Touchable>
+      {isExpanded && <HaveList lines={lines} />}
+    </View>
+  );
+}
+
+function HaveList({ lines }: { lines: ShoppingLine[] }) {
+  const pantryItems = usePantryItems();
+  const { openEditSheet } = usePantrySheets();
+  const sortedLines = sortBy(
+    lines,
+    ({ coverage }) => coverage !== 'check_amount',
+    ({ key }) => key
+  );
+
+  // Correcting the pantry is how a line gets back on the list.
+  function editPantryItem(line: ShoppingLine): void {
+    const item = pantryItems?.find(({ name, qty }) => qty !== 0 && normaliseName(name) === normaliseName(line.name));
+    if (item) openEditSheet(item);
+  }
+
+  return (
+    <ListCard>
+      {sortedLines.map((line) => (
+        <ListRow
+          key={line.key}
+          title={capitaliseName(line.name)}
+          subtitle={line.recipeNames.join(', ')}
+          trailing={<RequiredAmount line={line} />}
+          onPress={() => editPantryItem(line)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function RequiredAmount({ line }: { line: ShoppingLine }) {
+  const styles = useStyles();
+  const { units } = useProfile();
+  return (
+    <View style={styles.amount}>
+      <Badge label={formatAmount(line, units) || 'have'} tone="workout" />
+      {line.coverage === 'check_amount' && (
+        <Text variant="caption" weight="bold" color="mealAccent">
+          check amount
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  section: { gap: 8 },
+  header: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.workoutTint,
+  },
+  title: { flex: 1 },
+  amount: { alignItems: 'flex-end', gap: 2 },
+}));

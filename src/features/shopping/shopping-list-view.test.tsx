@@ -1,0 +1,87 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Store } from '@/database/store';
+import { toLocalDate } from '@/domain/dates';
+import { createIngredient, createPantryItem, createPlanEntry, createRecipe } from '@test/factories/meals';
+import { renderScreen } from '@test/render-screen';
+import { createStore, saveRecords } from '@test/sqlite';
+import { ShoppingListView } from './shopping-list-view';
+
+const recipe = createRecipe({
+  ingredients: [
+    createIngredient({ name: 'carrot', qty: 2 }),
+    createIngredient({ name: 'onion', qty: 1 }),
+    createIngredient({ name: 'butter', qty: 2, unit: 'tbsp' }),
+  ],
+});
+
+let store: Store;
+
+function planRecipeForToday() {
+  return saveRecords(store, 'planEntry', [createPlanEntry({ recipe, date: toLocalDate(new Date()) })]);
+}
+
+async function addManualItem(name: string) {
+  fireEvent.press(screen.getByRole('button', { name: 'Add item' }));
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByRole('checkbox', { name });
+}
+
+beforeEach(async () => {
+  store = await createStore();
+  await planRecipeForToday();
+  await saveRecords(store, 'pantryItem', [createPantryItem({ name: 'butter', qty: 250, unit: 'g' })]);
+  await renderScreen(<ShoppingListView />, { store });
+  await screen.findByRole('checkbox', { name: 'Carrot 2' });
+});
+
+it('collapses what the pantry covers', () => {
+  expect(screen.getByRole('button', { name: /Have \(1\)/ })).toBeCollapsed();
+  expect(screen.queryByText('Butter')).not.toBeOnTheScreen();
+});
+
+it('says "check amount" when the units cannot be compared', async () => {
+  fireEvent.press(screen.getByRole('button', { name: /Have \(1\)/ }));
+
+  expect(await screen.findByText('check amount')).toBeOnTheScreen();
+});
+
+it('lists a manual item', async () => {
+  await addManualItem('Bin bags');
+
+  expect(screen.getByRole('checkbox', { name: 'Bin bags' })).not.toBeChecked();
+});
+
+describe('after checking a line', () => {
+  beforeEach(async () => {
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Carrot 2' }));
+    await screen.findByRole('button', { name: 'Move 1 to pantry' });
+  });
+
+  it('moves it below the unchecked lines', async () => {
+    await waitFor(() => expect(screen.getAllByRole('checkbox')[1]).toHaveAccessibleName('Carrot 2'));
+  });
+
+  it('takes in a grown need with a tap on "2 more"', async () => {
+    await planRecipeForToday();
+
+    fireEvent.press(await screen.findByText('2 more'));
+
+    expect(await screen.findByRole('checkbox', { name: 'Carrot 4' })).toBeChecked();
+  });
+
+  it('moves it alone to the pantry', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: 'Move carrot to pantry' }));
+
+    expect(await screen.findByText('Have (2)')).toBeOnTheScreen();
+  });
+
+  it('restores the check when a move to the pantry is undone', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Move 1 to pantry' }));
+    await screen.findByText('Have (2)');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByRole('checkbox', { name: 'Carrot 2' })).toBeChecked();
+  });
+});

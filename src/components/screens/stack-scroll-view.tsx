@@ -1,4 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/layout';
@@ -7,10 +8,10 @@ import { createThemedStyles } from '@/hooks/use-colors';
 // Keeps the error message under the focused field visible too.
 const FIELD_CLEARANCE = 48;
 
-type Props = PropsWithChildren<{ footer?: ReactNode }>;
+type Props = PropsWithChildren<{ footer?: ReactNode; onScroll?: ScrollViewProps['onScroll'] }>;
 
 /** The body of a stack screen. The focused field and the pinned `footer` stay above the keyboard. */
-export function StackScrollView({ footer, children }: Props) {
+export function StackScrollView({ footer, onScroll, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -21,6 +22,7 @@ export function StackScrollView({ footer, children }: Props) {
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        onScroll={onScroll}
         contentContainerStyle={[styles.content, { paddingBottom: GUTTER + (footer ? 0 : insets.bottom) }]}
       >
         {children}

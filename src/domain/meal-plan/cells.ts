@@ -18,7 +18,11 @@ export function findFreeCell(cells: PlanCell[], entries: PlanCell[]): PlanCell |
 }
 
 /** Returns "Friday dinner", or "Fri 22 Jan dinner" when the date is a week or more from `today`. */
-export function formatCell({ date, slot }: PlanCell, today: LocalDate): string {
-  const style = Math.abs(countDaysBetween(today, date)) < 7 ? 'weekday' : 'weekdayDayMonth';
+export function formatCell(
+  { date, slot }: PlanCell,
+  today: LocalDate,
+  weekdayStyle: 'weekday' | 'shortWeekday' = 'weekday'
+): string {
+  const style = Math.abs(countDaysBetween(today, date)) < 7 ? weekdayStyle : 'weekdayDayMonth';
   return `${formatDate(date, style)} ${MEAL_SLOT_LABELS[slot].toLowerCase()}`;
 }

@@ -1,0 +1,40 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Recipe } from '@/api/generated/schema';
+import { GUTTER } from '@/constants/layout';
+import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { RecipeRow } from './recipe-row';
+
+type Props = { recipes: Recipe[]; favouriteIds: ReadonlySet<string>; ref: Ref<FlashListRef<Recipe>> };
+
+function openRecipe({ id }: Recipe): void {
+  router.navigate({ pathname: '/recipes/[id]', params: { id } });
+}
+
+export function RecipeList({ recipes, favouriteIds, ref }: Props) {
+  const offsets = useBottomOffsets();
+  return (
+    <FlashList
+      ref={ref}
+      role="list"
+      data={recipes}
+      keyExtractor={(recipe) => recipe.id}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <RecipeRow recipe={item} isFavourite={favouriteIds.has(item.id)} onPress={openRecipe} />
+        </View>
+      )}
+      // FlashList would otherwise scroll after a row that a new search has moved.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: offsets.content }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+});

@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { z } from 'zod';
+import { useCatalogRecipes } from '@/api/catalog';
+import { OFFLINE_MESSAGE } from '@/api/errors';
+import { mealSlotValues } from '@/api/generated/schema';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { StackScreen } from '@/components/screens/stack-screen';
+import { StackScrollView } from '@/components/screens/stack-scroll-view';
+import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
+import { RecipeDetail } from './recipe-detail';
+import { useRecipes } from './use-recipes';
+
+const cellSchema = z.object({ date: z.iso.date(), slot: z.enum(mealSlotValues) });
+
+/** The optional parameters `date` and `slot` preselect the cell that "Add to plan" fills. */
+export function RecipeScreen() {
+  const params = useLocalSearchParams<{ id: string; date?: string; slot?: string }>();
+  const { recipes } = useRecipes();
+  const recipe = recipes?.find(({ id }) => id === params.id);
+
+  if (recipe) return <RecipeDetail key={recipe.id} recipe={recipe} initialCell={cellSchema.safeParse(params).data} />;
+  return (
+    <StackScreen title="Recipe">
+      <StackScrollView>
+        <RecipePlaceholder isLoading={!recipes} />
+      </StackScrollView>
+    </StackScreen>
+  );
+}
+
+function RecipePlaceholder({ isLoading }: { isLoading: boolean }) {
+  const catalog = useCatalogRecipes();
+
+  if (isLoading || catalog.isPending) {
+    return (
+      <>
+        <SkeletonBlock height={200} />
+        <ListSkeleton rowCount={5} />
+      </>
+    );
+  }
+  if (!catalog.data) {
+    return (
+      <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="This recipe is not on your phone yet.">
+        <Button label="Retry" onPress={() => catalog.refetch()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      illustration="recipes"
+      title="This recipe is no longer here"
+      message="Meals you planned with it keep their ingredients and steps."
+    >
+      <Button label="Browse recipes" onPress={() => router.dismissTo('/meals?view=recipes')} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import type { Recipe } from '@/api/generated/schema';
+import { Badge } from '@/components/badge';
+import { Text } from '@/components/text';
+import { DIET_TAG_LABELS } from '@/domain/labels';
+import { formatMacros } from '@/domain/recipes/macro-format';
+import { RecipeFacts } from './recipe-facts';
+import { StatStrip } from './stat-strip';
+
+export function RecipeSummary({ recipe }: { recipe: Recipe }) {
+  const { kcal, protein, carbs, fat } = formatMacros(recipe);
+  const stats = [
+    { value: kcal, label: 'kcal' },
+    { value: `${protein} g`, label: 'protein' },
+    { value: `${carbs} g`, label: 'carbs' },
+    { value: `${fat} g`, label: 'fat' },
+  ];
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.title}>
+        <Text role="heading" variant="headingLarge" maxFontSizeMultiplier={1.3}>
+          {recipe.name}
+        </Text>
+        <RecipeFacts recipe={recipe} />
+      </View>
+      {recipe.dietTags.length > 0 && (
+        <View style={styles.tags}>
+          {recipe.dietTags.map((tag) => (
+            <Badge key={tag} label={DIET_TAG_LABELS[tag]} tone="workout" size="small" />
+          ))}
+        </View>
+      )}
+      <StatStrip stats={stats} caption="Per serving" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 12 },
+  title: { gap: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+});

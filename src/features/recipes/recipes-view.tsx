@@ -1,0 +1,87 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Recipe } from '@/api/generated/schema';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { OfflineNotice } from '@/components/offline-notice';
+import { FloatingBar } from '@/components/screens/floating-bar';
+import { TabScrollView } from '@/components/screens/tab-scroll-view';
+import { SearchField } from '@/components/search-field';
+import { GUTTER } from '@/constants/layout';
+import type { RecipeFilters } from '@/domain/recipes/filters';
+import { RecipeFilterBar } from './recipe-filter-bar';
+import { RecipeList } from './recipe-list';
+import { RecipeRowsSkeleton } from './recipe-row';
+import { useFavouriteIds } from './use-favourite-ids';
+import { useRecipeSearch } from './use-recipe-search';
+import { useRecipes } from './use-recipes';
+
+function openEditor(): void {
+  router.navigate('/recipe-editor');
+}
+
+export function RecipesView() {
+  const { recipes, isCatalogOffline, refetchCatalog } = useRecipes();
+  const favouriteIds = useFavouriteIds();
+  const { results, query, setQuery, filters, updateFilters, clearFilters } = useRecipeSearch(recipes, favouriteIds);
+  const listRef = useRef<FlashListRef<Recipe>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
+
+  function changeFilters(changes: Partial<RecipeFilters>): void {
+    updateFilters(changes);
+    listRef.current?.scrollToTop();
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <RecipeFilterBar filters={filters} onChange={changeFilters} />
+        {isCatalogOffline && <OfflineNotice onRetry={refetchCatalog} />}
+      </View>
+      {results && favouriteIds && results.length > 0 ? (
+        <RecipeList ref={listRef} recipes={results} favouriteIds={favouriteIds} />
+      ) : (
+        <TabScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          {results ? (
+            <NoResults hasRecipes={recipes?.length !== 0} onClearFilters={clearFilters} />
+          ) : (
+            <RecipeRowsSkeleton />
+          )}
+        </TabScrollView>
+      )}
+      <FloatingBar>
+        <SearchField label="Search recipes" value={query} onChange={changeQuery} style={styles.search} />
+        <Button label="New recipe" icon={Plus} isIconOnly onPress={openEditor} />
+      </FloatingBar>
+    </>
+  );
+}
+
+function NoResults({ hasRecipes, onClearFilters }: { hasRecipes: boolean; onClearFilters: () => void }) {
+  if (hasRecipes) {
+    return (
+      <EmptyState illustration="recipes" title="No recipes match" message="Try fewer filters or another word.">
+        <Button label="Clear filters" onPress={onClearFilters} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState illustration="offline" title="No recipes here yet" message="They download once you are online.">
+      <Button label="Write my own" onPress={openEditor} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 6 },
+  // Stays at the top, where the open keyboard does not cover it.
+  placeholder: { flexGrow: 0, paddingTop: 0 },
+  search: { flex: 1 },
+});

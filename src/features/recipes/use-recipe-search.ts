@@ -1,0 +1,46 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { Recipe } from '@/api/generated/schema';
+import { EMPTY_FILTERS, filterRecipes, type RecipeFilters } from '@/domain/recipes/filters';
+import { buildRecipeIndex, searchRecipes } from '@/domain/recipes/search';
+import { useIngredientTable } from '@/features/ingredients/use-ingredient-table';
+import { useProfile } from '@/hooks/use-profile';
+
+type RecipeSearch = {
+  /** Undefined while loading. */
+  results: Recipe[] | undefined;
+  query: string;
+  setQuery: (query: string) => void;
+  filters: RecipeFilters;
+  updateFilters: (changes: Partial<RecipeFilters>) => void;
+  /** Also clears a query that would still match nothing. */
+  clearFilters: () => void;
+};
+
+/** The diet filter follows the profile until the member changes it here. */
+export function useRecipeSearch(
+  recipes: Recipe[] | undefined,
+  favouriteIds: ReadonlySet<string> | undefined
+): RecipeSearch {
+  const { dietTags } = useProfile();
+  const ingredientTable = useIngredientTable();
+  const [query, setQuery] = useState('');
+  const [filterChanges, setFilterChanges] = useState<Partial<RecipeFilters>>({});
+  // The typed character is painted first, and the rows follow.
+  const deferredQuery = useDeferredValue(query);
+
+  const index = useMemo(() => buildRecipeIndex(recipes ?? [], ingredientTable), [recipes, ingredientTable]);
+  const queryMatches = useMemo(() => searchRecipes(index, deferredQuery), [index, deferredQuery]);
+  const filters = { ...EMPTY_FILTERS, dietTags, ...filterChanges };
+
+  return {
+    results: recipes && favouriteIds && filterRecipes(queryMatches, filters, favouriteIds),
+    query,
+    setQuery,
+    filters,
+    updateFilters: (changes) => setFilterChanges((previousChanges) => ({ ...previousChanges, ...changes })),
+    clearFilters() {
+      setFilterChanges(EMPTY_FILTERS);
+      if (queryMatches.length === 0) setQuery('');
+    },
+  };
+}

@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-sqlite',
     'expo-status-bar',
+    ['./plugins/with-notification-icon', { iconPath: './assets/images/notification-icon.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

@@ -56,3 +56,8 @@ export function formatClockTime(hour: number, minute: number): string {
   time.setHours(hour, minute);
   return time.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 }
+
+/** Returns "18" or "6 PM", as the phone's locale has it. */
+export function formatHour(hour: number): string {
+  return new Date(Date.UTC(2023, 0, 1, hour)).toLocaleTimeString(undefined, { hour: 'numeric', timeZone: 'UTC' });
+}

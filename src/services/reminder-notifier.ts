@@ -6,12 +6,23 @@ export type ScheduledReminder = {
   repeat: 'none' | 'daily' | 'weekly';
 };
 
+/** `schedule`, `cancel` and `cancelAll` take effect in call order, whether or not they are awaited. */
 export type ReminderNotifier = {
   /** Shows the system prompt, and resolves to whether notifications are allowed. No other method prompts. */
   requestPermission: () => Promise<boolean>;
   hasPermission: () => Promise<boolean>;
-  /** Replaces a pending reminder with the same id. Does nothing without permission or for a past `triggerAt`. */
+  openNotificationSettings: () => Promise<void>;
+  /** False on an Android phone that may deliver a notification minutes late. */
+  hasExactAlarms: () => Promise<boolean>;
+  openExactAlarmSettings: () => Promise<void>;
+  /**
+   * Replaces a pending reminder with the same id. Does nothing without permission, for a past `triggerAt`, or beyond
+   * the platform's limit of pending notifications.
+   */
   schedule: (reminder: ScheduledReminder) => Promise<void>;
+  listScheduledIds: () => Promise<string[]>;
   cancel: (id: string) => Promise<void>;
   cancelAll: () => Promise<void>;
+  /** Calls `listener` with the id of each pressed notification. Returns the function that unsubscribes. */
+  subscribeToPresses: (listener: (id: string) => void) => () => void;
 };

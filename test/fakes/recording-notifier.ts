@@ -5,6 +5,7 @@ export class RecordingNotifier implements ReminderNotifier {
   promptAnswer = true;
   promptCount = 0;
   isGranted = false;
+  areExactAlarmsGranted = true;
   readonly scheduledReminders = new Map<string, ScheduledReminder>();
 
   requestPermission = async () => {
@@ -13,7 +14,12 @@ export class RecordingNotifier implements ReminderNotifier {
     return this.isGranted;
   };
   hasPermission = async () => this.isGranted;
+  openNotificationSettings = jest.fn();
+  hasExactAlarms = async () => this.areExactAlarmsGranted;
+  openExactAlarmSettings = jest.fn();
   schedule = async (reminder: ScheduledReminder) => void this.scheduledReminders.set(reminder.id, reminder);
+  listScheduledIds = async () => [...this.scheduledReminders.keys()];
   cancel = async (id: string) => void this.scheduledReminders.delete(id);
   cancelAll = async () => this.scheduledReminders.clear();
+  subscribeToPresses = () => () => undefined;
 }

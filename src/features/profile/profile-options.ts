@@ -1,5 +1,5 @@
 import { dietTagValues, unitSystemValues } from '@/api/generated/schema';
-import { buildOptions } from '@/components/options';
+import { buildOptions, type Option } from '@/components/options';
 import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
 import { DIET_TAG_LABELS } from '@/domain/labels';
@@ -8,7 +8,11 @@ export const DIET_TAG_OPTIONS = buildOptions(dietTagValues, DIET_TAG_LABELS);
 
 export const UNIT_SYSTEM_OPTIONS = buildOptions(unitSystemValues, { metric: 'Metric', imperial: 'Imperial' });
 
-export const WEEK_START_OPTIONS = listWeekdays(1).map((weekday) => ({
-  value: weekday,
-  label: formatWeekday(weekday, 'shortWeekday'),
-}));
+export function buildWeekdayOptions(firstWeekday: number): Option<number>[] {
+  return listWeekdays(firstWeekday).map((weekday) => ({
+    value: weekday,
+    label: formatWeekday(weekday, 'shortWeekday'),
+  }));
+}
+
+export const WEEK_START_OPTIONS = buildWeekdayOptions(1);

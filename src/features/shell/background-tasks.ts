@@ -1,4 +1,5 @@
 import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/api/catalog';
+import { useReminderNotifications } from '@/features/reminders/use-reminder-notifications';
 
 /** Runs what has to continue on every screen while a member is signed in. */
 export function BackgroundTasks(): null {
@@ -6,5 +7,6 @@ export function BackgroundTasks(): null {
   useCatalogRecipes();
   useCatalogIngredients();
   useCatalogPrograms();
+  useReminderNotifications();
   return null;
 }

@@ -3,7 +3,7 @@ import { getApiUrl } from './api-url';
 import { nativeDatabases } from './native-databases';
 import { nativeFiles } from './native-files';
 import { nativeSharing } from './native-sharing';
-import { notifeeNotifier } from './notifee-notifier';
+import { createNotifeeNotifier } from './notifee-notifier';
 import { secureTokenStorage } from './secure-token-storage';
 
 export function createNativeServices(): Services {
@@ -11,7 +11,7 @@ export function createNativeServices(): Services {
     apiUrl: getApiUrl(),
     databases: nativeDatabases,
     tokenStorage: secureTokenStorage,
-    reminderNotifier: notifeeNotifier,
+    reminderNotifier: createNotifeeNotifier(),
     files: nativeFiles,
     sharing: nativeSharing,
   };

@@ -1,6 +1,8 @@
+import { writeRecords } from '@/database/record-writer';
+import type { PlanEntry } from '@/domain/records';
 import { createPlanEntry, createRecipe } from '@test/factories/meals';
 import { createStore, saveRecords } from '@test/sqlite';
-import { listMeals } from './plan-entries';
+import { listMeals, saveSubstitution, swapPlanEntryRecipe } from './plan-entries';
 
 const WEEK = { startDate: '2027-01-11', endDate: '2027-01-17' };
 const recipe = { ...createRecipe({ name: 'Original name' }), ownerId: 'account' };
@@ -34,4 +36,48 @@ it('counts leftovers in the next week with their source', async () => {
   await saveRecords(store, 'planEntry', [source, leftovers]);
 
   expect(await listMeals(store.database, WEEK)).toMatchObject([{ id: source.id, cookedServings: 5 }]);
+});
+
+it('stores a substitution on one entry only', async () => {
+  const store = await createStore();
+  const entries = [createPlanEntry({ recipe, slot: 'lunch' }), createPlanEntry({ recipe, slot: 'dinner' })];
+  await saveRecords(store, 'planEntry', entries);
+
+  await writeRecords(store, (writer) => saveSubstitution(writer, entries[0].id, 'Onion', null));
+
+  const meals = await listMeals(store.database, WEEK);
+  expect(meals.map((meal) => meal.substitutions)).toEqual([{ onion: null }, {}]);
+});
+
+describe('swapPlanEntryRecipe', () => {
+  async function swapRecipe(entry: PlanEntry) {
+    const store = await createStore();
+    await saveRecords(store, 'planEntry', [entry]);
+    await writeRecords(store, (writer) => swapPlanEntryRecipe(writer, entry.id, createRecipe({ id: 'replacement' })));
+    return (await listMeals(store.database, WEEK))[0];
+  }
+
+  it('keeps the servings and the note', async () => {
+    const meal = await swapRecipe(createPlanEntry({ servings: 5, note: 'Guests' }));
+
+    expect(meal).toMatchObject({ recipeId: 'replacement', servings: 5, note: 'Guests' });
+  });
+
+  it('clears the substitutions', async () => {
+    const meal = await swapRecipe(createPlanEntry({ substitutions: { onion: null } }));
+
+    expect(meal.substitutions).toEqual({});
+  });
+
+  it('clears the name of a free-text meal', async () => {
+    const meal = await swapRecipe(createPlanEntry({ recipe: null, note: 'Pizza' }));
+
+    expect(meal.note).toBe('');
+  });
+
+  it('does not change a cooked entry', async () => {
+    const meal = await swapRecipe(createPlanEntry({ recipe, status: 'done' }));
+
+    expect(meal.recipeId).toBe(recipe.id);
+  });
 });

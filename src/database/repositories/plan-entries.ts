@@ -7,16 +7,9 @@ import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { ownRecipes, planEntries } from '@/database/schema/meals';
 import { isInRange, type DateRange } from '@/domain/dates';
-import {
-  buildMeals,
-  buildPlanEntry,
-  compareCells,
-  detachLeftovers,
-  type Meal,
-  type PlanCell,
-} from '@/domain/meal-plan/meals';
+import { buildMeals, buildPlanEntry, compareCells, type Meal, type PlanCell } from '@/domain/meal-plan/meals';
 import { normaliseName } from '@/domain/names';
-import type { PlanEntry } from '@/domain/records';
+import { detachAllLinks, detachLinksOutOfRange } from './leftovers';
 
 /**
  * Returns the meals of `range` by date and slot. A planned entry of an own recipe has the current recipe in
@@ -49,46 +42,30 @@ export async function addPlanEntry(
 }
 
 export async function movePlanEntry(writer: RecordWriter, entryId: string, { date, slot }: PlanCell): Promise<void> {
+  await detachLinksOutOfRange(writer, entryId, { date, slot });
   await writer.updateRecord('planEntry', entryId, { date, slot });
 }
 
-/** Clears the substitutions and leftover links. Leaves a cooked entry alone, because its deductions are spent. */
-export async function swapPlanEntryRecipe(writer: RecordWriter, entryId: string, recipe: Recipe): Promise<void> {
+/**
+ * Clears the substitutions and leftover links. A null `recipe` makes a free-text meal, named by `name`. A cooked entry
+ * is left alone, because its ingredients are already deducted.
+ */
+export async function swapPlanEntryRecipe(
+  writer: RecordWriter,
+  entryId: string,
+  recipe: Recipe | null,
+  name = ''
+): Promise<void> {
   const entry = await findRecord(writer.database, 'planEntry', entryId);
   if (!entry || entry.status === 'done') return;
-  // The note of a free-text meal is its name.
-  const note = entry.recipeId === null ? '' : entry.note;
-  await detachLinkedEntries(writer, entry);
+  const note = recipe && entry.recipeSnapshot ? entry.note : name;
+  await detachAllLinks(writer, entryId);
   await writer.saveRecord('planEntry', buildPlanEntry({ ...entry, recipe, note }));
 }
 
 export async function deletePlanEntry(writer: RecordWriter, entryId: string): Promise<void> {
-  const entry = await findRecord(writer.database, 'planEntry', entryId);
-  if (!entry) return;
-  await detachLinkedEntries(writer, entry);
+  await detachAllLinks(writer, entryId);
   await writer.deleteRecords('planEntry', [entryId]);
-}
-
-async function detachLinkedEntries(writer: RecordWriter, source: PlanEntry): Promise<void> {
-  const linkedEntries = await writer.database
-    .select()
-    .from(planEntries)
-    .where(eq(planEntries.sourceEntryId, source.id));
-  const detachedEntries = linkedEntries.map((entry) => detachLeftovers(entry, source));
-  await writer.saveRecords('planEntry', detachedEntries);
-}
-
-export async function addLeftovers(
-  writer: RecordWriter,
-  sourceEntryId: string,
-  fields: PlanCell & { servings: number }
-): Promise<void> {
-  const source = await findRecord(writer.database, 'planEntry', sourceEntryId);
-  if (!source) return;
-  // A source that once was leftovers keeps an inactive link, and links do not chain.
-  if (source.sourceEntryId !== null) await writer.saveRecord('planEntry', { ...source, sourceEntryId: null });
-  const entry = buildPlanEntry({ ...fields, id: createRecordId(), recipe: source.recipeSnapshot });
-  await writer.saveRecord('planEntry', { ...entry, sourceEntryId });
 }
 
 /** A null `substitution` leaves the ingredient out. */

@@ -61,10 +61,8 @@ export function isInLeftoverRange(source: PlanCell, target: PlanCell): boolean {
 
 function isLeftoversOf(entry: PlanEntry, source: PlanEntry): boolean {
   if (entry.sourceEntryId !== source.id || entry.recipeId !== source.recipeId) return false;
-  const isCooked = source.status === 'done' || source.id === entry.id;
   // Links do not chain: a source that can turn out to be leftovers itself would cook for nobody.
-  const isToBeCooked = source.status === 'planned' && source.sourceEntryId === null;
-  return isCooked || (isToBeCooked && isInLeftoverRange(source, entry));
+  return source.sourceEntryId === null && isEatenAtHome(source) && isInLeftoverRange(source, entry);
 }
 
 /** Returns `entry` without its link to `source`. Food that is already cooked stays leftovers, as its own source. */
@@ -79,7 +77,7 @@ export function detachLeftovers(entry: PlanEntry, source: PlanEntry): PlanEntry 
  */
 export function buildMeals(entries: PlanEntry[]): Meal[] {
   return entries.map((entry) => {
-    const isLeftovers = entries.some((source) => isLeftoversOf(entry, source));
+    const isLeftovers = entry.sourceEntryId === entry.id || entries.some((source) => isLeftoversOf(entry, source));
     const leftovers = entries.filter((other) => isLeftoversOf(other, entry) && isEatenAtHome(other));
     const cookedServings = isLeftovers ? 0 : entry.servings + sumBy(leftovers, (other) => other.servings);
     return { ...entry, isLeftovers, cookedServings };

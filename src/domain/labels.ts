@@ -1,4 +1,4 @@
-import type { Aisle, Cuisine, DietTag, MealSlot } from '@/api/generated/schema';
+import type { Aisle, Cuisine, DietTag, MealSlot, PlanEntryStatus } from '@/api/generated/schema';
 
 export const AISLE_LABELS: Record<Aisle, string> = {
   produce: 'Produce',
@@ -49,4 +49,11 @@ export const MEAL_SLOT_LABELS: Record<MealSlot, string> = {
   lunch: 'Lunch',
   dinner: 'Dinner',
   snack: 'Snack',
+};
+
+export const MEAL_STATUS_LABELS: Record<PlanEntryStatus, string> = {
+  planned: 'Planned',
+  done: 'Done',
+  skipped: 'Skipped',
+  eaten_out: 'Eaten out',
 };

@@ -1,5 +1,6 @@
 // The server's field limits. Forms apply them first, so that ordinary use never produces a rejected record.
 export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 500;
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
 // Far below the server's limit, which leaves room for scaling and merging.

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { MealSlot } from '@/api/generated/schema';
+import { RADIUS } from '@/constants/layout';
+import { shiftDate, type LocalDate } from '@/domain/dates';
+import type { Meal } from '@/domain/meal-plan/meals';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { useToday } from '@/hooks/use-today';
+import { DayHeading } from './day-heading';
+import { DraggableMeal } from './draggable-meal';
+import { EmptyTile, MealTile } from './meal-tile';
+import { COLUMN_GAP, SlotColumns } from './slot-columns';
+import { useDropRow, type MealDrag } from './use-meal-drag';
+import { usePlanSheets } from './use-plan-sheets';
+
+type Props = { date: LocalDate; meals: Meal[]; drag: MealDrag; contentHeight: number };
+
+export function DayRow({ date, meals, drag, contentHeight }: Props) {
+  const styles = useStyles();
+  const today = useToday();
+  const { openAddSheet, openEntrySheet } = usePlanSheets();
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const rowRef = useDropRow(drag, date);
+  const { scrollRef, target } = drag;
+
+  const highlightStyle = useAnimatedStyle(() => ({
+    opacity: target.get()?.date === date ? 1 : 0,
+    transform: [{ translateX: `${(target.get()?.slotIndex ?? 0) * 100}%` }],
+  }));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // Late in the week today would be below the screen, so the grid opens with it in the second row.
+    if (!layout && date === shiftDate(today, -1))
+      scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    setLayout(nativeEvent.layout);
+  }
+
+  function renderSlot(slot: MealSlot) {
+    const slotMeals = meals.filter((meal) => meal.slot === slot);
+    if (slotMeals.length === 0) return <EmptyTile cell={{ date, slot }} today={today} onPress={openAddSheet} />;
+
+    const { y, height } = layout ?? { y: 0, height: 0 };
+    return slotMeals.map((meal) => (
+      <DraggableMeal key={meal.id} meal={meal} drag={drag} scrollDistances={[y + height, contentHeight - y]}>
+        <MealTile meal={meal} today={today} onPress={openEntrySheet} />
+      </DraggableMeal>
+    ));
+  }
+
+  return (
+    <View ref={rowRef} collapsable={false} onLayout={handleLayout} style={styles.row}>
+      <DayHeading date={date} isToday={date === today} meals={meals} />
+      <View style={styles.cells}>
+        <Animated.View style={[styles.highlight, highlightStyle]} />
+        <SlotColumns renderSlot={renderSlot} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingHorizontal: COLUMN_GAP / 2, paddingTop: 10 },
+  cells: { marginHorizontal: -COLUMN_GAP / 2, padding: COLUMN_GAP / 2 },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: '25%',
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.mealTint,
+  },
+}));

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { FloatingBar } from '@/components/screens/floating-bar';
+import { Text } from '@/components/text';
+import { GUTTER } from '@/constants/layout';
+import { listDates, type DateRange } from '@/domain/dates';
+import type { Meal } from '@/domain/meal-plan/meals';
+import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { DayRow } from './day-row';
+import { PlanWeekButton, RepeatWeekButton } from './planner-buttons';
+import { COLUMN_GAP, SlotHeadings } from './slot-columns';
+import { useMealDrag } from './use-meal-drag';
+
+export function WeekGrid({ week, meals }: { week: DateRange; meals: Meal[] }) {
+  const offsets = useBottomOffsets();
+  const drag = useMealDrag();
+  const { scrollRef, touchPoint } = drag;
+  const [contentHeight, setContentHeight] = useState(0);
+  // The button would cover cells that a dragged meal can be dropped on.
+  const buttonStyle = useAnimatedStyle(() => ({ opacity: withTiming(touchPoint.get() ? 0 : 1, { duration: 120 }) }));
+
+  return (
+    <Sortable.PortalProvider>
+      <SlotHeadings />
+      <Animated.ScrollView
+        ref={scrollRef}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        contentContainerStyle={[styles.content, { paddingBottom: offsets.content }]}
+      >
+        {listDates(week).map((date) => (
+          <DayRow
+            key={date}
+            date={date}
+            meals={meals.filter((meal) => meal.date === date)}
+            drag={drag}
+            contentHeight={contentHeight}
+          />
+        ))}
+        <View style={styles.footer}>
+          <RepeatWeekButton variant="outline" />
+          {meals.length > 0 && (
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              Hold a meal to drag it to another slot.
+            </Text>
+          )}
+        </View>
+      </Animated.ScrollView>
+      <FloatingBar>
+        <Animated.View style={buttonStyle}>
+          <PlanWeekButton />
+        </Animated.View>
+      </FloatingBar>
+    </Sortable.PortalProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Each row adds half a gap on both sides, which makes its four drop targets equally wide.
+  content: { paddingHorizontal: GUTTER - COLUMN_GAP / 2 },
+  footer: { alignItems: 'center', gap: 12, paddingTop: 16 },
+});

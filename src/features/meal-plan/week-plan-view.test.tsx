@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { toLocalDate } from '@/domain/dates';
+import { createPlanEntry, createRecipe } from '@test/factories/meals';
+import { renderScreen } from '@test/render-screen';
+import { createStore, saveRecords } from '@test/sqlite';
+import { WeekPlanView } from './week-plan-view';
+
+const recipe = createRecipe({ name: 'Stew', kcal: 300, protein: 20, carbs: 40, fat: 10 });
+
+/** Each of `entryOverrides` adds two servings of stew to today's dinner, unless it says otherwise. */
+async function renderPlan(entryOverrides: Parameters<typeof createPlanEntry>[0][] = [{}]) {
+  const store = await createStore();
+  const date = toLocalDate(new Date());
+  const entries = entryOverrides.map((overrides) => createPlanEntry({ recipe, date, servings: 2, ...overrides }));
+  await saveRecords(store, 'planEntry', entries);
+  await renderScreen(<WeekPlanView />, { store, catalog: { recipes: [recipe] } });
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('opens the empty grid from the empty state', async () => {
+  await renderPlan([]);
+
+  await pressButton('Fill it in myself');
+
+  expect(screen.getAllByLabelText(/^Add to /)).toHaveLength(28);
+});
+
+it('adds a typed meal, which is not counted', async () => {
+  await renderPlan();
+
+  await pressButton('Add to Monday lunch');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Canteen');
+  await pressButton('Add “Canteen”');
+
+  expect(await screen.findByLabelText('Canteen, Monday lunch, not counted')).toBeOnTheScreen();
+});
+
+it('shows the daily total beside one portion', async () => {
+  await renderPlan();
+
+  expect(await screen.findByText('600 kcal · P 40 · C 80 · F 20')).toBeOnTheScreen();
+  expect(screen.getByText('Your portion 300 kcal · P 20 · C 40 · F 10')).toBeOnTheScreen();
+});
+
+it('shows every entry of a slot', async () => {
+  await renderPlan([{}, {}]);
+
+  expect(await screen.findAllByLabelText(/^Stew, /)).toHaveLength(2);
+});
+
+describe('the entry sheet', () => {
+  beforeEach(async () => {
+    await renderPlan();
+    await pressButton(/^Stew, /);
+  });
+
+  it('updates the total when the servings change', async () => {
+    await pressButton('Increase servings');
+
+    expect(await screen.findByText('900 kcal')).toBeOnTheScreen();
+  });
+
+  it('labels an eaten-out meal as not counted', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'Eaten out' }));
+
+    expect(await screen.findByText('not counted')).toBeOnTheScreen();
+  });
+
+  it('saves a note', async () => {
+    await pressButton('Note');
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Defrost first');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Defrost first')).toBeOnTheScreen();
+  });
+
+  it('explains a note that is too long', async () => {
+    await pressButton('Note');
+    fireEvent.changeText(screen.getByLabelText('Note'), 'a'.repeat(501));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use at most 500 characters');
+  });
+
+  it('leads to the empty state when the last entry is deleted', async () => {
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Nothing planned yet')).toBeOnTheScreen();
+  });
+
+  it('restores a deleted entry on Undo', async () => {
+    await pressButton('Delete');
+    await screen.findByText('Nothing planned yet');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText(/^Stew, /)).toBeOnTheScreen();
+  });
+});

@@ -3,12 +3,13 @@ import {
   API_PORT,
   API_URL,
   DATABASE_NAME,
+  EDITOR_TOKEN,
   findChromiumPath,
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/environment';
 
-const env = { API_PORT, PREVIEW_PORT };
+const env = { API_PORT, PREVIEW_PORT, EDITOR_TOKEN };
 
 export default defineConfig({
   testDir: 'e2e',

@@ -7,6 +7,7 @@ export const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '8092';
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 export const DATABASE_NAME = `evenweek_e2e_${API_PORT}`;
+export const EDITOR_TOKEN = 'editor-token-of-the-playwright-server';
 
 // The headless shell starts faster than the full browser, so it is preferred.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];

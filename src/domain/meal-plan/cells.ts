@@ -12,9 +12,13 @@ export function listCells(range: DateRange): PlanCell[] {
   return listDates(range).flatMap((date) => mealSlotValues.map((slot) => ({ date, slot })));
 }
 
+export function listFreeCells<Cell extends PlanCell>(cells: Cell[], entries: PlanCell[]): Cell[] {
+  return cells.filter((cell) => !entries.some((entry) => isSameCell(entry, cell)));
+}
+
 /** Returns the first of `cells` that none of `entries` occupies. */
 export function findFreeCell(cells: PlanCell[], entries: PlanCell[]): PlanCell | undefined {
-  return cells.find((cell) => !entries.some((entry) => isSameCell(entry, cell)));
+  return listFreeCells(cells, entries)[0];
 }
 
 /** Returns "Friday dinner", or "Fri 22 Jan dinner" when the date is a week or more from `today`. */

@@ -7,6 +7,8 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 type RecipesResult = {
   /** Own recipes, then the cached catalog. Undefined while there is nothing to show yet. */
   recipes: Recipe[] | undefined;
+  /** True during the first download, when `recipes` holds own recipes only. */
+  isCatalogPending: boolean;
   isCatalogOffline: boolean;
   refetchCatalog: () => Promise<unknown>;
 };
@@ -20,5 +22,5 @@ export function useRecipes(): RecipesResult {
     return [...ownRecipes, ...(catalogRecipes ?? [])];
   }, [ownRecipes, catalogRecipes, isPending]);
 
-  return { recipes, isCatalogOffline: isError, refetchCatalog: refetch };
+  return { recipes, isCatalogPending: isPending, isCatalogOffline: isError, refetchCatalog: refetch };
 }

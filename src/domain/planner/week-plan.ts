@@ -1,0 +1,75 @@
+import { firstBy, sortBy } from 'remeda';
+import type { MealSlot, Recipe } from '@/api/generated/schema';
+import { isSameCell, listFreeCells } from '@/domain/meal-plan/cells';
+import { compareCells, listMealIngredients, type PlanCell } from '@/domain/meal-plan/meals';
+import { normaliseName } from '@/domain/names';
+import { suitsSlot } from '@/domain/recipes/filters';
+import { getMaxPrepMinutes, type PlanRequest, type Proposal } from './plan-request';
+import { calculateScore, listCandidates, type Candidate } from './scoring';
+
+const REPEATABLE_SLOTS: MealSlot[] = ['breakfast', 'snack'];
+
+/** Fills the free cells of `request` in one greedy pass. A cell that no recipe fits gets no proposal. */
+export function generateWeekPlan(request: PlanRequest): Proposal[] {
+  const candidates = listCandidates(request);
+  const freeCells = listFreeCells(request.cells, request.weekMeals);
+  const proposals = freeCells.flatMap((cell) => findKeptProposal(cell, candidates, request) ?? []);
+
+  // Dinners and tight days choose first, so that other cells do not use up the few recipes that fit them.
+  const unfilledCells = sortBy(
+    listFreeCells(freeCells, proposals),
+    (cell) => cell.slot !== 'dinner',
+    (cell) => getMaxPrepMinutes(cell.date, request)
+  );
+  for (const cell of unfilledCells) {
+    const recipe = selectRecipe(cell, listFittingCandidates(cell, candidates, request), proposals, request);
+    if (recipe) proposals.push({ ...cell, recipe });
+  }
+  return proposals.sort(compareCells);
+}
+
+function listFittingCandidates(cell: PlanCell, candidates: Candidate[], request: PlanRequest): Candidate[] {
+  const maxPrepMinutes = getMaxPrepMinutes(cell.date, request);
+  return candidates.filter(({ recipe }) => suitsSlot(recipe, cell.slot) && recipe.prepMinutes <= maxPrepMinutes);
+}
+
+function findKeptProposal(cell: PlanCell, candidates: Candidate[], request: PlanRequest): Proposal | undefined {
+  const keptId = request.keptProposals?.find((proposal) => isSameCell(proposal, cell))?.recipe.id;
+  const keptCandidates = candidates.filter(({ recipe }) => recipe.id === keptId);
+  const [candidate] = listFittingCandidates(cell, keptCandidates, request);
+  return candidate && { ...cell, recipe: candidate.recipe };
+}
+
+function countOccurrences(ids: string[], id: string): number {
+  return ids.filter((otherId) => otherId === id).length;
+}
+
+function selectRecipe(
+  { slot }: PlanCell,
+  candidates: Candidate[],
+  proposals: Proposal[],
+  { weekMeals, replacedRecipeIds = [] }: PlanRequest
+): Recipe | undefined {
+  const neededIngredients = [
+    ...weekMeals.filter(({ status }) => status === 'planned').flatMap(listMealIngredients),
+    ...proposals.flatMap(({ recipe }) => recipe.ingredients),
+  ];
+  const neededNames = new Set(neededIngredients.map(({ name }) => normaliseName(name)));
+
+  const filledCells = [...weekMeals.map((meal) => ({ slot: meal.slot, recipe: meal.recipeSnapshot })), ...proposals];
+  const slotRecipes = filledCells.filter((cell) => cell.slot === slot).flatMap(({ recipe }) => recipe ?? []);
+  const otherSlotIds = filledCells.filter((cell) => cell.slot !== slot).map(({ recipe }) => recipe?.id);
+  const repeatedIds = REPEATABLE_SLOTS.includes(slot) ? [] : slotRecipes.map(({ id }) => id);
+
+  const scoredCandidates = candidates.map((candidate) => ({
+    recipe: candidate.recipe,
+    score: calculateScore(candidate, neededNames, slotRecipes),
+  }));
+  return firstBy(
+    scoredCandidates,
+    ({ recipe }) => countOccurrences(repeatedIds, recipe.id),
+    ({ recipe }) => countOccurrences(replacedRecipeIds, recipe.id),
+    ({ recipe }) => otherSlotIds.includes(recipe.id),
+    [({ score }) => score, 'desc']
+  )?.recipe;
+}

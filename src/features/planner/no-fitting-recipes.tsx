@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { OFFLINE_MESSAGE } from '@/api/errors';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { DIET_TAG_LABELS } from '@/domain/labels';
+import { useRecipes } from '@/features/recipes/use-recipes';
+import { useProfile } from '@/hooks/use-profile';
+
+export function NoFittingRecipes() {
+  const { dietTags } = useProfile();
+  const { recipes, isCatalogOffline, refetchCatalog } = useRecipes();
+  const editorButton = (
+    <Button label="Write my own recipe" variant="outline" onPress={() => router.navigate('/recipe-editor')} />
+  );
+
+  if (isCatalogOffline && !recipes?.some(({ ownerId }) => ownerId === null)) {
+    return (
+      <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="Recipes download once you are online.">
+        <Button label="Retry" onPress={refetchCatalog} />
+        {editorButton}
+      </EmptyState>
+    );
+  }
+
+  const dietNames = dietTags.map((tag) => DIET_TAG_LABELS[tag].toLowerCase()).join(', ');
+  const message =
+    dietTags.length > 0
+      ? `Nothing suits both your diet (${dietNames}) and the time you have.`
+      : 'Nothing suits these meals and the time you have.';
+  return (
+    <EmptyState illustration="recipes" title="No recipes fit yet" message={message}>
+      {dietTags.length > 0 && <Button label="Change my diet" onPress={() => router.navigate('/settings')} />}
+      {editorButton}
+    </EmptyState>
+  );
+}

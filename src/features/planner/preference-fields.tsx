@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { mealSlotValues } from '@/api/generated/schema';
+import { ChipMultiSelect } from '@/components/chip-select';
+import { buildOptions } from '@/components/options';
+import { Text } from '@/components/text';
+import { formatWeekday } from '@/domain/date-format';
+import { listWeekdays } from '@/domain/dates';
+import { MEAL_SLOT_LABELS } from '@/domain/labels';
+import { BUSY_DAY_MAX_MINUTES } from '@/domain/planner/plan-request';
+import { useProfile } from '@/hooks/use-profile';
+import type { PlannerPreferences } from './planner-preferences';
+
+const SLOT_OPTIONS = buildOptions(mealSlotValues, MEAL_SLOT_LABELS);
+
+type Props = { preferences: PlannerPreferences; onChange: (changes: Partial<PlannerPreferences>) => void };
+
+export function PreferenceFields({ preferences, onChange }: Props) {
+  const { weekStart } = useProfile();
+  const weekdayOptions = listWeekdays(weekStart).map((value) => ({
+    value,
+    label: formatWeekday(value, 'shortWeekday'),
+  }));
+
+  return (
+    <View>
+      <ChipMultiSelect
+        label="Meals to plan"
+        options={SLOT_OPTIONS}
+        value={preferences.slots}
+        onChange={(slots) => onChange({ slots })}
+        isSingleRow
+      />
+      <View style={styles.labelRow}>
+        <Text variant="bodySmall" weight="bold">
+          Any busy days?
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {BUSY_DAY_MAX_MINUTES} minutes or less
+        </Text>
+      </View>
+      <ChipMultiSelect
+        label="Busy days"
+        options={weekdayOptions}
+        value={preferences.busyWeekdays}
+        onChange={(busyWeekdays) => onChange({ busyWeekdays })}
+        isSingleRow
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    marginTop: 8,
+  },
+});

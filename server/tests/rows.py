@@ -12,6 +12,6 @@ def backdate_rows(client, table_name, duration):
     execute_sql(client, statement, duration=duration)
 
 
-def backdate_tokens(member, duration):
-    statement = "UPDATE auth_tokens SET last_used_at = last_used_at - CAST(:duration AS interval) WHERE user_id = :id"
+def backdate_last_use(member, table_name, duration):
+    statement = f"UPDATE {table_name} SET last_used_at = last_used_at - CAST(:duration AS interval) WHERE user_id = :id"
     execute_sql(member.client, statement, duration=duration, id=member.account_id)

@@ -2,6 +2,8 @@ from sqlalchemy import text
 
 from tests.polling import wait_until
 
+BLOCKED_BACKENDS = "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+
 
 def run_in_transaction(client, operation, *arguments):
     """Await `operation(session, *arguments)` on the application's event loop, and commit."""
@@ -23,5 +25,4 @@ def open_transaction(client):
 
 
 def wait_until_blocked(client):
-    statement = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-    wait_until(lambda: execute_sql(client, statement).scalar_one() > 0)
+    wait_until(lambda: execute_sql(client, f"SELECT count(*) FROM {BLOCKED_BACKENDS}").scalar_one() > 0)

@@ -13,7 +13,7 @@ from tests.images import create_image_bytes, post_photo
 from tests.members import post_login
 from tests.passkeys.passkey_requests import post_registration_options
 from tests.responses import get_error
-from tests.rows import backdate_tokens
+from tests.rows import backdate_last_use
 from tests.transactions import open_transaction, wait_until_blocked
 
 
@@ -49,7 +49,7 @@ def test_request_that_races_the_deletion_gets_a_401(member, send_request):
 
 
 def test_update_of_a_tokens_last_use_does_not_deadlock_with_the_deletion(member):
-    backdate_tokens(member, timedelta(days=2))
+    backdate_last_use(member, "auth_tokens", timedelta(days=2))
 
     assert get_error(send_during_deletion(member, post_change)) == (401, "account_deleted")
 

@@ -19,7 +19,14 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
 # PostgreSQL is unreachable, restarting or overloaded, so the same request can succeed later.
-TRANSIENT_DATABASE_ERRORS = (ConnectionError, exc.InterfaceError, exc.OperationalError, exc.TimeoutError)
+TRANSIENT_DATABASE_ERRORS = (
+    ConnectionError,
+    exc.InterfaceError,
+    # asyncpg raises this when PostgreSQL shuts down between two statements of a transaction.
+    exc.InternalError,
+    exc.OperationalError,
+    exc.TimeoutError,
+)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

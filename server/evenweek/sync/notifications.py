@@ -45,7 +45,7 @@ class ChangeRelay:
         while True:
             try:
                 await self._listen_until_disconnected(database_url)
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, asyncpg.InternalClientError) as error:
                 logger.warning("LISTEN connection lost (%s), reconnecting", type(error.__cause__ or error).__name__)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

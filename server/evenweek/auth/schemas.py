@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, StringConstraints
 
 from evenweek.schemas import ApiModel
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def check_no_encoded_word(email: str) -> str:
+    """Mail software decodes an RFC 2047 encoded word, which would turn `email` into another address."""
+    if "=?" in email:
+        raise ValueError("email must not contain =?")
+    return email
+
+
+Email = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(check_no_encoded_word)]
 Password = Annotated[str, StringConstraints(min_length=8, max_length=128)]
 
 

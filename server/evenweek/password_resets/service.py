@@ -32,7 +32,8 @@ Enter it in the app within {lifetime_minutes} minutes to choose a new password.
 That signs out your other phones and removes any passkeys,
 which you can add again in Settings.
 
-If you didn't ask for this, there is nothing to do. Your password stays the same.
+If you didn't ask for this, there is nothing to do.
+Your password stays the same.
 """
 
 

@@ -15,7 +15,15 @@ def test_signup_refuses_a_registered_email_in_another_case(client, member):
     assert (response.status_code, response.json()["code"]) == (409, "email_taken")
 
 
-@pytest.mark.parametrize(("field", "value"), [("email", "no-at-sign"), ("password", "x" * 7), ("password", "x" * 129)])
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("email", "no-at-sign"),
+        ("email", "=?utf-8?q?other?=@example.com"),
+        ("password", "x" * 7),
+        ("password", "x" * 129),
+    ],
+)
 def test_signup_names_the_invalid_field(client, field, value):
     response = client.post("/auth/signup", json={"email": create_email(), "password": PASSWORD, field: value})
 

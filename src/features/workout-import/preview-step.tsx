@@ -1,0 +1,49 @@
+import { Button } from '@/components/button';
+import { StackScrollView } from '@/components/screens/stack-scroll-view';
+import { formatCount } from '@/domain/numbers';
+import type { CsvOptions } from '@/domain/workout-import/csv-format';
+import type { ImportPreview } from './import-preview';
+import { ImportSummary } from './import-summary';
+import { RejectedRowsSection } from './rejected-rows-section';
+import { UnitsSection } from './units-section';
+
+type Props = {
+  preview: ImportPreview;
+  isUpdating?: boolean;
+  onChangeOptions: (options: Partial<CsvOptions>) => Promise<void>;
+  onChooseFile: () => Promise<void>;
+  onImport: () => Promise<void>;
+};
+
+export function PreviewStep({ preview, isUpdating, onChangeOptions, onChooseFile, onImport }: Props) {
+  const { newSessions, rejectedRows, needsWeightUnit, needsDistanceUnit } = preview;
+  const canImport = newSessions.length > 0;
+  const isAlreadyImported = preview.sessions.length > 0 && !canImport;
+
+  function changeOptions(options: Partial<CsvOptions>): void {
+    if (!isUpdating) void onChangeOptions(options);
+  }
+
+  const footer = canImport ? (
+    <>
+      <Button
+        label={`Import ${formatCount(newSessions.length, 'workout')}`}
+        isLoading={isUpdating}
+        onPress={onImport}
+      />
+      <Button label="Choose another file" variant="plain" size="small" disabled={isUpdating} onPress={onChooseFile} />
+    </>
+  ) : (
+    <Button label="Choose another file" onPress={onChooseFile} />
+  );
+
+  return (
+    <StackScrollView footer={footer}>
+      <ImportSummary preview={preview} />
+      {(needsWeightUnit || needsDistanceUnit) && !isAlreadyImported && (
+        <UnitsSection preview={preview} onChange={changeOptions} />
+      )}
+      {rejectedRows.length > 0 && <RejectedRowsSection rows={rejectedRows} />}
+    </StackScrollView>
+  );
+}

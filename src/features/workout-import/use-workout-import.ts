@@ -1,0 +1,105 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { useState } from 'react';
+import type { UnitSystem } from '@/api/generated/schema';
+import { importSessions, undoLastImport } from '@/database/repositories/workout-imports';
+import type { CsvOptions } from '@/domain/workout-import/csv-format';
+import { AmbiguousDateError, CsvFileError } from '@/domain/workout-import/import-errors';
+import { countSets } from '@/domain/workout-import/imported-sessions';
+import { useAccount } from '@/hooks/use-account';
+import { useProfile } from '@/hooks/use-profile';
+import { useToast } from '@/hooks/use-toast';
+import { useServices } from '@/services/services-context';
+import { buildImportPreview, type ImportPreview, type ImportSource } from './import-preview';
+
+export const MAX_FILE_SIZE_MB = 25;
+
+const DEFAULT_OPTIONS: Record<UnitSystem, CsvOptions> = {
+  metric: { weightUnit: 'kg', distanceUnit: 'km' },
+  imperial: { weightUnit: 'lb', distanceUnit: 'mi' },
+};
+const READ_ERROR_MESSAGE = 'That file did not open. Choose the CSV file just as your app exported it.';
+const WRITE_ERROR_MESSAGE = 'That did not finish. Check that your phone has free space, then try again.';
+
+type ImportState =
+  | { step: 'start'; errorMessage?: string }
+  | { step: 'dateOrder'; source: ImportSource; message: string }
+  | { step: 'preview'; preview: ImportPreview; isUpdating?: boolean }
+  | { step: 'writing'; title: string; fraction: number }
+  | { step: 'finished'; sessionCount: number; setCount: number };
+
+/** The steps of an import. No action rejects: an error returns to the first step with a message. */
+export function useWorkoutImport() {
+  const { store } = useAccount();
+  const { files } = useServices();
+  const { units } = useProfile();
+  const showToast = useToast();
+  const [state, setState] = useState<ImportState>({ step: 'start' });
+
+  function showError(error: unknown, defaultMessage: string): void {
+    if (error instanceof CsvFileError) return setState({ step: 'start', errorMessage: error.message });
+    console.error('Workout import was interrupted', error);
+    setState({ step: 'start', errorMessage: defaultMessage });
+  }
+
+  function startProgress(title: string): (fraction: number) => void {
+    setState({ step: 'writing', title, fraction: 0 });
+    return (fraction) => setState({ step: 'writing', title, fraction });
+  }
+
+  async function showPreview(source: ImportSource): Promise<void> {
+    try {
+      setState({ step: 'preview', preview: await buildImportPreview(store.database, source) });
+    } catch (error) {
+      if (error instanceof AmbiguousDateError) setState({ step: 'dateOrder', source, message: error.message });
+      else showError(error, READ_ERROR_MESSAGE);
+    }
+  }
+
+  async function previewPickedFile(): Promise<void> {
+    // File providers disagree on the MIME type of a CSV file, so the picker filters none.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return;
+    if ((asset.size ?? 0) > MAX_FILE_SIZE_MB * 1024 * 1024) {
+      throw new CsvFileError(
+        `This file is over ${MAX_FILE_SIZE_MB} MB. Split it into parts, each with the header row.`
+      );
+    }
+    await showPreview({ fileName: asset.name, text: await files.readText(asset.uri), options: DEFAULT_OPTIONS[units] });
+  }
+
+  function chooseFile(): Promise<void> {
+    return previewPickedFile().catch((error) => showError(error, READ_ERROR_MESSAGE));
+  }
+
+  function changeOptions(source: ImportSource, changedOptions: Partial<CsvOptions>): Promise<void> {
+    const changedSource = { ...source, options: { ...source.options, ...changedOptions } };
+    if (state.step === 'preview')
+      setState({ ...state, preview: { ...state.preview, source: changedSource }, isUpdating: true });
+    return showPreview(changedSource);
+  }
+
+  async function startImport({ source, newSessions }: ImportPreview): Promise<void> {
+    try {
+      await importSessions(
+        store,
+        { fileName: source.fileName, sessions: newSessions },
+        startProgress('Importing your workouts')
+      );
+      setState({ step: 'finished', sessionCount: newSessions.length, setCount: countSets(newSessions) });
+    } catch (error) {
+      showError(error, WRITE_ERROR_MESSAGE);
+    }
+  }
+
+  async function undoImport(): Promise<void> {
+    try {
+      await undoLastImport(store, startProgress('Undoing the import'));
+      setState({ step: 'start' });
+      showToast({ message: 'Import undone' });
+    } catch (error) {
+      showError(error, WRITE_ERROR_MESSAGE);
+    }
+  }
+
+  return { state, chooseFile, changeOptions, startImport, undoImport };
+}

@@ -1,10 +1,9 @@
-import { between } from 'drizzle-orm';
 import type { Database } from '@/database/database';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { checkIns } from '@/database/schema/member';
 import { AMOUNT_LIMITS, EMPTY_CHECK_IN, isCheckInEmpty, type CheckInValues } from '@/domain/check-in/measures';
-import type { DateRange, LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
 import type { CheckIn } from '@/domain/records';
 
 /** The id of a check-in is its date, so two phones cannot create two for one day. */
@@ -12,11 +11,11 @@ export function findCheckIn(database: Database, date: LocalDate): Promise<CheckI
   return findRecord(database, 'checkIn', date);
 }
 
-export function listCheckIns(database: Database, { startDate, endDate }: DateRange): Promise<CheckIn[]> {
+export function listCheckIns(database: Database): Promise<CheckIn[]> {
   return database
     .select()
     .from(checkIns)
-    .where(between(checkIns.id, startDate, endDate))
+
     .orderBy(checkIns.id);
 }
 

@@ -22,9 +22,7 @@ function pressRating(name: string) {
 
 function expectCheckIns(expected: Partial<CheckIn>[]) {
   return waitFor(async () => {
-    expect(await listCheckIns(store.database, { startDate: '2027-01-01', endDate: '2027-01-31' })).toMatchObject(
-      expected
-    );
+    expect(await listCheckIns(store.database)).toMatchObject(expected);
   });
 }
 

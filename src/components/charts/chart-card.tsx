@@ -1,0 +1,63 @@
+import List from 'lucide-react-native/icons/list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { useSheet } from '@/components/sheets/use-sheet';
+import { Text } from '@/components/text';
+import type { Area } from '@/constants/colors';
+import type { Chart } from '@/domain/progress/chart';
+import { formatPeriod } from '@/domain/progress/chart-text';
+import { ChartPlot } from './chart-plot';
+import { ChartValuesSheet } from './chart-values-sheet';
+
+/** A chart beneath the reading of its selected point, which is the latest until the member touches another. */
+export function ChartCard({ chart, area }: { chart: Chart; area: Area }) {
+  const openSheet = useSheet();
+  const [selectedIndex, setSelectedIndex] = useState<number>();
+  const selectedPoint = chart.points.find(({ index }) => index === selectedIndex) ?? chart.points.at(-1);
+  if (!selectedPoint) return null;
+
+  return (
+    <Card isPadded role="region" aria-label={chart.title} style={styles.card}>
+      <View accessible style={styles.reading}>
+        <View style={styles.textRow}>
+          <Text role="heading" variant="overline" color={`${area}Accent`}>
+            {chart.title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatPeriod(selectedPoint.startDate, chart.periodUnit)}
+          </Text>
+        </View>
+        {/* One line, so that the plot does not move under the finger. */}
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+          {selectedPoint.text}{' '}
+          <Text variant="bodySmall" color="textSecondary" style={styles.remark}>
+            {selectedPoint.remark}
+          </Text>
+        </Text>
+      </View>
+      <ChartPlot
+        chart={chart}
+        area={area}
+        selectedPoint={selectedPoint}
+        onSelect={(point) => setSelectedIndex(point?.index)}
+      />
+      <IconButton
+        icon={List}
+        label={`${chart.title} as a list`}
+        color="textSecondary"
+        onPress={() => openSheet(() => <ChartValuesSheet chart={chart} />)}
+        style={styles.listButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  reading: { gap: 2 },
+  textRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingRight: 32 },
+  remark: { letterSpacing: 0 },
+  listButton: { position: 'absolute', top: 0, right: 2 },
+});

@@ -1,0 +1,88 @@
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { sortBy } from 'remeda';
+import type { Database } from '@/database/database';
+import { setEntries, workoutSessions } from '@/database/schema/training';
+import type { LocalDate } from '@/domain/dates';
+import type { RunDay } from '@/domain/progress/running-charts';
+import type { ExerciseDay, SetMetric } from '@/domain/progress/strength-charts';
+
+// SQLite aggregates the sets, because reading five years of one exercise into JavaScript is too slow for a chart.
+// CROSS JOIN makes it start from the exercise index instead of visiting every saved session.
+
+export type LoggedExercise = { name: string; lastDate: LocalDate };
+
+const { weightKg, reps, distanceM, durationSec } = setEntries;
+
+function matchWorkingSets(exerciseCondition: SQL): SQL | undefined {
+  return and(
+    exerciseCondition,
+    eq(setEntries.isWarmup, false),
+    eq(workoutSessions.id, setEntries.sessionId),
+    eq(workoutSessions.status, 'saved')
+  );
+}
+
+/** Returns the exercises that have a working set in a saved session, most recent first. */
+export async function listLoggedExercises(database: Database): Promise<LoggedExercise[]> {
+  const names = database
+    .selectDistinct({ name: sql<string>`${setEntries.exercise}`.as('logged_name') })
+    .from(setEntries)
+    .as('names');
+  const lastDateQuery = database
+    .select({ date: workoutSessions.date })
+    .from(setEntries)
+    .crossJoin(workoutSessions)
+    .where(matchWorkingSets(eq(setEntries.exercise, names.name)))
+    .orderBy(desc(setEntries.completedAt))
+    .limit(1);
+  const rows = await database
+    .select({ name: names.name, lastDate: sql<LocalDate | null>`${lastDateQuery}` })
+    .from(names);
+
+  const exercises = rows.flatMap(({ name, lastDate }) => (lastDate ? [{ name, lastDate }] : []));
+  return sortBy(exercises, [({ lastDate }) => lastDate, 'desc'], ({ name }) => name);
+}
+
+/** Returns one row for each date and metric, oldest first. */
+export function listExerciseDays(database: Database, exercise: string): Promise<ExerciseDay[]> {
+  const metric = sql<SetMetric>`case
+    when ${weightKg} > 0 and ${reps} > 0 then 'weight'
+    when ${reps} > 0 then 'reps'
+    when ${distanceM} > 0 then 'distance'
+    else 'duration' end`;
+  const unweightedValue = sql`coalesce(${reps}, ${distanceM}, ${durationSec}, 0)`;
+  const oneRepMaxKg = sql`nullif(${weightKg}, 0) * (1 + ${reps} / 30.0)`;
+  const volumeKg = sql`nullif(${weightKg}, 0) * ${reps}`;
+
+  return database
+    .select({
+      date: workoutSessions.date,
+      metric,
+      bestValue: sql<number>`max(coalesce(${oneRepMaxKg}, ${unweightedValue}))`,
+      // Beside a single max(), SQLite takes plain columns from the row that holds the maximum.
+      bestSet: { weightKg, reps, distanceM, durationSec },
+      totalValue: sql<number>`total(coalesce(${volumeKg}, ${unweightedValue}))`,
+    })
+    .from(setEntries)
+    .crossJoin(workoutSessions)
+    .where(matchWorkingSets(eq(setEntries.exercise, exercise)))
+    .groupBy(workoutSessions.date, metric)
+    .orderBy(workoutSessions.date, metric);
+}
+
+/** Returns the totals of `exercises` for each date, oldest first. */
+export function listRunDays(database: Database, exercises: string[]): Promise<RunDay[]> {
+  return database
+    .select({
+      date: workoutSessions.date,
+      distanceM: sql<number>`total(${distanceM})`,
+      durationSec: sql<number>`total(${durationSec})`,
+      pacedDistanceM: sql<number>`total(${distanceM}) filter (where ${durationSec} > 0)`,
+      pacedDurationSec: sql<number>`total(${durationSec}) filter (where ${distanceM} > 0)`,
+    })
+    .from(setEntries)
+    .crossJoin(workoutSessions)
+    .where(matchWorkingSets(inArray(setEntries.exercise, exercises)))
+    .groupBy(workoutSessions.date)
+    .orderBy(workoutSessions.date);
+}

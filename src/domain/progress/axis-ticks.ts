@@ -1,0 +1,33 @@
+import { range } from 'remeda';
+import { roundToHundredths } from '@/domain/numbers';
+
+const MAX_INTERVAL_COUNT = 4;
+
+export const INTEGER_STEPS = range(0, 10).flatMap((exponent) => [1, 2, 5].map((factor) => factor * 10 ** exponent));
+export const DECIMAL_STEPS = [0.01, 0.02, 0.05, 0.1, 0.2, 0.5, ...INTEGER_STEPS];
+export const CLOCK_STEPS_SEC = [
+  5,
+  10,
+  15,
+  30,
+  60,
+  120,
+  300,
+  600,
+  900,
+  1800,
+  ...INTEGER_STEPS.map((hours) => hours * 3600),
+];
+
+/** Returns up to five ticks that enclose `values`, using the smallest of `steps` that allows it. */
+export function buildAxisTicks(values: number[], steps: number[]): number[] {
+  const min = roundToHundredths(Math.min(...values));
+  const max = roundToHundredths(Math.max(...values));
+  const step = steps.find((size) => Math.ceil(max / size) - Math.floor(min / size) <= MAX_INTERVAL_COUNT) ?? max;
+
+  // A constant value gets one step on each side, so that the axis has a height.
+  const margin = Math.floor(min / step) === Math.ceil(max / step) ? 1 : 0;
+  const firstMultiple = Math.max(0, Math.floor(min / step) - margin);
+  const lastMultiple = Math.ceil(max / step) + margin;
+  return range(firstMultiple, lastMultiple + 1).map((multiple) => roundToHundredths(multiple * step));
+}

@@ -1,0 +1,116 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
+import { SearchField } from '@/components/search-field';
+import { Sheet } from '@/components/sheets/sheet';
+import { useSheet } from '@/components/sheets/use-sheet';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import type { LoggedExercise } from '@/database/repositories/exercise-progress';
+import { formatRelativeDate } from '@/domain/date-format';
+import { normaliseExerciseName } from '@/domain/training/exercise-library';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { useToday } from '@/hooks/use-today';
+
+const PAGE_SIZE = 20;
+
+type Props = { exercises: LoggedExercise[]; value: string; onChange: (name: string) => void };
+
+export function ExerciseSelect({ exercises, value, onChange }: Props) {
+  const styles = useStyles();
+  const openSheet = useSheet();
+
+  function openExercises(): void {
+    void openSheet((close) => (
+      <LoggedExercisesSheet
+        exercises={exercises}
+        value={value}
+        onChange={(name) => {
+          onChange(name);
+          close();
+        }}
+      />
+    ));
+  }
+
+  return (
+    <Touchable aria-label={`Exercise: ${value}`} onPress={openExercises} style={styles.select}>
+      <Text variant="bodySmall" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+        {value}
+      </Text>
+      <Icon icon={ChevronDown} size={16} />
+    </Touchable>
+  );
+}
+
+function LoggedExercisesSheet({ exercises, value, onChange }: Props) {
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const queryWords = normaliseExerciseName(query).split(' ');
+  const matches = exercises.filter(({ name }) =>
+    queryWords.every((word) => normaliseExerciseName(name).includes(word))
+  );
+
+  return (
+    <Sheet
+      title="Your exercises"
+      isTall
+      header={<SearchField label="Search exercises" value={query} onChange={setQuery} />}
+    >
+      {matches.length === 0 ? (
+        <EmptyState
+          illustration="workout"
+          title="No exercises match"
+          message="This list holds the ones that you have logged."
+        >
+          <Button label="Show all exercises" variant="outline" onPress={() => setQuery('')} />
+        </EmptyState>
+      ) : (
+        <ListCard>
+          {matches.slice(0, visibleCount).map(({ name, lastDate }) => (
+            <ListRow
+              key={name}
+              title={name}
+              subtitle={formatRelativeDate(lastDate, today, 'dayMonthYear')}
+              trailing={name === value && <Icon icon={Check} color="workoutAccent" />}
+              onPress={() => onChange(name)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {matches.length > visibleCount && (
+        <Button
+          label="Show more"
+          variant="outline"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  select: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 14,
+    paddingRight: 10,
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderBottomWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  name: { flexShrink: 1, lineHeight: 16 },
+}));

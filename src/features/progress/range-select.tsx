@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/use-colors';
+
+const RANGES = [
+  { monthCount: 1, label: '1M', description: '1 month' },
+  { monthCount: 3, label: '3M', description: '3 months' },
+  { monthCount: 12, label: '1Y', description: '1 year' },
+  { monthCount: null, label: 'All', description: 'All time' },
+];
+
+type Props = { value: number | null; onChange: (monthCount: number | null) => void };
+
+export function RangeSelect({ value, onChange }: Props) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label="Range" style={styles.row}>
+      {RANGES.map(({ monthCount, label, description }) => {
+        const isSelected = monthCount === value;
+        return (
+          <Touchable
+            key={label}
+            role="radio"
+            aria-label={description}
+            aria-checked={isSelected}
+            onPress={() => onChange(monthCount)}
+            style={styles.target}
+          >
+            <View style={[styles.pill, isSelected && styles.selected]}>
+              <Text
+                variant="bodySmall"
+                weight="bold"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  target: { minWidth: MIN_TOUCH_SIZE, paddingVertical: 4 },
+  pill: { minHeight: MIN_TOUCH_SIZE - 8, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+  selected: {
+    borderWidth: 1,
+    borderBottomWidth: 2,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primary,
+  },
+}));

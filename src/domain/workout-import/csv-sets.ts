@@ -15,7 +15,7 @@ import {
 import type { SetMeasures } from '@/domain/training/set-measures';
 import type { CsvFormat } from './csv-format';
 import { parseCsvDuration, parseCsvNumber } from './csv-numbers';
-import { readCell, type CsvRow } from './csv-table';
+import { findFilledColumn, readCell, type CsvRow } from './csv-table';
 import { CsvRowError } from './import-errors';
 
 export type SetValues = SetMeasures & Pick<SetEntry, 'effortType' | 'effortValue' | 'isWarmup'>;
@@ -59,7 +59,7 @@ export function isSetRow(row: CsvRow): boolean {
 }
 
 function readStatedUnit(row: CsvRow, field: UnitField): string | undefined {
-  return readCell(row, `${field}Unit`) || row.header.columns[field]?.unit;
+  return readCell(row, `${field}Unit`) || findFilledColumn(row, field)?.unit;
 }
 
 /** Whether the row has a value other than 0 for which the file states no unit. */

@@ -24,6 +24,8 @@ export const browserFiles: Files = {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(`/${name}`);
   },
+  // The preview leaves images to the browser's HTTP cache.
+  cacheImage: () => Promise.resolve(false),
   readText: async (uri) => (await fetch(uri)).text(),
   async deleteAllFiles() {
     await caches.delete(CACHE_NAME);

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { subscribeToForeground, subscribeToReconnect } from '@/services/app-events';
 import { CATALOG_QUERY_KEY } from './catalog';
+import { createCatalogPersister } from './catalog-persister';
 
 // A query whose refresh failed still has its data, and the default filter would drop it from storage.
 function shouldDehydrateQuery(query: Query): boolean {
@@ -12,7 +12,7 @@ function shouldDehydrateQuery(query: Query): boolean {
 }
 
 const persistOptions = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage }),
+  persister: createCatalogPersister(AsyncStorage),
   maxAge: Infinity,
   dehydrateOptions: { shouldDehydrateQuery },
 };

@@ -27,6 +27,8 @@ export type Files = {
   /** Returns a multipart body with the photo in the field `file`. */
   createPhotoForm: (name: string) => Promise<FormData>;
   deletePhoto: (name: string) => Promise<void>;
+  /** Downloads a public image into the disk cache, unless it is there already. Resolves to whether it is cached. */
+  cacheImage: (url: string) => Promise<boolean>;
   readText: (uri: string) => Promise<string>;
   /** Deletes photos, exports and the pickers' copies. */
   deleteAllFiles: () => Promise<void>;

@@ -29,6 +29,7 @@ export function createFakeServices() {
       getPhotoUri: jest.fn(),
       createPhotoForm: jest.fn(),
       deletePhoto: jest.fn(),
+      cacheImage: jest.fn(),
       readText: jest.fn(),
       deleteAllFiles: jest.fn(),
     },

@@ -1,4 +1,5 @@
 import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/api/catalog';
+import { useCoverDownloads } from '@/features/recipes/use-cover-downloads';
 import { useReminderNotifications } from '@/features/reminders/use-reminder-notifications';
 
 /** Runs what has to continue on every screen while a member is signed in. */
@@ -8,5 +9,6 @@ export function BackgroundTasks(): null {
   useCatalogIngredients();
   useCatalogPrograms();
   useReminderNotifications();
+  useCoverDownloads();
   return null;
 }

@@ -25,6 +25,8 @@ export const nativeFiles: Files = {
     return Promise.resolve(form);
   },
   deletePhoto: (name) => Promise.resolve(deleteIfPresent(new File(photoDirectory, name))),
+  // A prefetch also decodes an image that is already on disk.
+  cacheImage: async (url) => (await Image.getCachePathAsync(url)) !== null || Image.prefetch(url, 'disk'),
   readText: (uri) => new File(uri).text(),
   async deleteAllFiles() {
     [photoDirectory, exportDirectory, ...pickerDirectories].forEach(deleteIfPresent);

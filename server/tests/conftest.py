@@ -10,7 +10,7 @@ from evenweek.services import Services
 from evenweek.settings import Settings
 from tests.editors import EDITOR_TOKEN, Editor
 from tests.fakes import RecordingMailer
-from tests.members import create_member
+from tests.members import insert_member
 from tests.transactions import execute_sql
 
 
@@ -52,12 +52,12 @@ def client(settings, services):
 
 @pytest.fixture
 def member(client):
-    return create_member(client)
+    return insert_member(client)
 
 
 @pytest.fixture
 def other_member(client):
-    return create_member(client)
+    return insert_member(client)
 
 
 @pytest.fixture

@@ -3,7 +3,13 @@ from uuid import uuid4
 
 from fastapi.testclient import TestClient
 
+from evenweek.accounts.service import create_account
+from evenweek.auth.passwords import password_hasher
+from evenweek.auth.tokens import issue_token
+from tests.transactions import run_in_transaction
+
 PASSWORD = "a long test password"
+PASSWORD_HASH = password_hasher.hash(PASSWORD)
 
 
 @dataclass
@@ -55,3 +61,13 @@ def post_signup(client, email):
 def create_member(client):
     body = post_signup(client, create_email()).raise_for_status().json()
     return Member(client, body["accountId"], body["email"], body["token"])
+
+
+def insert_member(client):
+    """Create the same rows as a sign-up without hashing the password again, which takes most of a test's time."""
+
+    async def insert_account(session):
+        return issue_token(session, await create_account(session, create_email(), PASSWORD_HASH))
+
+    response = run_in_transaction(client, insert_account)
+    return Member(client, str(response.account_id), response.email, response.token)

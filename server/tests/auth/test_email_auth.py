@@ -1,12 +1,16 @@
 import pytest
 
-from tests.members import PASSWORD, create_email
+from tests.members import PASSWORD, create_email, create_member, post_login
 
 
-def test_signup_creates_a_profile_that_any_edit_outranks(member):
-    [profile] = member.pull_changes("profile")
+def test_signup_creates_a_profile_that_any_edit_outranks(client):
+    [profile] = create_member(client).pull_changes("profile")
 
     assert profile["updatedAt"] == 0
+
+
+def test_password_of_a_signup_logs_in(client):
+    assert post_login(client, create_member(client).email).status_code == 200
 
 
 def test_signup_refuses_a_registered_email_in_another_case(client, member):

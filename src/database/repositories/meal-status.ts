@@ -1,25 +1,16 @@
 import type { Deduction, Unit } from '@/api/generated/schema';
-import type { Database } from '@/database/database';
 import { findRecord, findRecords } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { getWeekRange } from '@/domain/dates';
-import type { Meal } from '@/domain/meal-plan/meals';
 import type { PlanEntry } from '@/domain/records';
 import { QTY_TOLERANCE } from '@/domain/shopping/coverage';
 import { calculateDeductions, sumDeductions } from '@/domain/shopping/deductions';
 import { listPantryItems } from './pantry-items';
-import { listMeals } from './plan-entries';
+import { findMeal } from './plan-entries';
 import { listShoppingItems } from './shopping-items';
 
 /** `weekStart` is the profile's weekday, which decides the week whose checks the meal uses. */
 type StatusChange = { entryId: string; status: PlanEntry['status']; weekStart: number };
-
-export async function findMeal(database: Database, entryId: string): Promise<Meal | null> {
-  const entry = await findRecord(database, 'planEntry', entryId);
-  if (!entry) return null;
-  const meals = await listMeals(database, { startDate: entry.date, endDate: entry.date });
-  return meals.find(({ id }) => id === entryId) ?? null;
-}
 
 /** Subtracts `deductions` from their records when `sign` is -1, and returns them when it is 1. */
 async function adjustStock(writer: RecordWriter, deductions: Deduction[], sign: 1 | -1): Promise<void> {

@@ -33,6 +33,18 @@ export async function listMeals(database: Database, range: DateRange): Promise<M
     .sort((first, second) => compareCells(first, second) || first.id.localeCompare(second.id));
 }
 
+export async function findMeal(database: Database, entryId: string): Promise<Meal | null> {
+  const entry = await findRecord(database, 'planEntry', entryId);
+  if (!entry) return null;
+  const meals = await listMeals(database, { startDate: entry.date, endDate: entry.date });
+  return meals.find(({ id }) => id === entryId) ?? null;
+}
+
+export async function hasPlanEntries(database: Database): Promise<boolean> {
+  const rows = await database.select({ id: planEntries.id }).from(planEntries).limit(1);
+  return rows.length > 0;
+}
+
 /** A null `recipe` adds a free-text meal, named by `note`. */
 export async function addPlanEntry(
   writer: RecordWriter,

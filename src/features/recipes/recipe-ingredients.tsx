@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/api/generated/schema';
-import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
 import type { LocalDate } from '@/domain/dates';
-import { formatAmount } from '@/domain/ingredients/amount-format';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/limits';
-import { capitaliseName } from '@/domain/names';
 import { formatCount } from '@/domain/numbers';
 import { scaleIngredients } from '@/domain/recipes/scaling';
 import { calculateCoverage } from '@/domain/shopping/coverage';
+import { CoveredIngredientRow } from '@/features/pantry/covered-ingredient-row';
 import { useAvailableItems } from '@/features/pantry/use-available-items';
-import { useProfile } from '@/hooks/use-profile';
 
 type Props = {
   recipe: Recipe;
@@ -24,7 +21,6 @@ type Props = {
 };
 
 export function RecipeIngredients({ recipe, date, servings, onServingsChange }: Props) {
-  const { units } = useProfile();
   const availableItems = useAvailableItems(date);
   const ingredients = calculateCoverage(scaleIngredients(recipe, servings), availableItems ?? []);
 
@@ -44,20 +40,7 @@ export function RecipeIngredients({ recipe, date, servings, onServingsChange }: 
       <ListCard>
         {ingredients.length === 0 && <ListRow title="No ingredients yet" subtitle="Edit the recipe to add some." />}
         {ingredients.map((ingredient, index) => (
-          <ListRow
-            key={index}
-            title={capitaliseName(ingredient.name)}
-            trailing={
-              <>
-                {ingredient.coverage !== 'missing' && (
-                  <Text variant="caption" weight="bold" color="workoutAccent">
-                    {ingredient.coverage === 'have' ? 'have' : 'check amount'}
-                  </Text>
-                )}
-                {ingredient.qty > 0 && <Badge label={formatAmount(ingredient, units)} />}
-              </>
-            }
-          />
+          <CoveredIngredientRow key={index} ingredient={ingredient} />
         ))}
       </ListCard>
     </View>

@@ -4,20 +4,17 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { sortBy } from 'remeda';
-import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
-import { formatAmount } from '@/domain/ingredients/amount-format';
-import { capitaliseName, normaliseName } from '@/domain/names';
+import { normaliseName } from '@/domain/names';
 import type { ShoppingLine } from '@/domain/shopping/shopping-list';
+import { CoveredIngredientRow } from '@/features/pantry/covered-ingredient-row';
 import { usePantryItems } from '@/features/pantry/use-pantry-items';
 import { usePantrySheets } from '@/features/pantry/use-pantry-sheets';
 import { createThemedStyles } from '@/hooks/use-colors';
-import { useProfile } from '@/hooks/use-profile';
 
 /** The lines that the pantry covers, collapsed until tapped. */
 export function HaveSection({ lines }: { lines: ShoppingLine[] }) {
@@ -58,30 +55,14 @@ function HaveList({ lines }: { lines: ShoppingLine[] }) {
   return (
     <ListCard>
       {sortedLines.map((line) => (
-        <ListRow
+        <CoveredIngredientRow
           key={line.key}
-          title={capitaliseName(line.name)}
+          ingredient={line}
           subtitle={line.recipeNames.join(', ')}
-          trailing={<RequiredAmount line={line} />}
           onPress={() => editPantryItem(line)}
         />
       ))}
     </ListCard>
-  );
-}
-
-function RequiredAmount({ line }: { line: ShoppingLine }) {
-  const styles = useStyles();
-  const { units } = useProfile();
-  return (
-    <View style={styles.amount}>
-      <Badge label={formatAmount(line, units) || 'have'} tone="workout" />
-      {line.coverage === 'check_amount' && (
-        <Text variant="caption" weight="bold" color="mealAccent">
-          check amount
-        </Text>
-      )}
-    </View>
   );
 }
 
@@ -97,5 +78,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.workoutTint,
   },
   title: { flex: 1 },
-  amount: { alignItems: 'flex-end', gap: 2 },
 }));

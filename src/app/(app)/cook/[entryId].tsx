@@ -1,0 +1,1 @@
+export { CookingScreen as default } from '@/features/cooking/cooking-screen';

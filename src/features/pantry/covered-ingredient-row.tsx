@@ -1,0 +1,32 @@
+import { Badge } from '@/components/badge';
+import { ListRow } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { formatAmount } from '@/domain/ingredients/amount-format';
+import type { Amount } from '@/domain/ingredients/units';
+import { capitaliseName } from '@/domain/names';
+import type { Coverage } from '@/domain/shopping/coverage';
+import { useProfile } from '@/hooks/use-profile';
+
+type Props = { ingredient: Amount & Coverage & { name: string }; subtitle?: string; onPress?: () => void };
+
+/** An ingredient with its amount, marked when the member has it. */
+export function CoveredIngredientRow({ ingredient, subtitle, onPress }: Props) {
+  const { units } = useProfile();
+  return (
+    <ListRow
+      title={capitaliseName(ingredient.name)}
+      subtitle={subtitle}
+      onPress={onPress}
+      trailing={
+        <>
+          {ingredient.coverage !== 'missing' && (
+            <Text variant="caption" weight="bold" color="workoutAccent">
+              {ingredient.coverage === 'have' ? 'have' : 'check amount'}
+            </Text>
+          )}
+          {ingredient.qty > 0 && <Badge label={formatAmount(ingredient, units)} />}
+        </>
+      }
+    />
+  );
+}

@@ -1,4 +1,5 @@
 import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/api/catalog';
+import { usePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { useCoverDownloads } from '@/features/recipes/use-cover-downloads';
 import { useReminderNotifications } from '@/features/reminders/use-reminder-notifications';
 
@@ -10,5 +11,6 @@ export function BackgroundTasks(): null {
   useCatalogPrograms();
   useReminderNotifications();
   useCoverDownloads();
+  usePhotoUploads();
   return null;
 }

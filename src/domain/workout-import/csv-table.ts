@@ -41,8 +41,8 @@ function findHeader(text: string): CsvHeader {
 
 /** Returns the rows beneath the header that are not blank. Yields after each step. */
 export function* readCsvRows(fileText: string): Generator<void, CsvRow[]> {
-  // papaparse would drop a byte order mark without counting it in its cursor.
-  const text = fileText.replace(/^\uFEFF/, '');
+  // papaparse leaves a byte order mark out of its cursor, and joins rows when line endings are mixed.
+  const text = fileText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const rows: CsvRow[] = [];
   let rowNumber = 0;

@@ -1,0 +1,78 @@
+import type { Store } from '@/database/store';
+import type { SetEntry, WorkoutSession } from '@/domain/records';
+import { calculateOneRepMax, calculateVolumeKg } from '@/domain/training/set-ranking';
+import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import { createStore, saveRecords } from '@test/sqlite';
+import { listExerciseDays, listLoggedExercises, listRunDays } from './exercise-progress';
+
+let store: Store;
+
+async function saveWorkout(setFields: Partial<SetEntry>[], sessionFields: Partial<WorkoutSession> = {}) {
+  const session = createWorkoutSession(sessionFields);
+  const sets = setFields.map((fields) => createSetEntry({ sessionId: session.id, ...fields }));
+  await saveRecords(store, 'workoutSession', [session]);
+  await saveRecords(store, 'setEntry', sets);
+  return sets;
+}
+
+beforeEach(async () => {
+  store = await createStore();
+});
+
+it('ranks and totals sets as the workout log does', async () => {
+  const sets = await saveWorkout([
+    { weightKg: 100, reps: 1 },
+    { weightKg: 90, reps: 8 },
+    { weightKg: 60, reps: 12 },
+  ]);
+
+  expect(await listExerciseDays(store.database, 'Back squat')).toMatchObject([
+    { bestSet: { weightKg: 90, reps: 8 }, bestValue: calculateOneRepMax(sets[1]), totalValue: calculateVolumeKg(sets) },
+  ]);
+});
+
+it('ranks sets without weight by reps', async () => {
+  await saveWorkout([
+    { exercise: 'Push-up', weightKg: null, reps: 12 },
+    { exercise: 'Push-up', weightKg: 0, reps: 8 },
+  ]);
+
+  expect(await listExerciseDays(store.database, 'Push-up')).toMatchObject([
+    { metric: 'reps', bestSet: { reps: 12 }, bestValue: 12, totalValue: 20 },
+  ]);
+});
+
+it('ignores warm-up sets, discarded sessions and sets without a session', async () => {
+  await saveWorkout([{ isWarmup: true }, { sessionId: 'deleted' }]);
+  await saveWorkout([{}], { status: 'discarded' });
+
+  expect(await listExerciseDays(store.database, 'Back squat')).toEqual([]);
+  expect(await listLoggedExercises(store.database)).toEqual([]);
+});
+
+it('lists the most recently logged exercise first', async () => {
+  await saveWorkout(
+    [
+      { exercise: 'Back squat', completedAt: 1 },
+      { exercise: 'Deadlift', completedAt: 1 },
+    ],
+    { date: '2027-01-04' }
+  );
+  await saveWorkout([{ exercise: 'Deadlift', completedAt: 2 }], { date: '2027-01-11' });
+
+  expect(await listLoggedExercises(store.database)).toEqual([
+    { name: 'Deadlift', lastDate: '2027-01-11' },
+    { name: 'Back squat', lastDate: '2027-01-04' },
+  ]);
+});
+
+it('leaves a run without distance out of the paced totals', async () => {
+  await saveWorkout([
+    { exercise: 'Run', distanceM: 5000, durationSec: 1800 },
+    { exercise: 'Run', distanceM: null, durationSec: 600 },
+  ]);
+
+  expect(await listRunDays(store.database, ['Run'])).toMatchObject([
+    { distanceM: 5000, durationSec: 2400, pacedDistanceM: 5000, pacedDurationSec: 1800 },
+  ]);
+});

@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Profile, SetEntry } from '@/domain/records';
+import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import { renderScreen } from '@test/render-screen';
+import { createStore, saveRecords } from '@test/sqlite';
+import { StrengthView } from './strength-view';
+
+type Options = { date?: string; profile?: Partial<Profile> };
+
+async function renderWithSets(setFields: Partial<SetEntry>[], { date = '2027-01-11', profile }: Options = {}) {
+  const store = await createStore();
+  const session = createWorkoutSession({ date });
+  const sets = setFields.map((fields) => createSetEntry({ sessionId: session.id, ...fields }));
+  await saveRecords(store, 'workoutSession', [session]);
+  await saveRecords(store, 'setEntry', sets);
+  await renderScreen(<StrengthView isFocused />, { store, profile });
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 9), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+it("shows the best set in the member's units", async () => {
+  await renderWithSets([{ weightKg: 61.23496995, reps: 10 }], { profile: { units: 'imperial' } });
+
+  expect(await screen.findByText('135 lb × 10 estimated 1RM 180 lb')).toBeOnTheScreen();
+});
+
+it('charts reps for an exercise without weight', async () => {
+  await renderWithSets([{ exercise: 'Push-up', weightKg: null, reps: 12 }]);
+
+  expect(await screen.findByRole('img', { name: /^Best set chart with 1 value.*12 reps/ })).toBeOnTheScreen();
+});
+
+it('charts the exercise that the member selects', async () => {
+  await renderWithSets([{}, { exercise: 'Plank', weightKg: null, reps: null, durationSec: 45 }]);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Exercise: Back squat' }));
+  fireEvent.press(screen.getByRole('button', { name: /^Plank/ }));
+
+  expect(await screen.findByRole('img', { name: /^Total time chart.*45 s/ })).toBeOnTheScreen();
+});
+
+it('offers all time when the range is empty', async () => {
+  await renderWithSets([{}], { date: '2024-05-01' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show all time' }));
+
+  expect(screen.getByRole('img', { name: /^Total volume chart.*May 2024: 300 kg/ })).toBeOnTheScreen();
+});
+
+it('runs no query while the tab is not focused', async () => {
+  const store = await createStore();
+  const select = jest.spyOn(store.database, 'select');
+  await renderScreen(<StrengthView isFocused={false} />, { store });
+
+  await act(() => saveRecords(store, 'setEntry', [createSetEntry()]));
+
+  expect(select).not.toHaveBeenCalled();
+});

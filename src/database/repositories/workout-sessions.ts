@@ -5,6 +5,8 @@ import { findRecords } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { WorkoutSession } from '@/domain/records';
+import { listFinishedPrescriptions } from '@/domain/training/logged-exercises';
+import { applyWorkoutDetails, type WorkoutDetails } from '@/domain/training/workout-details';
 import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
 import { advanceEnrollment } from './enrollments';
 
@@ -25,14 +27,22 @@ export async function findWorkout(database: Database, sessionId: string): Promis
   return workout ?? null;
 }
 
-/** Returns the workouts in progress, newest first. Two phones that were offline can each have started one. */
-export async function listOpenWorkouts(database: Database): Promise<Workout[]> {
-  const sessions = await database
+function selectNewestSessions(database: Database, status: WorkoutSession['status']) {
+  return database
     .select()
     .from(workoutSessions)
-    .where(eq(workoutSessions.status, 'in_progress'))
+    .where(eq(workoutSessions.status, status))
     .orderBy(desc(workoutSessions.date), desc(workoutSessions.startedAt));
-  return attachSets(database, sessions);
+}
+
+/** Returns the workouts in progress, newest first. Two phones that were offline can each have started one. */
+export async function listOpenWorkouts(database: Database): Promise<Workout[]> {
+  return attachSets(database, await selectNewestSessions(database, 'in_progress'));
+}
+
+/** Returns the newest `limit` saved sessions, without their sets. */
+export function listSavedSessions(database: Database, limit: number): Promise<WorkoutSession[]> {
+  return selectNewestSessions(database, 'saved').limit(limit);
 }
 
 /** Stores `session`, new or existing, as saved. The caller sets its `endedAt`. */
@@ -46,9 +56,34 @@ export async function saveWorkoutSession(writer: RecordWriter, session: WorkoutS
 export async function finishWorkoutSession(writer: RecordWriter, sessionId: string, now: number): Promise<void> {
   const workout = await findWorkout(writer.database, sessionId);
   if (workout?.session.status !== 'in_progress') return;
-  await saveWorkoutSession(writer, { ...workout.session, endedAt: selectEndedAt(workout, now) });
+  await saveWorkoutSession(writer, {
+    ...workout.session,
+    endedAt: selectEndedAt(workout, now),
+    plannedExercises: listFinishedPrescriptions(workout),
+  });
 }
 
 export async function discardWorkoutSession(writer: RecordWriter, sessionId: string): Promise<void> {
   await writer.updateRecord('workoutSession', sessionId, { status: 'discarded' });
+}
+
+export async function updateWorkoutDetails(
+  writer: RecordWriter,
+  sessionId: string,
+  details: WorkoutDetails,
+  now: number
+): Promise<void> {
+  const workout = await findWorkout(writer.database, sessionId);
+  if (!workout) return;
+  const { session, sets } = applyWorkoutDetails(workout, details, now);
+  await writer.saveRecord('workoutSession', session);
+  if (session.startedAt !== workout.session.startedAt) await writer.saveRecords('setEntry', sets);
+}
+
+export async function deleteWorkout(writer: RecordWriter, sessionId: string): Promise<void> {
+  const workout = await findWorkout(writer.database, sessionId);
+  if (!workout) return;
+  const setIds = workout.sets.map((set) => set.id);
+  await writer.deleteRecords('setEntry', setIds);
+  await writer.deleteRecords('workoutSession', [sessionId]);
 }

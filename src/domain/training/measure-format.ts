@@ -62,3 +62,12 @@ export function formatPrescription({ sets, reps, distanceM, durationSec }: Presc
   if (durationSec) return `${sets} × ${formatDuration(durationSec)}`;
   return formatCount(sets, 'set');
 }
+
+/** Like `formatSet`, for a table whose headings name the units: "57.5 × 5" or "5 in 28:30". */
+export function formatSetWithoutUnits(set: SetMeasures, units: UnitSystem): string {
+  const { weightKg, reps, distanceM, durationSec } = set;
+  if (weightKg && reps) return `${formatNumber(convertFromKilograms(weightKg, units))} × ${formatNumber(reps)}`;
+  if (distanceM && durationSec)
+    return `${formatNumber(convertFromMetres(distanceM, units))} in ${formatClockDuration(durationSec)}`;
+  return formatSet(set, units);
+}

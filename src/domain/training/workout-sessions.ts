@@ -12,6 +12,20 @@ export type WorkoutTemplate = Pick<
   'name' | 'kind' | 'plannedExercises' | 'variant' | 'enrollmentId' | 'programDayRef'
 >;
 
+export const BLANK_WORKOUT: WorkoutTemplate = {
+  name: 'Workout',
+  kind: 'strength',
+  plannedExercises: [],
+  variant: 'full',
+  enrollmentId: null,
+  programDayRef: null,
+};
+
+/** A repeat is outside any program, so saving it advances none. */
+export function buildRepeatTemplate({ name, kind, plannedExercises }: WorkoutSession): WorkoutTemplate {
+  return { ...BLANK_WORKOUT, name, kind, plannedExercises };
+}
+
 export function buildWorkoutSession(
   { name, kind, plannedExercises, variant, enrollmentId, programDayRef }: WorkoutTemplate,
   start: { id: string; date: LocalDate; startedAt: number }
@@ -51,12 +65,3 @@ export function isWorkoutIdle(workout: Workout, now: number): boolean {
 export function selectEndedAt(workout: Workout, now: number): number {
   return isWorkoutIdle(workout, now) ? getLastActivityAt(workout) : Math.max(now, workout.session.startedAt);
 }
-
-export const BLANK_WORKOUT: WorkoutTemplate = {
-  name: 'Workout',
-  kind: 'strength',
-  plannedExercises: [],
-  variant: 'full',
-  enrollmentId: null,
-  programDayRef: null,
-};

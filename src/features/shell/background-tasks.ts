@@ -2,6 +2,7 @@ import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/
 import { usePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { useCoverDownloads } from '@/features/recipes/use-cover-downloads';
 import { useReminderNotifications } from '@/features/reminders/use-reminder-notifications';
+import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
 
 /** Runs what has to continue on every screen while a member is signed in. */
 export function BackgroundTasks(): null {
@@ -12,5 +13,6 @@ export function BackgroundTasks(): null {
   useReminderNotifications();
   useCoverDownloads();
   usePhotoUploads();
+  useRestAlert();
   return null;
 }

@@ -5,6 +5,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sun from 'lucide-react-native/icons/sun';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { TabBar } from '@/components/tab-bar';
+import { TabRestTimer } from '@/features/rest-timer/tab-rest-timer';
 
 const TABS = [
   { name: 'index', label: 'Today', icon: Sun },
@@ -16,15 +17,18 @@ const TABS = [
 
 export function TabsLayout() {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={({ state, navigation }) => (
-        <TabBar tabs={TABS} selectedIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
-      )}
-    >
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        tabBar={({ state, navigation }) => (
+          <TabBar tabs={TABS} selectedIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
+        )}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <TabRestTimer />
+    </>
   );
 }

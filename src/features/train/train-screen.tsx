@@ -1,6 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { FloatingBar } from '@/components/screens/floating-bar';
 import { TabScreen } from '@/components/screens/tab-screen';
+import { ListSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { GUTTER } from '@/constants/layout';
+import { formatDate } from '@/domain/date-format';
+import type { WorkoutSession } from '@/domain/records';
+import { ProgramsSection } from '@/features/programs/programs-section';
+import { useSavedSessions } from '@/features/workouts/use-saved-sessions';
+import { getWorkoutHref } from '@/features/workouts/workout-href';
+import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { useToday } from '@/hooks/use-today';
+import { CurrentWorkouts } from './current-workouts';
+import { SessionRow } from './session-row';
+import { StartWorkoutButton } from './start-workout-button';
+
+const HISTORY_PAGE_SIZE = 30;
 
 export function TrainScreen() {
-  return <TabScreen title="Train" icon={Dumbbell} />;
+  const today = useToday();
+  const offsets = useBottomOffsets();
+  const [sessionLimit, setSessionLimit] = useState(HISTORY_PAGE_SIZE);
+  const sessions = useSavedSessions(sessionLimit);
+
+  function loadNextPage(): void {
+    if (sessions?.length === sessionLimit) setSessionLimit(sessionLimit + HISTORY_PAGE_SIZE);
+  }
+
+  function renderSession({ item: session, index }: { item: WorkoutSession; index: number }) {
+    const month = formatDate(session.date, 'monthYear');
+    const newerSession = sessions?.[index - 1];
+    const isFirstOfMonth = !newerSession || formatDate(newerSession.date, 'monthYear') !== month;
+    return (
+      <View style={styles.session}>
+        {isFirstOfMonth && (
+          <Text role="heading" variant="overline" color="workoutAccent" style={styles.month}>
+            {month}
+          </Text>
+        )}
+        <Card>
+          <SessionRow session={session} today={today} onPress={() => router.navigate(getWorkoutHref(session))} />
+        </Card>
+      </View>
+    );
+  }
+
+  return (
+    <TabScreen title="Train" icon={Dumbbell}>
+      <FlashList
+        data={sessions}
+        keyExtractor={(session) => session.id}
+        renderItem={renderSession}
+        onEndReached={loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: offsets.content }}
+        ListHeaderComponent={TrainHeader}
+        ListEmptyComponent={
+          sessions ? (
+            <EmptyState
+              illustration="workout"
+              title="No workouts yet"
+              message="The ones you finish appear here, ready to repeat."
+            />
+          ) : (
+            <ListSkeleton rowCount={3} />
+          )
+        }
+      />
+      {sessions && (
+        <FloatingBar>
+          <StartWorkoutButton savedSessions={sessions} />
+        </FloatingBar>
+      )}
+    </TabScreen>
+  );
 }
+
+function TrainHeader() {
+  return (
+    <View style={styles.header}>
+      <CurrentWorkouts />
+      <ProgramsSection />
+      <Text role="heading" variant="headingSmall" weight="bold">
+        History
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 20, paddingTop: 16 },
+  session: { paddingBottom: 8 },
+  month: { paddingVertical: 8 },
+});

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
@@ -8,8 +9,8 @@ import { isWorkoutIdle, type Workout } from '@/domain/training/workout-sessions'
 import { useClock } from '@/hooks/use-clock';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
-import { navigateToWorkout } from './navigate-to-workout';
 import { WorkoutCard } from './workout-card';
+import { getWorkoutHref } from './workout-href';
 
 export function OpenWorkoutCard({ workout }: { workout: Workout }) {
   const { session, sets } = workout;
@@ -38,7 +39,7 @@ export function OpenWorkoutCard({ workout }: { workout: Workout }) {
         icon={Play}
         variant="workout"
         size="small"
-        onPress={() => navigateToWorkout(session)}
+        onPress={() => router.navigate(getWorkoutHref(session))}
         style={styles.mainAction}
       />
       <Button label="Save" variant="outline" size="small" onPress={saveWorkout} />

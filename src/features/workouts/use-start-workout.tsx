@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { createRecordId } from '@/database/record-id';
 import {
@@ -14,15 +15,16 @@ import {
 import { useAccount } from '@/hooks/use-account';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
-import { navigateToWorkout } from './navigate-to-workout';
 import { OpenWorkoutSheet, type OpenWorkoutChoice } from './open-workout-sheet';
+import { getWorkoutHref } from './workout-href';
 
 /** Returns the function that starts a session and opens it, after dealing with one that is already in progress. */
-export function useStartWorkout(): (template: WorkoutTemplate) => Promise<void> {
+export function useStartWorkout({ replacesScreen = false } = {}): (template: WorkoutTemplate) => Promise<void> {
   const { store } = useAccount();
   const today = useToday();
   const openSheet = useSheet();
   const write = useWrite();
+  const openScreen = replacesScreen ? router.replace : router.navigate;
 
   async function resolveOpenWorkout(
     { session, sets }: Workout,
@@ -37,7 +39,7 @@ export function useStartWorkout(): (template: WorkoutTemplate) => Promise<void> 
     const [openWorkout] = await listOpenWorkouts(store.database);
     const choice = openWorkout && (await resolveOpenWorkout(openWorkout, template));
     if (openWorkout && choice === undefined) return;
-    if (openWorkout && choice === 'resume') return navigateToWorkout(openWorkout.session);
+    if (openWorkout && choice === 'resume') return openScreen(getWorkoutHref(openWorkout.session));
 
     const session = buildWorkoutSession(template, { id: createRecordId(), date: today, startedAt: Date.now() });
     const isStored = await write(async (writer) => {
@@ -46,6 +48,6 @@ export function useStartWorkout(): (template: WorkoutTemplate) => Promise<void> 
       if (openWorkout && choice === 'discard') await discardWorkoutSession(writer, openWorkout.session.id);
       await writer.saveRecord('workoutSession', session);
     });
-    if (isStored) navigateToWorkout(session);
+    if (isStored) openScreen(getWorkoutHref(session));
   };
 }

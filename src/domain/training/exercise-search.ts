@@ -1,0 +1,52 @@
+import { sortBy, uniqueBy } from 'remeda';
+import { capitaliseName } from '@/domain/names';
+import type { WorkoutSession } from '@/domain/records';
+import { EXERCISE_CATEGORIES, EXERCISES, findExercise, normaliseExerciseName } from './exercise-library';
+import { EQUIPMENT_LABELS } from './exercises/exercise';
+import type { ExerciseChoice } from './logged-exercises';
+
+type ExerciseGroup = { label: string; choices: ExerciseChoice[] };
+
+const LIBRARY_GROUPS: ExerciseGroup[] = EXERCISE_CATEGORIES.map(({ label, exercises }) => ({
+  label,
+  choices: exercises.map(({ name, measureType }) => ({ exercise: name, measureType })),
+}));
+
+// The name without its hyphens lets "pullup" find "Pull-up".
+const searchTextsByName = new Map(
+  EXERCISES.map(({ name, aliases = [], equipment }) => [
+    name,
+    normaliseExerciseName([name, name.replace(/-/g, ''), ...aliases, EQUIPMENT_LABELS[equipment]].join(' ')),
+  ])
+);
+
+/** The library's categories, after the member's recent exercises if there are any. */
+export function buildExerciseGroups(recentSessions: WorkoutSession[]): ExerciseGroup[] {
+  const prescriptions = recentSessions.flatMap(({ kind, plannedExercises }) =>
+    kind === 'strength' ? plannedExercises : []
+  );
+  if (prescriptions.length === 0) return LIBRARY_GROUPS;
+  return [{ label: 'Recent', choices: uniqueBy(prescriptions, ({ exercise }) => exercise) }, ...LIBRARY_GROUPS];
+}
+
+/**
+ * Matches each typed word, singular or plural, against the start of a word of the name, an alias or the equipment.
+ * Text that is no known name comes last, as the member's own exercise.
+ */
+export function searchExercises(groups: ExerciseGroup[], typedText: string): ExerciseChoice[] {
+  const typedKey = normaliseExerciseName(typedText);
+  const words = typedKey.split(' ').map((word) => word.replace(/(..)e?s$/, '$1'));
+  const choices = uniqueBy(
+    groups.flatMap((group) => group.choices),
+    ({ exercise }) => exercise
+  );
+  const matches = choices.filter(({ exercise }) => {
+    const searchText = searchTextsByName.get(exercise) ?? normaliseExerciseName(exercise);
+    return words.every((word) => ` ${searchText}`.includes(` ${word}`));
+  });
+
+  const exactKey = normaliseExerciseName(findExercise(typedText)?.name ?? typedText);
+  const exactMatch = matches.find(({ exercise }) => normaliseExerciseName(exercise) === exactKey);
+  if (exactMatch) return sortBy(matches, (choice) => choice !== exactMatch);
+  return [...matches, { exercise: capitaliseName(typedText.trim()), measureType: 'weight_reps' }];
+}

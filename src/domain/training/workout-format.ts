@@ -1,0 +1,35 @@
+import { sumBy, unique } from 'remeda';
+import type { UnitSystem } from '@/api/generated/schema';
+import { formatRelativeDate } from '@/domain/date-format';
+import type { LocalDate } from '@/domain/dates';
+import { formatNumber } from '@/domain/numbers';
+import type { WorkoutSession } from '@/domain/records';
+import { formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
+import { calculateVolumeKg } from './set-ranking';
+import { calculateDurationMin } from './workout-details';
+import type { Workout } from './workout-sessions';
+
+/** Leaves out the totals that are 0. */
+export function listWorkoutTotals({ session, sets }: Workout, units: UnitSystem): { label: string; text: string }[] {
+  const durationMin = calculateDurationMin(session);
+  const volumeKg = calculateVolumeKg(sets);
+  const distanceM = sumBy(sets, (set) => set.distanceM ?? 0);
+
+  const totals = [];
+  if (durationMin) totals.push({ label: 'Time', text: formatDuration(durationMin * 60) });
+  if (session.kind === 'strength' && sets.length > 0) totals.push({ label: 'Sets', text: formatNumber(sets.length) });
+  if (volumeKg > 0) totals.push({ label: 'Volume', text: formatRoundedWeight(volumeKg, units) });
+  if (distanceM > 0) totals.push({ label: 'Distance', text: formatDistance(distanceM, units) });
+  return totals;
+}
+
+/** Returns "Yesterday · 42 min", or the date alone for a session that was only marked as done. */
+export function formatSessionTime(session: WorkoutSession, today: LocalDate): string {
+  const dateText = formatRelativeDate(session.date, today, 'weekdayDayMonth');
+  const durationMin = calculateDurationMin(session);
+  return durationMin ? `${dateText} · ${formatDuration(durationMin * 60)}` : dateText;
+}
+
+export function formatExerciseNames({ plannedExercises }: WorkoutSession): string {
+  return unique(plannedExercises.map(({ exercise }) => exercise)).join(', ');
+}

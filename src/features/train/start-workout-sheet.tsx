@@ -1,0 +1,36 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Card, ListCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { Section } from '@/components/section';
+import { Sheet } from '@/components/sheets/sheet';
+import type { WorkoutSession } from '@/domain/records';
+import { useToday } from '@/hooks/use-today';
+import { SessionRow } from './session-row';
+
+export type WorkoutSource = WorkoutSession | 'blank';
+
+type Props = { recentSessions: WorkoutSession[]; onChoose: (source: WorkoutSource) => void };
+
+export function StartWorkoutSheet({ recentSessions, onChoose }: Props) {
+  const today = useToday();
+  return (
+    <Sheet title="Start a workout">
+      <Card>
+        <ListRow
+          icon={Plus}
+          area="workout"
+          title="Blank workout"
+          subtitle="Pick exercises as you go"
+          onPress={() => onChoose('blank')}
+        />
+      </Card>
+      <Section title="Repeat a recent one">
+        <ListCard>
+          {recentSessions.map((session) => (
+            <SessionRow key={session.id} session={session} today={today} onPress={() => onChoose(session)} />
+          ))}
+        </ListCard>
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,111 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { isDeepEqual } from 'remeda';
+import type { UnitSystem } from '@/api/generated/schema';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { listLastSets } from '@/database/repositories/exercise-history';
+import type { SetEntry, WorkoutSession } from '@/domain/records';
+import type { LoggedExercise } from '@/domain/training/logged-exercises';
+import { formatPrescription } from '@/domain/training/measure-format';
+import { formatPlatesPerSide, isBarbellExercise } from '@/domain/training/plates';
+import { MAX_SETS_PER_EXERCISE } from '@/domain/training/set-limits';
+import type { SetRow } from '@/domain/training/set-rows';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { useProfile } from '@/hooks/use-profile';
+import { useStoreQuery } from '@/hooks/use-store-query';
+import { ExerciseSkeleton } from './exercise-skeleton';
+import { SetTableHeader } from './set-table-header';
+import { SetTableRow } from './set-table-row';
+import { useExerciseOptions } from './use-exercise-options';
+import { useSetRows } from './use-set-rows';
+
+type Props = { session: WorkoutSession; exercise: LoggedExercise; isCurrent: boolean };
+
+// Each saved set rebuilds every exercise object. Comparing by value renders only the card that changed.
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return isDeepEqual(previous, next);
+}
+
+export const ExerciseCard = memo(function ExerciseCard(props: Props) {
+  const { session, exercise } = props;
+  const lastSets = useStoreQuery({
+    key: ['lastSets', session.id, session.startedAt, exercise.exercise],
+    topics: ['workoutSession', 'setEntry'],
+    read: (database) => listLastSets(database, session, exercise.exercise),
+  });
+  if (!lastSets) return <ExerciseSkeleton rowCount={exercise.slots.length} />;
+  return <LoadedExerciseCard {...props} lastSets={lastSets} />;
+}, arePropsEqual);
+
+/** The plates are those of the next set, or of the last one when all are logged. */
+function formatSubtitle(exercise: LoggedExercise, rows: SetRow[], units: UnitSystem): string {
+  const workingSetCount = rows.filter((row) => !row.values.isWarmup).length;
+  const plan = workingSetCount > 0 ? formatPrescription({ ...exercise, sets: workingSetCount }, units) : 'Warm-up';
+  const weightKg = (rows.find((row) => !row.savedSet) ?? rows.at(-1))?.values.weightKg;
+  const plates = weightKg && isBarbellExercise(exercise.exercise) ? formatPlatesPerSide(weightKg, units) : null;
+  return plates ? `${plan} · ${plates}` : plan;
+}
+
+function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & { lastSets: SetEntry[] }) {
+  const styles = useStyles();
+  const { units } = useProfile();
+  const { rows, effortType, actions } = useSetRows(session, exercise, lastSets);
+  const openOptions = useExerciseOptions(session, exercise, addWarmupRow);
+  const nextRow = isCurrent ? rows.find((row) => !row.savedSet) : undefined;
+  const isPlanEditable = session.kind === 'strength';
+
+  function addWarmupRow(): Promise<void> {
+    const firstWorkingRow = rows.find((row) => !row.values.isWarmup);
+    return actions.insertRow(firstWorkingRow?.index ?? rows.length, true);
+  }
+
+  return (
+    <Card role="region" aria-label={exercise.exercise}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <Text role="heading" variant="headingSmall">
+            {exercise.exercise}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {formatSubtitle(exercise, rows, units)}
+          </Text>
+        </View>
+        {isPlanEditable && (
+          <IconButton icon={Ellipsis} label={`Options for ${exercise.exercise}`} onPress={openOptions} />
+        )}
+      </View>
+      <SetTableHeader measureType={exercise.measureType} effortType={effortType} />
+      {rows.map((row) => (
+        <SetTableRow key={row.index} row={row} exercise={exercise} isNext={row === nextRow} actions={actions} />
+      ))}
+      {isPlanEditable && rows.length < MAX_SETS_PER_EXERCISE && (
+        <Touchable onPress={() => actions.insertRow(rows.length, false)} style={styles.addSet}>
+          <Icon icon={Plus} size={16} />
+          <Text variant="bodySmall" weight="bold">
+            Add set
+          </Text>
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexDirection: 'row', paddingLeft: 14, paddingRight: 6, paddingTop: 12, paddingBottom: 10 },
+  title: { flex: 1 },
+  addSet: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

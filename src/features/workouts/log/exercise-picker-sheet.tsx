@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { ListCard } from '@/components/card';
+import { Chip } from '@/components/chip';
+import { SearchField } from '@/components/search-field';
+import { Sheet } from '@/components/sheets/sheet';
+import { ListSkeleton } from '@/components/skeleton';
+import { GUTTER } from '@/constants/layout';
+import { formatCount } from '@/domain/numbers';
+import { buildExerciseGroups, searchExercises } from '@/domain/training/exercise-search';
+import type { ExerciseChoice } from '@/domain/training/logged-exercises';
+import { useSavedSessions } from '@/features/workouts/use-saved-sessions';
+import { ExerciseChoiceRow } from './exercise-choice-row';
+import { useExerciseNames } from './use-exercise-names';
+
+const RECENT_SESSION_COUNT = 100;
+const MAX_ROW_COUNT = 40;
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  sessionId: string;
+  /** Collects several exercises instead of closing on the first. */
+  isMultiple?: boolean;
+  onPick: (choices: ExerciseChoice[]) => void;
+};
+
+export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, onPick }: Props) {
+  const recentSessions = useSavedSessions(RECENT_SESSION_COUNT);
+  const usedNames = useExerciseNames(sessionId);
+  const [searchText, setSearchText] = useState('');
+  const [groupIndex, setGroupIndex] = useState(0);
+  const [selection, setSelection] = useState<ExerciseChoice[]>([]);
+
+  const groups = buildExerciseGroups(recentSessions ?? []);
+  const isSearching = searchText.trim() !== '';
+  const choices = isSearching ? searchExercises(groups, searchText) : (groups[groupIndex]?.choices ?? []);
+
+  function selectGroup(index: number): void {
+    setGroupIndex(index);
+    setSearchText('');
+  }
+
+  function toggleChoice(choice: ExerciseChoice): void {
+    const otherChoices = selection.filter(({ exercise }) => exercise !== choice.exercise);
+    setSelection(otherChoices.length < selection.length ? otherChoices : [...selection, choice]);
+  }
+
+  const header = (
+    <>
+      <SearchField label="Search or name your own" value={searchText} onChange={setSearchText} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.groupScroller}
+        contentContainerStyle={styles.groups}
+      >
+        {groups.map(({ label }, index) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={!isSearching && index === groupIndex}
+            onPress={() => selectGroup(index)}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+  const addLabel = selection.length > 0 ? `Add ${formatCount(selection.length, 'exercise')}` : 'Choose exercises';
+  const footer = isMultiple && (
+    <Button label={addLabel} disabled={selection.length === 0} onPress={() => onPick(selection)} />
+  );
+
+  return (
+    <Sheet title={title} subtitle={subtitle} isTall header={header} footer={footer}>
+      {recentSessions ? (
+        <ListCard>
+          {choices.slice(0, MAX_ROW_COUNT).map((choice) => (
+            <ExerciseChoiceRow
+              key={choice.exercise}
+              choice={choice}
+              role={isMultiple ? 'checkbox' : 'button'}
+              isSelected={selection.some(({ exercise }) => exercise === choice.exercise)}
+              isInWorkout={usedNames.includes(choice.exercise)}
+              onPress={() => (isMultiple ? toggleChoice(choice) : onPick([choice]))}
+            />
+          ))}
+        </ListCard>
+      ) : (
+        <ListSkeleton rowCount={6} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  groupScroller: { marginHorizontal: -GUTTER, marginVertical: -4 },
+  groups: { gap: 8, paddingHorizontal: GUTTER },
+});

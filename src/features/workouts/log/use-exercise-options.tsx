@@ -1,0 +1,69 @@
+import type { MeasureType } from '@/api/generated/schema';
+import { useSheet } from '@/components/sheets/use-sheet';
+import { editExercise } from '@/database/repositories/logged-exercises';
+import type { WorkoutSession } from '@/domain/records';
+import { changeMeasureType, replaceExercise, type ExerciseEdit } from '@/domain/training/exercise-edits';
+import { listSavedSets, type ExerciseChoice, type LoggedExercise } from '@/domain/training/logged-exercises';
+import { useWrite } from '@/hooks/use-write';
+import { ExerciseOptionsSheet, type ExerciseOption } from './exercise-options-sheet';
+import { ExerciseOrderSheet } from './exercise-order-sheet';
+import { ExercisePickerSheet } from './exercise-picker-sheet';
+import { useExerciseDrafts } from './set-drafts';
+
+function describeReplacement(exercise: LoggedExercise): string {
+  if (listSavedSets(exercise).length === 0) return `Instead of ${exercise.exercise}.`;
+  if (exercise.slots.includes(null)) return `The sets you logged stay with ${exercise.exercise}.`;
+  return `The sets you logged for ${exercise.exercise} move to the new one.`;
+}
+
+/** Returns the function that opens an exercise's options and carries out the chosen one. */
+export function useExerciseOptions(
+  session: WorkoutSession,
+  exercise: LoggedExercise,
+  addWarmupRow: () => Promise<void>
+): () => Promise<void> {
+  const openSheet = useSheet();
+  const write = useWrite();
+  const name = exercise.exercise;
+  const [, updateDrafts] = useExerciseDrafts(session.id, name);
+
+  async function writeEdit(edit: ExerciseEdit, undoMessage?: string): Promise<void> {
+    const isStored = await write((writer) => editExercise(writer, session.id, name, edit), { undoMessage });
+    if (isStored) updateDrafts(() => []);
+  }
+
+  function saveMeasureType(measureType: MeasureType): void {
+    if (measureType !== exercise.measureType) void writeEdit((current) => changeMeasureType(current, measureType));
+  }
+
+  async function pickReplacement(): Promise<void> {
+    const choices = await openSheet<ExerciseChoice[]>((close) => (
+      <ExercisePickerSheet
+        title="Replace exercise"
+        subtitle={describeReplacement(exercise)}
+        sessionId={session.id}
+        onPick={close}
+      />
+    ));
+    const choice = choices?.[0];
+    if (choice) await writeEdit((current) => replaceExercise(current, choice), `Replaced with ${choice.exercise}`);
+  }
+
+  return async () => {
+    const option = await openSheet<ExerciseOption>((close) => (
+      <ExerciseOptionsSheet
+        session={session}
+        exercise={exercise}
+        onChoose={close}
+        onChangeMeasureType={(measureType) => {
+          saveMeasureType(measureType);
+          close();
+        }}
+      />
+    ));
+    if (option === 'warmup') await addWarmupRow();
+    if (option === 'replace') await pickReplacement();
+    if (option === 'reorder') await openSheet((close) => <ExerciseOrderSheet sessionId={session.id} onClose={close} />);
+    if (option === 'remove') await writeEdit(() => [], `${name} removed`);
+  };
+}

@@ -1,0 +1,44 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { StackScreen } from '@/components/screens/stack-screen';
+import { StackScrollView } from '@/components/screens/stack-scroll-view';
+import { useSheet } from '@/components/sheets/use-sheet';
+import { formatDate } from '@/domain/date-format';
+import type { Workout } from '@/domain/training/workout-sessions';
+import { ExerciseList } from './exercise-list';
+import { useUnsavedSetsCheck } from './set-drafts';
+import { WorkoutDetailsSheet } from './workout-details-sheet';
+
+/** The log of a saved workout. Each change is stored as it is made. */
+export function WorkoutEditor({ workout, onDone }: { workout: Workout; onDone: () => void }) {
+  const { session } = workout;
+  const openSheet = useSheet();
+  const checkUnsavedSets = useUnsavedSetsCheck(session.id);
+
+  async function closeEditor(): Promise<void> {
+    if (await checkUnsavedSets()) onDone();
+  }
+
+  return (
+    <StackScreen
+      title="Edit workout"
+      subtitle="Tick a set to save it"
+      headerAction={<Button label="Done" size="small" onPress={() => void closeEditor()} />}
+    >
+      <StackScrollView>
+        <Card>
+          <ListRow
+            icon={Calendar}
+            area="workout"
+            title="Name, date and length"
+            subtitle={`${session.name} · ${formatDate(session.date, 'dayMonthYear')}`}
+            onPress={() => openSheet((close) => <WorkoutDetailsSheet session={session} onClose={close} />)}
+          />
+        </Card>
+        <ExerciseList workout={workout} />
+      </StackScrollView>
+    </StackScreen>
+  );
+}

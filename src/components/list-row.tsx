@@ -11,6 +11,7 @@ import { Touchable } from './touchable';
 type Props = {
   title: string;
   subtitle?: string;
+  maxSubtitleLines?: number;
   icon?: LucideIcon;
   area?: Area;
   /** Replaces the chevron of a tappable row. */
@@ -19,7 +20,7 @@ type Props = {
   onPress?: () => unknown;
 };
 
-export function ListRow({ title, subtitle, icon, area, trailing, isDestructive, onPress }: Props) {
+export function ListRow({ title, subtitle, maxSubtitleLines, icon, area, trailing, isDestructive, onPress }: Props) {
   const content = (
     <>
       {icon && <IconTile icon={icon} area={area} />}
@@ -28,7 +29,7 @@ export function ListRow({ title, subtitle, icon, area, trailing, isDestructive, 
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" color="textSecondary">
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </Text>
         )}

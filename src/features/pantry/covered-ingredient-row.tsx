@@ -16,6 +16,7 @@ export function CoveredIngredientRow({ ingredient, subtitle, onPress }: Props) {
     <ListRow
       title={capitaliseName(ingredient.name)}
       subtitle={subtitle}
+      maxSubtitleLines={2}
       onPress={onPress}
       trailing={
         <>

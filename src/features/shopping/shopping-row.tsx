@@ -1,4 +1,3 @@
-import { Checkbox } from 'expo-checkbox';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
@@ -13,9 +12,9 @@ import { formatAmount } from '@/domain/ingredients/amount-format';
 import { capitaliseName } from '@/domain/names';
 import { formatLineAmount, formatLineDetail } from '@/domain/shopping/line-format';
 import type { ShoppingLine } from '@/domain/shopping/shopping-list';
-import { useColors } from '@/hooks/use-colors';
 import { useOptimisticToggle } from '@/hooks/use-optimistic-toggle';
 import { useProfile } from '@/hooks/use-profile';
+import { CheckMark } from './check-mark';
 import type { ShoppingActions } from './use-shopping-actions';
 
 const REFLOW = LinearTransition.duration(220);
@@ -29,7 +28,6 @@ type Props = {
 
 // Memoised because a check changes one line of up to a hundred, and React Compiler does not memoise list items.
 export const ShoppingRow = memo(function ShoppingRow({ line, isRegrouped, actions }: Props) {
-  const colors = useColors();
   const { units } = useProfile();
   const [isChecked, toggleChecked] = useOptimisticToggle(line.checked, (value) => actions.setChecked(line, value));
   const name = capitaliseName(line.name);
@@ -46,9 +44,7 @@ export const ShoppingRow = memo(function ShoppingRow({ line, isRegrouped, action
         onPress={toggleChecked}
         style={styles.target}
       >
-        <View aria-hidden style={styles.checkboxFrame}>
-          <Checkbox value={isChecked} color={colors.primaryBorder} style={styles.checkbox} />
-        </View>
+        <CheckMark isChecked={isChecked} />
         <View style={styles.text}>
           <Text weight="bold" color={isChecked ? 'textSecondary' : 'text'} style={isChecked && styles.struck}>
             {name}
@@ -115,8 +111,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 8,
   },
-  checkboxFrame: { pointerEvents: 'none' },
-  checkbox: { width: 24, height: 24, borderRadius: 6 },
   text: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
   chip: { marginRight: 12 },

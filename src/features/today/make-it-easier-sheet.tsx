@@ -80,7 +80,7 @@ export function MakeItEasierSheet({ onAccept, onSwap }: Props) {
   return (
     <Sheet
       title="Make it easier"
-      subtitle="Take what helps and switch off the rest."
+      subtitle={proposal && hasChanges(proposal) ? 'Keep only the parts that help.' : undefined}
       footer={proposal && renderFooter(proposal)}
     >
       {isCatalogOffline && !proposal?.dinner && <OfflineNotice onRetry={refetchCatalog} />}

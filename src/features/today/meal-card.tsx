@@ -34,7 +34,7 @@ export function MealCard({ meal, isLarge = false }: { meal: Meal; isLarge?: bool
             <Text variant="overline" color="mealAccent">
               {formatMealServings(meal)}
             </Text>
-            <Text variant="headingSmall" numberOfLines={3}>
+            <Text variant="headingSmall" numberOfLines={isLarge ? 3 : 2}>
               {getMealName(meal)}
             </Text>
             <Text variant="bodySmall" color="textSecondary">

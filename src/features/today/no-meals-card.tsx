@@ -98,5 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
   tile: { width: '28%', aspectRatio: 1, borderRadius: 18, borderWidth: 1, borderColor: colors.border },
   body: { padding: 14, paddingTop: 12 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 12 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: 8 },
 }));

@@ -1,5 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabScreen } from '@/components/screens/tab-screen';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { Text } from '@/components/text';
@@ -20,7 +20,10 @@ import { MealCardSkeleton } from './meal-card-skeleton';
 import { NoMealsCard } from './no-meals-card';
 import { useAdaptToday } from './use-adapt-today';
 
+const MIN_FULL_DATE_WIDTH = 360;
+
 export function TodayScreen() {
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const range = { startDate: today, endDate: today };
   const meals = useMeals(range);
@@ -34,8 +37,8 @@ export function TodayScreen() {
     <TabScreen title="Today" icon={Sun}>
       <TabScrollView contentContainerStyle={styles.content}>
         <View style={styles.dateRow}>
-          <Text role="heading" weight="bold">
-            {formatDate(today, 'full')}
+          <Text role="heading" weight="bold" style={styles.date}>
+            {formatDate(today, width / fontScale < MIN_FULL_DATE_WIDTH ? 'weekdayDayMonth' : 'full')}
           </Text>
           <MakeItEasierChip onSwap={adaptToday} />
         </View>
@@ -65,12 +68,6 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingTop: 8 },
-  dateRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
-    marginBottom: -4,
-  },
+  dateRow: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: -4 },
+  date: { flex: 1 },
 });

@@ -67,7 +67,7 @@ export function useAdaptToday(meals: Meal[], nextSessions: NextSession[]): () =>
   function askForChoice(): Promise<Choice | undefined> {
     const hasChoices = choices.length > 0;
     return openSheet<Choice>((close) => (
-      <Sheet title={hasChoices ? 'What would you swap?' : 'Nothing to swap today'}>
+      <Sheet title={hasChoices ? 'Swap which one?' : 'Nothing to swap today'}>
         <ListCard>
           {(hasChoices ? choices : FALLBACK_CHOICES).map((choice) => (
             <ListRow key={choice.id} {...choice} onPress={() => close(choice)} />

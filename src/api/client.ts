@@ -26,7 +26,11 @@ export function createAuthorisedClient({ apiUrl, token, signal, onUnauthorised }
 }
 
 /** The client for routes that need no account: sign-in and the catalog. */
+export function createPublicClient(apiUrl: string): ApiClient {
+  return axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
+}
+
 export function usePublicClient(): ApiClient {
   const { apiUrl } = useServices();
-  return useMemo(() => axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS }), [apiUrl]);
+  return useMemo(() => createPublicClient(apiUrl), [apiUrl]);
 }

@@ -10,7 +10,7 @@ export type SqlConnection = {
 
 export type Databases = {
   openDatabase: (name: string) => Promise<SqlConnection>;
-  /** The database must be closed. */
+  /** The database must be closed. A missing one is not an error, so that an interrupted wipe can run again. */
   deleteDatabase: (name: string) => Promise<void>;
 };
 

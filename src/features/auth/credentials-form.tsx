@@ -1,80 +1,51 @@
-import { useState, type PropsWithChildren } from 'react';
-import { describeRequestError } from '@/api/errors';
 import type { Credentials } from '@/api/generated/schema';
-import { ErrorMessage } from '@/components/form/error-message';
+import { Button } from '@/components/button';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
-import { StackScrollView } from '@/components/screens/stack-scroll-view';
-import { Text } from '@/components/text';
+import { AuthFormLayout } from './auth-form-layout';
 import { credentialsSchema } from './credential-schemas';
+import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD } from './credential-fields';
+import { useAuthRequest } from './use-auth-request';
 
-const ERROR_MESSAGES = {
-  email_taken: 'This email already has an account. Sign in instead.',
-  invalid_credentials: 'That email and password do not match.',
-  invalid_request: 'Check the spelling of your email.',
-};
-
-type Props = PropsWithChildren<{
+type Props = {
   introduction: string;
   submitLabel: string;
   isNewPassword?: boolean;
   onSubmit: (credentials: Credentials) => Promise<void>;
-}>;
+  /** Leads to another screen, which can take over the email that is typed so far. */
+  link: { label: string; onPress: (email: string) => void };
+};
 
-export function CredentialsForm({ introduction, submitLabel, isNewPassword, onSubmit, children }: Props) {
-  const [errorMessage, setErrorMessage] = useState<string>();
+export function CredentialsForm({ introduction, submitLabel, isNewPassword, onSubmit, link }: Props) {
+  const { errorMessage, runRequest } = useAuthRequest();
   const form = useAppForm({
     ...FORM_BEHAVIOUR,
     defaultValues: { email: '', password: '' },
     validators: { onDynamic: credentialsSchema },
-    onSubmit: async ({ value }) => {
-      setErrorMessage(undefined);
-      try {
-        await onSubmit(credentialsSchema.parse(value));
-      } catch (error) {
-        setErrorMessage(describeRequestError(error, ERROR_MESSAGES));
-      }
-    },
+    onSubmit: ({ value }) => runRequest(() => onSubmit(credentialsSchema.parse(value))),
   });
 
   return (
     <form.AppForm>
-      <StackScrollView
-        footer={
-          <>
-            <ErrorMessage message={errorMessage} />
-            <form.SubmitButton label={submitLabel} />
-          </>
-        }
-      >
-        <Text variant="bodyLarge" color="textSecondary">
-          {introduction}
-        </Text>
+      <AuthFormLayout introduction={introduction} submitLabel={submitLabel} errorMessage={errorMessage}>
         <form.AppField name="email">
-          {(field) => (
-            <field.TextField
-              label="Email"
-              inputMode="email"
-              autoComplete="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="next"
-              autoFocus
-            />
-          )}
+          {(field) => <field.TextField {...EMAIL_FIELD} enterKeyHint="next" autoFocus />}
         </form.AppField>
         <form.AppField name="password">
           {(field) => (
             <field.TextField
+              {...(isNewPassword ? NEW_PASSWORD_FIELD : CURRENT_PASSWORD_FIELD)}
               label="Password"
-              hint={isNewPassword ? 'At least 8 characters' : undefined}
-              autoComplete={isNewPassword ? 'new-password' : 'current-password'}
               enterKeyHint="go"
-              isPassword
             />
           )}
         </form.AppField>
-        {children}
-      </StackScrollView>
+        <Button
+          label={link.label}
+          variant="plain"
+          size="small"
+          onPress={() => link.onPress(form.getFieldValue('email'))}
+        />
+      </AuthFormLayout>
     </form.AppForm>
   );
 }

@@ -1,24 +1,31 @@
 import * as z from 'zod';
+import { isAccountDeleted } from '@/api/account';
+import { createPublicClient } from '@/api/client';
 import type { AuthResponse } from '@/api/generated/schema';
 import { readLocalValue, saveLocalValue, type LocalValue } from '@/database/local-values';
-import { openStore, type Store } from '@/database/store';
+import type { Store } from '@/database/store';
 import { IS_SETUP_PENDING } from '@/features/profile/setup-status';
 import type { Account } from '@/hooks/use-account';
 import type { Services } from '@/services/services';
 import { createTaskQueue } from '@/services/task-queue';
 import { createAccountResources, type AccountResources } from './account-resources';
+import { openAccountStore, wipeAccountStorage } from './account-storage';
+import { runCleanupSteps } from './cleanup-steps';
+import { readStoredSession, writeStoredSession } from './stored-session';
+
+type WipeReason = 'signedOut' | 'deleted';
+
+export type SessionState = { account: Account | null; endReason?: WipeReason | 'expired' };
 
 export type SessionManager = {
-  /** Resumes the stored session, if there is one, without waiting for the network. */
+  /** Resumes the stored session, or finishes an interrupted wipe, without waiting for the network. */
   restoreSession: () => Promise<void>;
   startSession: (auth: AuthResponse, options?: { isNewAccount: boolean }) => Promise<void>;
   /** Signs out and removes everything of the account from this phone. */
-  wipeSession: () => Promise<void>;
+  wipeSession: (reason: WipeReason) => Promise<void>;
   /** Stops sync and closes the database, and leaves the session stored. */
   suspendSession: () => Promise<void>;
 };
-
-const storedAuthSchema = z.object({ token: z.string(), accountId: z.string(), email: z.string() });
 
 // The keychain survives an iOS uninstall. A token whose database lacks this value belongs to an earlier install.
 const HAS_SIGNED_IN: LocalValue<boolean> = { key: 'hasSignedIn', schema: z.boolean(), defaultValue: false };
@@ -26,81 +33,99 @@ const HAS_SIGNED_IN: LocalValue<boolean> = { key: 'hasSignedIn', schema: z.boole
 // One queue for the process, so that no session opens a database that the previous one is still closing.
 const enqueueTask = createTaskQueue();
 
-function getDatabaseName(accountId: string): string {
-  return `${accountId}.db`;
-}
-
-export function createSessionManager(
-  services: Services,
-  onAccountChange: (account: Account | null) => void
-): SessionManager {
-  const { apiUrl, databases, tokenStorage } = services;
+export function createSessionManager(services: Services, onStateChange: (state: SessionState) => void): SessionManager {
+  const { apiUrl, tokenStorage } = services;
   let resources: AccountResources | null = null;
-
-  async function openAccountStore(accountId: string): Promise<Store> {
-    return openStore(await databases.openDatabase(getDatabaseName(accountId)));
-  }
 
   function activateAccount(auth: AuthResponse, store: Store): void {
     resources = createAccountResources({
       apiUrl,
       auth,
       store,
-      // After an ordinary 401 the records stay, and upload when the same account signs in again.
       onUnauthorised: (errorCode) =>
-        void enqueueTask(() => endSession({ shouldWipe: errorCode === 'account_deleted' })),
+        void enqueueTask(() => (errorCode === 'account_deleted' ? wipeSession('deleted') : expireSession())),
     });
-    onAccountChange(resources.account);
+    onStateChange({ account: resources.account });
   }
 
   async function releaseResources(): Promise<void> {
-    await resources?.release();
+    const releasedResources = resources;
     resources = null;
+    await releasedResources?.release();
+  }
+
+  async function finishInterruptedWipe(): Promise<void> {
+    const session = await readStoredSession(tokenStorage);
+    if (session?.status === 'wiping') await wipeAccountStorage(services, session.accountId);
   }
 
   async function restoreSession(): Promise<void> {
-    const storedValue = await tokenStorage.readValue();
-    if (storedValue === null) return onAccountChange(null);
+    const session = await readStoredSession(tokenStorage);
+    if (!session || session.status === 'wiping') {
+      await finishInterruptedWipe();
+      return onStateChange({ account: null });
+    }
 
-    const auth = storedAuthSchema.parse(JSON.parse(storedValue));
-    const store = await openAccountStore(auth.accountId);
-    if (await readLocalValue(store.database, HAS_SIGNED_IN)) return activateAccount(auth, store);
+    const store = await openAccountStore(services, session.accountId);
+    const isFromThisInstall = await readLocalValue(store.database, HAS_SIGNED_IN);
+    if (isFromThisInstall && session.status === 'active') return activateAccount(session, store);
 
     await store.close();
-    await databases.deleteDatabase(getDatabaseName(auth.accountId));
-    await tokenStorage.deleteValue();
-    onAccountChange(null);
+    if (!isFromThisInstall) return wipeAccount(session.accountId, 'signedOut');
+    onStateChange({ account: null, endReason: 'expired' });
+    void wipeIfAccountIsDeleted(session.accountId, session.token);
   }
 
   async function startSession(auth: AuthResponse, { isNewAccount } = { isNewAccount: false }): Promise<void> {
     if (resources) return;
-    const store = await openAccountStore(auth.accountId);
+    await finishInterruptedWipe();
+    const store = await openAccountStore(services, auth.accountId);
     await store.runTransaction(async (transaction) => {
       await saveLocalValue(transaction, HAS_SIGNED_IN, true);
       await saveLocalValue(transaction, IS_SETUP_PENDING, isNewAccount);
     });
-    await tokenStorage.writeValue(JSON.stringify(auth));
+    await writeStoredSession(tokenStorage, { status: 'active', ...auth });
     activateAccount(auth, store);
   }
 
-  async function endSession({ shouldWipe }: { shouldWipe: boolean }): Promise<void> {
+  /** The records stay, and upload when the same account signs in again. */
+  async function expireSession(): Promise<void> {
     if (!resources) return;
-    const { accountId } = resources.account;
-    onAccountChange(null);
-    await releaseResources();
-    await services.reminderNotifier.cancelAll();
-    if (shouldWipe) {
-      await services.files.deleteAllFiles();
-      await databases.deleteDatabase(getDatabaseName(accountId));
-    }
-    // The token goes last, so that a process killed mid-wipe leaves no database that the app has forgotten.
-    await tokenStorage.deleteValue();
+    const { accountId, token } = resources.account;
+    await runCleanupSteps([
+      () => writeStoredSession(tokenStorage, { status: 'expired', accountId, token }),
+      () => onStateChange({ account: null, endReason: 'expired' }),
+      releaseResources,
+      () => services.reminderNotifier.cancelAll(),
+    ]);
+  }
+
+  async function wipeAccount(accountId: string, endReason: WipeReason): Promise<void> {
+    await runCleanupSteps([
+      // Written first, so that a process killed at any later point resumes the wipe at its next launch.
+      () => writeStoredSession(tokenStorage, { status: 'wiping', accountId }),
+      () => onStateChange({ account: null, endReason }),
+      releaseResources,
+      () => wipeAccountStorage(services, accountId),
+    ]);
+  }
+
+  async function wipeSession(reason: WipeReason): Promise<void> {
+    if (resources) await wipeAccount(resources.account.accountId, reason);
+  }
+
+  async function wipeIfAccountIsDeleted(accountId: string, expiredToken: string): Promise<void> {
+    if (!(await isAccountDeleted(createPublicClient(apiUrl), expiredToken))) return;
+    await enqueueTask(async () => {
+      // Another account may have signed in during the request.
+      if (!resources) await wipeAccount(accountId, 'deleted');
+    });
   }
 
   return {
     restoreSession: () => enqueueTask(restoreSession),
     startSession: (auth, options) => enqueueTask(() => startSession(auth, options)),
-    wipeSession: () => enqueueTask(() => endSession({ shouldWipe: true })),
+    wipeSession: (reason) => enqueueTask(() => wipeSession(reason)),
     suspendSession: () => enqueueTask(releaseResources),
   };
 }

@@ -1,18 +1,17 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import type { Account } from '@/hooks/use-account';
 import { useServices } from '@/services/services-context';
-import { createSessionManager, type SessionManager } from './session-manager';
+import { createSessionManager, type SessionManager, type SessionState } from './session-manager';
 
-type Session = Pick<SessionManager, 'startSession' | 'wipeSession'> & { account: Account | null };
+type Session = Pick<SessionManager, 'startSession' | 'wipeSession'> & SessionState;
 
 const SessionContext = createContext<Session | null>(null);
 
 /** Renders nothing until the stored session has been restored. */
 export function SessionProvider({ children }: PropsWithChildren) {
   const services = useServices();
-  const [account, setAccount] = useState<Account | null>();
+  const [state, setState] = useState<SessionState>();
   const [restoreError, setRestoreError] = useState<Error>();
-  const [manager] = useState(() => createSessionManager(services, setAccount));
+  const [manager] = useState(() => createSessionManager(services, setState));
 
   useEffect(() => {
     manager.restoreSession().catch(setRestoreError);
@@ -20,8 +19,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
   }, [manager]);
 
   if (restoreError) throw restoreError;
-  if (account === undefined) return null;
-  return <SessionContext value={{ ...manager, account }}>{children}</SessionContext>;
+  if (!state) return null;
+  return <SessionContext value={{ ...manager, ...state }}>{children}</SessionContext>;
 }
 
 export function useSession(): Session {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { logIn } from '@/api/auth';
 import { usePublicClient } from '@/api/client';
 import { StackScreen } from '@/components/screens/stack-screen';
@@ -14,6 +15,10 @@ export function SignInScreen() {
         introduction="Everything is where you left it."
         submitLabel="Sign in"
         onSubmit={async (credentials) => startSession(await logIn(client, credentials))}
+        link={{
+          label: 'Forgot your password?',
+          onPress: (email) => router.navigate({ pathname: '/reset-password', params: { email } }),
+        }}
       />
     </StackScreen>
   );

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { signUp } from '@/api/auth';
 import { usePublicClient } from '@/api/client';
-import { Button } from '@/components/button';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { CredentialsForm } from './credentials-form';
 import { useSession } from './session-provider';
@@ -17,14 +16,8 @@ export function SignUpScreen() {
         submitLabel="Create account"
         isNewPassword
         onSubmit={async (credentials) => startSession(await signUp(client, credentials), { isNewAccount: true })}
-      >
-        <Button
-          label="I already have an account"
-          variant="plain"
-          size="small"
-          onPress={() => router.replace('/sign-in')}
-        />
-      </CredentialsForm>
+        link={{ label: 'I already have an account', onPress: () => router.replace('/sign-in') }}
+      />
     </StackScreen>
   );
 }

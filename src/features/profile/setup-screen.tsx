@@ -1,28 +1,23 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Salad from 'lucide-react-native/icons/salad';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { ChipMultiSelect, ChipSelect } from '@/components/chip-select';
-import { ListRow } from '@/components/list-row';
 import { HeaderBar } from '@/components/screens/header-bar';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { Section } from '@/components/section';
-import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
-import { Toggle } from '@/components/toggle';
 import { saveLocalValue } from '@/database/local-values';
 import { updateProfile } from '@/database/repositories/profiles';
-import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/limits';
 import type { Profile } from '@/domain/records';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
 import { MedicalNote } from './medical-note';
 import { DIET_TAG_OPTIONS, UNIT_SYSTEM_OPTIONS, WEEK_START_OPTIONS } from './profile-options';
+import { GymAccessRow, ServingsRow } from './profile-rows';
 import { IS_SETUP_PENDING } from './setup-status';
 
 export function SetupScreen() {
@@ -84,32 +79,8 @@ export function SetupScreen() {
           />
         </Section>
         <ListCard>
-          <ListRow
-            title="Usual servings"
-            icon={Users}
-            trailing={
-              <Stepper
-                label="usual servings"
-                value={profile.defaultServings}
-                min={MIN_SERVINGS}
-                max={MAX_SERVINGS}
-                onChange={(defaultServings) => updateAnswers({ defaultServings })}
-              />
-            }
-          />
-          <ListRow
-            title="Gym access"
-            subtitle={profile.gymAccess ? 'Programs use weights' : 'Programs need no equipment'}
-            icon={Dumbbell}
-            area="workout"
-            trailing={
-              <Toggle
-                label="Gym access"
-                value={profile.gymAccess}
-                onChange={(gymAccess) => updateAnswers({ gymAccess })}
-              />
-            }
-          />
+          <ServingsRow profile={profile} onChange={updateAnswers} />
+          <GymAccessRow profile={profile} onChange={updateAnswers} />
         </ListCard>
       </StackScrollView>
     </View>

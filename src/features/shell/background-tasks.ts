@@ -1,6 +1,7 @@
 import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/api/catalog';
 import { usePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { useCoverDownloads } from '@/features/recipes/use-cover-downloads';
+import { useFeedbackRetries } from '@/features/feedback/use-feedback-retries';
 import { useReminderNotifications } from '@/features/reminders/use-reminder-notifications';
 import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
 
@@ -14,5 +15,6 @@ export function BackgroundTasks(): null {
   useCoverDownloads();
   usePhotoUploads();
   useRestAlert();
+  useFeedbackRetries();
   return null;
 }

@@ -2,7 +2,7 @@ import { OFFLINE_MESSAGE } from '@/api/errors';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ProgressBar } from '@/components/progress-bar';
-import { useSignOut } from '@/features/auth/use-sign-out';
+import { useSignOut } from '@/features/settings/use-sign-out';
 import { useAccount } from '@/hooks/use-account';
 import { useSyncState } from '@/hooks/use-sync-state';
 

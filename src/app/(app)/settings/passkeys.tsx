@@ -1,0 +1,1 @@
+export { PasskeysScreen as default } from '@/features/account/passkeys-screen';

@@ -1,0 +1,21 @@
+import { openStore, type Store } from '@/database/store';
+import type { Services } from '@/services/services';
+import { runCleanupSteps } from './cleanup-steps';
+
+function getDatabaseName(accountId: string): string {
+  return `${accountId}.db`;
+}
+
+export async function openAccountStore({ databases }: Services, accountId: string): Promise<Store> {
+  return openStore(await databases.openDatabase(getDatabaseName(accountId)));
+}
+
+/** Can run repeatedly. The stored session goes only once everything else has, so that the rest is retried. */
+export async function wipeAccountStorage(services: Services, accountId: string): Promise<void> {
+  const isComplete = await runCleanupSteps([
+    () => services.reminderNotifier.cancelAll(),
+    () => services.files.deleteAllFiles(),
+    () => services.databases.deleteDatabase(getDatabaseName(accountId)),
+  ]);
+  if (isComplete) await services.tokenStorage.deleteValue();
+}

@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import type { TokenStorage } from '@/services/services';
+
+const storedSessionSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('active'), accountId: z.string(), token: z.string(), email: z.string() }),
+  // The server refused the token. It is kept to learn whether the account has been deleted since.
+  z.object({ status: z.literal('expired'), accountId: z.string(), token: z.string() }),
+  // A wipe has begun and not finished.
+  z.object({ status: z.literal('wiping'), accountId: z.string() }),
+]);
+
+type StoredSession = z.infer<typeof storedSessionSchema>;
+
+export async function readStoredSession(tokenStorage: TokenStorage): Promise<StoredSession | null> {
+  const storedValue = await tokenStorage.readValue();
+  return storedValue === null ? null : storedSessionSchema.parse(JSON.parse(storedValue));
+}
+
+export function writeStoredSession(tokenStorage: TokenStorage, session: StoredSession): Promise<void> {
+  return tokenStorage.writeValue(JSON.stringify(session));
+}

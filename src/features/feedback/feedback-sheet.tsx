@@ -1,0 +1,64 @@
+import { useStore } from '@tanstack/react-form';
+import Send from 'lucide-react-native/icons/send';
+import * as z from 'zod';
+import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
+import { FormSheet } from '@/components/sheets/form-sheet';
+import { formatNumber } from '@/domain/numbers';
+import { useAccount } from '@/hooks/use-account';
+import { useToast } from '@/hooks/use-toast';
+import { useWrite } from '@/hooks/use-write';
+import { enqueueFeedback, flushFeedbackQueue } from './feedback-queue';
+
+const MAX_LENGTH = 2000;
+
+const formSchema = z.object({
+  text: z
+    .string()
+    .trim()
+    .min(1, 'Write a few words first')
+    .max(MAX_LENGTH, `Use at most ${formatNumber(MAX_LENGTH)} characters`),
+});
+
+export function FeedbackSheet({ onClose }: { onClose: () => void }) {
+  const { store, apiClient } = useAccount();
+  const write = useWrite();
+  const showToast = useToast();
+  const form = useAppForm({
+    ...FORM_BEHAVIOUR,
+    defaultValues: { text: '' },
+    validators: { onDynamic: formSchema },
+    onSubmit: async ({ value }) => {
+      if (!(await write((writer) => enqueueFeedback(writer, formSchema.parse(value).text)))) return;
+      onClose();
+      const isSent = await flushFeedbackQueue(store, apiClient);
+      showToast({ message: isSent ? 'Feedback sent. Thank you.' : 'Saved. It will be sent when you are online.' });
+    },
+  });
+  const length = useStore(form.store, (state) => state.values.text.trim().length);
+
+  return (
+    <FormSheet
+      title="Send feedback"
+      subtitle={`${formatNumber(length)} of ${formatNumber(MAX_LENGTH)} characters`}
+      hasUnsavedChanges={length > 0}
+      onClose={onClose}
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Send" icon={Send} />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="text">
+        {(field) => (
+          <field.TextField
+            label="What would make your week easier?"
+            placeholder="A feature you need, or something that gets in your way"
+            multiline
+            numberOfLines={6}
+            autoFocus
+          />
+        )}
+      </form.AppField>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { ListCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { Sheet } from '@/components/sheets/sheet';
+import { ListSkeleton } from '@/components/skeleton';
+import { useStoreQuery } from '@/hooks/use-store-query';
+import { listRejectedRecords } from './rejected-records';
+
+export function RejectedRecordsSheet() {
+  const records = useStoreQuery({
+    key: ['rejectedRecords'],
+    topics: ['localWrite', 'pushResult'],
+    read: listRejectedRecords,
+  });
+
+  return (
+    <Sheet
+      title="Only on this phone"
+      subtitle="Our server could not store these. They still work here, and each is sent again when you edit it."
+    >
+      {records ? (
+        <ListCard>
+          {records.map(({ key, title, reason }) => (
+            <ListRow key={key} title={title} subtitle={reason} />
+          ))}
+        </ListCard>
+      ) : (
+        <ListSkeleton rowCount={1} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { logOut } from '@/api/auth';
+import { usePublicClient } from '@/api/client';
+import { useConfirm } from '@/components/sheets/use-confirm';
+import { useSession } from '@/features/auth/session-provider';
+import { flushFeedbackQueue } from '@/features/feedback/feedback-queue';
+import { useAccount } from '@/hooks/use-account';
+import { describeUnsentWork } from './unsent-work';
+
+const QUESTION = { title: 'Sign out without syncing?', confirmLabel: 'Sign out anyway', cancelLabel: 'Stay signed in' };
+
+/** The returned function syncs, asks if anything would be lost, and then wipes the phone. */
+export function useSignOut(): () => Promise<void> {
+  const { token, store, apiClient, syncEngine } = useAccount();
+  const { wipeSession } = useSession();
+  const publicClient = usePublicClient();
+  const confirm = useConfirm();
+
+  return async () => {
+    if (await syncEngine.syncNow()) await flushFeedbackQueue(store, apiClient);
+    const warning = await describeUnsentWork(store.database);
+    if (warning && !(await confirm({ ...QUESTION, message: warning }))) return;
+
+    await wipeSession('signedOut');
+    // Revoking follows the wipe, because its 401 would end the session and keep the records. Offline, the token
+    // expires through disuse instead.
+    logOut(publicClient, token).catch(() => undefined);
+  };
+}

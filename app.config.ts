@@ -1,6 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.evenweek';
+// The server's PASSKEY_DOMAIN. Android finds the app through that domain's assetlinks.json and needs no entry here.
+const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
+
+// Libraries declare these for features that the app does not use. scripts/check-permissions.js lists the rest.
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 const config: ExpoConfig = {
   name: 'Evenweek',
@@ -13,12 +27,13 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',

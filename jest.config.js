@@ -28,5 +28,8 @@ const sharedConfig = {
 module.exports = {
   // The first test of a file also pays for cold Babel transforms.
   testTimeout: 60_000,
-  projects: [{ ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios' }],
+  projects: [
+    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios' },
+    { ...sharedConfig, displayName: 'android', preset: 'jest-expo/android', roots: ['<rootDir>/src/services/native'] },
+  ],
 };

@@ -2,6 +2,7 @@ declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_API_PORT?: string;
+    PASSKEY_DOMAIN?: string;
   }
 }
 

@@ -3,6 +3,7 @@ import type { Account } from '@/hooks/use-account';
 import { createPantryItem } from '@test/factories/meals';
 import { createFakeServices } from '@test/fakes/fake-services';
 import { saveRecords } from '@test/sqlite';
+import { openAccountStore } from './account-storage';
 import { createSessionManager, type SessionManager } from './session-manager';
 
 const AUTH = { token: 'token', accountId: 'first', email: 'first@example.com' };
@@ -15,7 +16,7 @@ let account: Account;
 beforeEach(async () => {
   globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
   services = createFakeServices();
-  manager = createSessionManager(services, (currentAccount) => (account = currentAccount));
+  manager = createSessionManager(services, (state) => (account = state.account));
   await manager.startSession(AUTH);
   await saveRecords(account.store, 'pantryItem', [pantryItem]);
 });
@@ -48,7 +49,7 @@ it('shows another account none of the records', async () => {
 });
 
 it('leaves no records after a wipe', async () => {
-  await manager.wipeSession();
+  await manager.wipeSession('signedOut');
 
   await manager.startSession(AUTH);
 
@@ -58,7 +59,53 @@ it('leaves no records after a wipe', async () => {
 it('cancels every reminder in a wipe', async () => {
   await services.reminderNotifier.schedule({ id: 'meal', triggerAt: Date.now() + 1000, repeat: 'daily' });
 
-  await manager.wipeSession();
+  await manager.wipeSession('signedOut');
 
   expect(services.reminderNotifier.scheduledReminders.size).toBe(0);
+});
+
+describe('a wipe that is interrupted', () => {
+  async function listStoredItems() {
+    return listPantryItems((await openAccountStore(services, 'first')).database);
+  }
+
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
+  it('deletes the database although deleting the files throws', async () => {
+    services.files.deleteAllFiles.mockRejectedValue(new Error('directory is busy'));
+
+    await manager.wipeSession('deleted');
+
+    expect(await listStoredItems()).toEqual([]);
+  });
+
+  it('has replaced the token with a marker before it deletes anything', async () => {
+    let storedValue;
+    services.files.deleteAllFiles.mockImplementation(
+      async () => (storedValue = await services.tokenStorage.readValue())
+    );
+
+    await manager.wipeSession('deleted');
+
+    expect(storedValue).toBe('{"status":"wiping","accountId":"first"}');
+  });
+
+  it('resumes from the marker after the process was killed', async () => {
+    await manager.suspendSession();
+    await services.tokenStorage.writeValue('{"status":"wiping","accountId":"first"}');
+
+    await manager.restoreSession();
+
+    expect(await listStoredItems()).toEqual([]);
+    expect(await services.tokenStorage.readValue()).toBeNull();
+  });
+
+  it('retries a step that threw before another account signs in', async () => {
+    jest.spyOn(services.databases, 'deleteDatabase').mockRejectedValueOnce(new Error('database is locked'));
+    await manager.wipeSession('signedOut');
+
+    await manager.startSession({ ...AUTH, accountId: 'second' });
+
+    expect(await listStoredItems()).toEqual([]);
+  });
 });

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { findDeviceRegistration } from '@/database/repositories/device-registrations';
+import type { Store } from '@/database/store';
+import { createReminder } from '@test/factories/reminders';
+import { RecordingNotifier } from '@test/fakes/recording-notifier';
+import { createStore, saveRecords } from '@test/sqlite';
+import { requestPermissionOnce } from './notification-permission';
+import { rescheduleReminders } from './reminder-scheduler';
+
+const reminder = createReminder({ time: '18:00' });
+
+let store: Store;
+let notifier: RecordingNotifier;
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  store = await createStore();
+  notifier = new RecordingNotifier();
+  await saveRecords(store, 'reminder', [reminder]);
+});
+
+it('stores a denial in the DeviceRegistration', async () => {
+  notifier.promptAnswer = false;
+
+  await requestPermissionOnce(store, notifier);
+
+  expect(await findDeviceRegistration(store.database)).toMatchObject({
+    permission: 'denied',
+    askedAt: expect.any(Number),
+  });
+});
+
+it('prompts once for two overlapping requests', async () => {
+  await Promise.all([requestPermissionOnce(store, notifier), requestPermissionOnce(store, notifier)]);
+
+  expect(notifier.promptCount).toBe(1);
+});
+
+it('does not prompt again for another account on the same phone', async () => {
+  await requestPermissionOnce(store, notifier);
+
+  await requestPermissionOnce(await createStore(), notifier);
+
+  expect(notifier.promptCount).toBe(1);
+});
+
+it('schedules nothing on an unasked phone whose system allows notifications by default', async () => {
+  notifier.isGranted = true;
+
+  await rescheduleReminders(store, notifier);
+
+  expect(await notifier.listScheduledIds()).toEqual([]);
+});
+
+it('schedules once the member allows notifications in system settings', async () => {
+  notifier.promptAnswer = false;
+  await requestPermissionOnce(store, notifier);
+
+  notifier.isGranted = true;
+  await rescheduleReminders(store, notifier);
+
+  expect(await notifier.listScheduledIds()).toEqual(['reminder-18:00']);
+});
+
+it('cancels the previous time of a changed reminder', async () => {
+  await requestPermissionOnce(store, notifier);
+  await rescheduleReminders(store, notifier);
+
+  await saveRecords(store, 'reminder', [{ ...reminder, time: '19:00' }]);
+  await rescheduleReminders(store, notifier);
+
+  expect(await notifier.listScheduledIds()).toEqual(['reminder-19:00']);
+});
+
+it('keeps the alert of a running rest', async () => {
+  await notifier.schedule({ id: 'rest', triggerAt: Date.now() + 90_000, repeat: 'none' });
+
+  await rescheduleReminders(store, notifier);
+
+  expect(await notifier.listScheduledIds()).toEqual(['rest']);
+});

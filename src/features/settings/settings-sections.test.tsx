@@ -1,0 +1,74 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findRecord } from '@/database/record-tables';
+import { saveVersions } from '@/database/record-versions';
+import { findProfile } from '@/database/repositories/profiles';
+import type { Store } from '@/database/store';
+import { FeedbackRow } from '@/features/feedback/feedback-row';
+import { createPantryItem, createShoppingItem } from '@test/factories/meals';
+import { createProfile } from '@test/factories/profile';
+import { renderScreen } from '@test/render-screen';
+import { createStore, saveRecords } from '@test/sqlite';
+import { SyncCard } from './sync-card';
+import { TrainingPreferences } from './training-preferences';
+import { UnitAndTimePreferences } from './unit-and-time-preferences';
+
+let store: Store;
+
+beforeEach(async () => {
+  store = await createStore();
+  await saveRecords(store, 'profile', [createProfile()]);
+});
+
+it('stores a longer rest', async () => {
+  await renderScreen(<TrainingPreferences />, { store });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Increase rest length' }));
+
+  await waitFor(async () => expect(await findProfile(store.database)).toMatchObject({ restDurationSec: 105 }));
+});
+
+it('moves shopping items with the week start', async () => {
+  await saveRecords(store, 'shoppingItem', [createShoppingItem({ id: 'soap', weekStart: '2027-01-11' })]);
+  await renderScreen(<UnitAndTimePreferences />, { store });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Week starts on' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Sunday' }));
+
+  await waitFor(async () =>
+    expect(await findRecord(store.database, 'shoppingItem', 'soap')).toMatchObject({ weekStart: '2027-01-10' })
+  );
+});
+
+it('names a record that the server rejected', async () => {
+  await saveRecords(store, 'pantryItem', [createPantryItem({ id: 'onion', name: 'onion' })]);
+  await saveVersions(store.database, [
+    { type: 'pantryItem', id: 'onion', updatedAt: 1, status: 'rejected', rejectionReason: 'qty is too large' },
+  ]);
+  await renderScreen(<SyncCard />, { store });
+
+  fireEvent.press(await screen.findByRole('button', { name: '1 item only on this phone' }));
+
+  expect(await screen.findByText('Pantry item: onion')).toBeOnTheScreen();
+});
+
+describe('feedback', () => {
+  async function submitFeedback(text: string) {
+    await renderScreen(<FeedbackRow />, { store });
+    fireEvent.press(screen.getByRole('button', { name: 'Send feedback' }));
+    fireEvent.changeText(screen.getByLabelText('What would make your week easier?'), text);
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  }
+
+  it('queues 2,000 characters while offline', async () => {
+    await submitFeedback('a'.repeat(2000));
+
+    expect(await screen.findByText('Saved. It will be sent when you are online.')).toBeOnTheScreen();
+    expect(await screen.findByText('1 message waiting to send')).toBeOnTheScreen();
+  });
+
+  it('refuses 2,001 characters', async () => {
+    await submitFeedback('a'.repeat(2001));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use at most 2,000 characters');
+  });
+});

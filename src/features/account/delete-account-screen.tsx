@@ -53,16 +53,8 @@ export function DeleteAccountScreen() {
           with all its plans, recipes, workouts and check-ins. It cannot be undone.
         </Text>
         <ListCard>
-          <ListRow
-            title="On your phones"
-            subtitle="Gone from this one at once, and from others when they next connect"
-            icon={Smartphone}
-          />
-          <ListRow
-            title="On our server"
-            subtitle="Gone at once, with photos and backups following within 30 days"
-            icon={Cloud}
-          />
+          <ListRow title="From your phones" subtitle="This one now, others when they next connect" icon={Smartphone} />
+          <ListRow title="From our server" subtitle="Records now, photos and backups within 30 days" icon={Cloud} />
         </ListCard>
         <ListCard>
           <ExportRow />

@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { formatDate } from '@/domain/date-format';
 import { toLocalDate } from '@/domain/dates';
 
-const EXPLANATION = 'A passkey signs you in with your face, fingerprint or screen lock. There is nothing to type.';
+const EXPLANATION = 'A passkey signs you in with your face, fingerprint or screen lock.';
 
 function formatTimestamp(timestamp: string): string {
   return formatDate(toLocalDate(new Date(timestamp)), 'dayMonthYear');

@@ -45,12 +45,15 @@ export function WelcomeScreen() {
         <Text role="heading" variant="headingLarge" maxFontSizeMultiplier={1.3} style={styles.wordmark}>
           Evenweek
         </Text>
-        <Text variant="bodyLarge" color="textSecondary">
-          Meals, workouts and a quick check-in. Planned for the week you really have.
-        </Text>
+        {endReason && endReason !== 'signedOut' ? (
+          <NoticeCard icon={Info} {...END_NOTICES[endReason]} />
+        ) : (
+          <Text variant="bodyLarge" color="textSecondary">
+            Meals, workouts and a quick check-in. Planned for the week you really have.
+          </Text>
+        )}
       </View>
       <View style={styles.actions}>
-        {endReason && endReason !== 'signedOut' && <NoticeCard icon={Info} {...END_NOTICES[endReason]} />}
         <ErrorMessage message={errorMessage} />
         <Button label="Create account" onPress={() => router.navigate('/sign-up')} />
         {arePasskeysSupported() && (

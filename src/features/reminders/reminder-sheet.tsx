@@ -76,6 +76,9 @@ export function ReminderSheet({ reminder, isNew, onClose }: Props) {
           )}
         </form.AppField>
       )}
+      <form.AppField name="time">
+        {(field) => <TimeSelect value={field.state.value} onChange={field.handleChange} />}
+      </form.AppField>
       <form.AppField name="days">
         {(field) => (
           <LabelledField label="Days" errorMessage={field.state.meta.errors[0]?.message}>
@@ -88,9 +91,6 @@ export function ReminderSheet({ reminder, isNew, onClose }: Props) {
             />
           </LabelledField>
         )}
-      </form.AppField>
-      <form.AppField name="time">
-        {(field) => <TimeSelect value={field.state.value} onChange={field.handleChange} />}
       </form.AppField>
     </FormSheet>
   );

@@ -8,6 +8,7 @@ import { NoticeCard } from '@/components/notice-card';
 import { Section } from '@/components/section';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { ListSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
 import { Toggle } from '@/components/toggle';
 import { createRecordId } from '@/database/record-id';
 import type { Reminder } from '@/domain/records';
@@ -53,6 +54,9 @@ export function RemindersSection() {
           <ReminderRow key={reminder.id} reminder={reminder} />
         ))}
       </ListCard>
+      <Text variant="bodySmall" color="textSecondary">
+        Tap a reminder to change its time and days.
+      </Text>
       <NotificationOffer />
       {permission === 'granted' && <ExactAlarmOffer />}
       {permission === 'denied' && (
@@ -82,6 +86,7 @@ function ReminderRow({ reminder }: { reminder: Reminder }) {
           subtitle={`${time} · ${formatReminderDays(reminder.days, weekStart)}`}
           icon={icon}
           area={area}
+          trailing={false}
           onPress={() => openSheet((close) => <ReminderSheet reminder={reminder} onClose={close} />)}
         />
       </View>

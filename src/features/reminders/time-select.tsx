@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { ChipSelect } from '@/components/chip-select';
-import { Divider } from '@/components/divider';
 import { HourSelect } from '@/components/hour-select';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
@@ -34,7 +33,6 @@ export function TimeSelect({ value, onChange }: Props) {
         />
       </View>
       <HourSelect label="Hour" value={hour} onChange={(nextHour) => changeTime(nextHour, minute)} />
-      <Divider />
       <ChipSelect
         label="Minute"
         options={QUARTER_HOUR_OPTIONS}

@@ -2,6 +2,7 @@ import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
 import { ListSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { listRejectedRecords } from './rejected-records';
 
@@ -13,14 +14,14 @@ export function RejectedRecordsSheet() {
   });
 
   return (
-    <Sheet
-      title="Only on this phone"
-      subtitle="Our server could not store these. They still work here, and each is sent again when you edit it."
-    >
+    <Sheet title="Only on this phone">
+      <Text color="textSecondary">
+        Our server could not store these. They still work here, and each is sent again when you edit it.
+      </Text>
       {records ? (
         <ListCard>
-          {records.map(({ key, title, reason }) => (
-            <ListRow key={key} title={title} subtitle={reason} />
+          {records.map(({ key, typeLabel, name }) => (
+            <ListRow key={key} title={typeLabel} subtitle={name} />
           ))}
         </ListCard>
       ) : (

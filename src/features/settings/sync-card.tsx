@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -35,13 +36,15 @@ export function SyncCard() {
   return (
     <ListCard>
       <ListRow title="Signed in" subtitle={email} icon={UserRound} />
-      <ListRow
-        title={title}
-        subtitle={detail}
-        icon={isStopped ? CloudOff : CloudCheck}
-        area={isStopped ? 'checkIn' : 'workout'}
-        trailing={isStopped && <Button label="Retry" variant="outline" size="small" onPress={syncEngine.syncNow} />}
-      />
+      <View style={styles.status}>
+        <ListRow
+          title={title}
+          subtitle={detail}
+          icon={isStopped ? CloudOff : CloudCheck}
+          area={isStopped ? 'checkIn' : 'workout'}
+          trailing={isStopped && <Button label="Retry" variant="outline" size="small" onPress={syncEngine.syncNow} />}
+        />
+      </View>
       {rejectedCount > 0 && (
         <ListRow
           title={`${formatCount(rejectedCount, 'item')} only on this phone`}
@@ -53,3 +56,8 @@ export function SyncCard() {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall without Retry as with it, so that a change of status moves nothing under the finger.
+  status: { minHeight: 60, justifyContent: 'center' },
+});

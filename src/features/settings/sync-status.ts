@@ -6,7 +6,7 @@ type SyncStatus = { title: string; detail: string };
 
 export function describeSyncStatus({ status, lastSyncedAt }: SyncState, dirtyCount: number): SyncStatus {
   const changes = formatCount(dirtyCount, 'change');
-  const waitingDetail = dirtyCount > 0 ? `${changes} saved here, to sync later` : 'Your plans still work on this phone';
+  const waitingDetail = dirtyCount > 0 ? `${changes} waiting` : 'Nothing waiting';
 
   if (status === 'offline') return { title: 'Offline', detail: waitingDetail };
   if (status === 'error') return { title: 'Sync is paused', detail: waitingDetail };

@@ -26,7 +26,7 @@ export function ChartCard({ chart, area }: { chart: Chart; area: Area }) {
             {chart.title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatPeriod(selectedPoint.startDate, chart.periodUnit)}
+            {formatPeriod(selectedPoint.startDate, chart)}
           </Text>
         </View>
         {/* One line, so that the plot does not move under the finger. */}

@@ -7,6 +7,7 @@ import type { ChartLayout } from './chart-layout';
 const MAX_BAR_WIDTH = 28;
 const MIN_BAR_HEIGHT = 2;
 const MAX_DOTTED_POINT_COUNT = 20;
+const MIN_DOTTED_PERIOD_WIDTH = 6;
 
 type Props = { chart: Chart; layout: ChartLayout; area: Area };
 
@@ -45,7 +46,8 @@ export function ChartMarks({ chart, layout, area }: Props) {
 
   const segments = listLineSegments(chart);
   const isolatedPoints = segments.filter((segment) => segment.length === 1).flat();
-  const dottedPoints = chart.points.length <= MAX_DOTTED_POINT_COUNT ? chart.points : isolatedPoints;
+  const isSparse = chart.points.length <= MAX_DOTTED_POINT_COUNT && layout.periodWidth >= MIN_DOTTED_PERIOD_WIDTH;
+  const dottedPoints = isSparse ? chart.points : isolatedPoints;
   return (
     <>
       <Path d={segments.map((segment) => buildAreaPath(segment, layout)).join('')} fill={tint} fillOpacity={0.7} />

@@ -4,21 +4,13 @@ import Svg, { Path } from 'react-native-svg';
 import { firstBy } from 'remeda';
 import { Text } from '@/components/text';
 import type { Area } from '@/constants/colors';
-import { formatDate } from '@/domain/date-format';
 import type { Chart, ChartPoint } from '@/domain/progress/chart';
-import { summariseChart } from '@/domain/progress/chart-text';
+import { listDateLabels, summariseChart } from '@/domain/progress/chart-text';
 import { useColors } from '@/hooks/use-colors';
 import { buildChartLayout, PLOT_HEIGHT } from './chart-layout';
 import { ChartMarks, SelectedMark } from './chart-marks';
 
 type Props = { chart: Chart; area: Area; selectedPoint: ChartPoint; onSelect: (point: ChartPoint | undefined) => void };
-
-function listDateLabels({ periodStartDates, periodUnit }: Chart): string[] {
-  const lastIndex = periodStartDates.length - 1;
-  return periodStartDates
-    .filter((_, index) => [0, Math.round(lastIndex / 2), lastIndex].includes(index))
-    .map((date) => formatDate(date, periodUnit === 'month' ? 'shortMonthYear' : 'dayMonth'));
-}
 
 function AxisLabel({ label }: { label: string }) {
   return (
@@ -63,8 +55,8 @@ export function ChartPlot({ chart, area, selectedPoint, onSelect }: Props) {
             {width > 0 && <SelectedMark chart={chart} layout={layout} area={area} point={selectedPoint} />}
           </Svg>
           <View style={styles.dateAxis}>
-            {listDateLabels(chart).map((label, index) => (
-              <AxisLabel key={index} label={label} />
+            {listDateLabels(chart).map((label) => (
+              <AxisLabel key={label} label={label} />
             ))}
           </View>
         </View>

@@ -18,7 +18,7 @@ export function ChartValuesSheet({ chart }: { chart: Chart }) {
             subtitle={remark}
             trailing={
               <Text variant="bodySmall" color="textSecondary">
-                {formatPeriod(startDate, chart.periodUnit)}
+                {formatPeriod(startDate, chart)}
               </Text>
             }
           />

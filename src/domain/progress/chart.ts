@@ -17,6 +17,7 @@ export type Chart = {
   axisLabel: string;
   ticks: { value: number; label: string }[];
   periodUnit: PeriodUnit;
+  showsYear: boolean;
   periodStartDates: LocalDate[];
   points: ChartPoint[];
   /** A line is not drawn across more periods without data than this. */
@@ -49,7 +50,7 @@ export function buildCharts<Day>(timeline: Timeline<Day>, definitions: ChartDefi
   return definitions.map((definition) => buildChart(timeline, definition)).filter(isNonNullish);
 }
 
-function buildChart<Day>({ unit, periods }: Timeline<Day>, definition: ChartDefinition<Day>): Chart | null {
+function buildChart<Day>({ unit, showsYear, periods }: Timeline<Day>, definition: ChartDefinition<Day>): Chart | null {
   const { title, shape, axisLabel, scale, axisBounds = [], maxSkippedDays = 0, readPeriod } = definition;
   const points = periods.flatMap(({ startDate, days }, index) => {
     const reading = days.length > 0 ? readPeriod(days) : null;
@@ -64,6 +65,7 @@ function buildChart<Day>({ unit, periods }: Timeline<Day>, definition: ChartDefi
     axisLabel,
     ticks: buildAxisTicks(axisValues, AXIS_STEPS[scale]).map((value) => ({ value, label: formatTick(value, scale) })),
     periodUnit: unit,
+    showsYear,
     periodStartDates: periods.map(({ startDate }) => startDate),
     points,
     maxSkippedPeriods: unit === 'day' ? maxSkippedDays : 0,

@@ -82,7 +82,7 @@ function defineMetricCharts(
       return {
         value: convertValue(bestDay.bestValue, units),
         text: formatSet(bestDay.bestSet, units),
-        remark: isWeighted ? `estimated 1RM ${formatValue(bestDay.bestValue, units)}` : undefined,
+        remark: isWeighted ? `est. 1RM ${formatValue(bestDay.bestValue, units)}` : undefined,
       };
     },
   };

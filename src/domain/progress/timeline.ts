@@ -11,6 +11,7 @@ import {
   type LocalDate,
 } from '@/domain/dates';
 
+const DEFAULT_MONTH_COUNT = 3;
 const MIN_DAY_COUNT = 7;
 const MAX_DAILY_DAY_COUNT = 35;
 const MAX_WEEKLY_DAY_COUNT = 366;
@@ -20,9 +21,10 @@ export type PeriodUnit = 'day' | 'week' | 'month';
 /** `monthCount` is the length of the range that ends today, or null for all time. */
 export type TimelineOptions = { today: LocalDate; weekStart: number; monthCount: number | null };
 
-/** Consecutive periods up to today. A period without data has no `days`, and is drawn as a gap. */
+/** Consecutive periods. A period without data has no `days`, and is drawn as a gap. */
 export type Timeline<Day> = {
   unit: PeriodUnit;
+  showsYear: boolean;
   periods: { startDate: LocalDate; days: Day[] }[];
 };
 
@@ -37,26 +39,37 @@ function getPeriodRange(date: LocalDate, unit: PeriodUnit, weekStart: number): D
   return { startDate: `${date.slice(0, 7)}-01`, endDate: toLocalDate(endOfMonth(parseLocalDate(date))) };
 }
 
+function getRangeStartDate(today: LocalDate, monthCount: number): LocalDate {
+  return shiftDate(toLocalDate(subMonths(parseLocalDate(today), monthCount)), 1);
+}
+
+/** The range that is shown until the member chooses one. It widens to all time instead of being empty. */
+export function selectDefaultMonthCount(latestDate: LocalDate, today: LocalDate): number | null {
+  return latestDate >= getRangeStartDate(today, DEFAULT_MONTH_COUNT) ? DEFAULT_MONTH_COUNT : null;
+}
+
 /**
- * Groups `days`, sorted oldest first, into periods. The timeline begins with the first day inside the range, so that a
- * short history fills the chart. Returns null if the range holds no day.
+ * Groups `days`, sorted oldest first, into periods. So that a short or an old history fills the chart, a timeline
+ * begins with the first day inside the range, and all time ends with the last. Returns null for an empty range.
  */
 export function buildTimeline<Day extends { date: LocalDate }>(
   days: Day[],
   { today, weekStart, monthCount }: TimelineOptions
 ): Timeline<Day> | null {
-  const dateBeforeRange = monthCount === null ? '' : toLocalDate(subMonths(parseLocalDate(today), monthCount));
-  const firstDay = days.find(({ date }) => date > dateBeforeRange && date <= today);
+  const isAllTime = monthCount === null;
+  const startDate = isAllTime ? days[0]?.date : getRangeStartDate(today, monthCount);
+  const endDate = isAllTime ? days.at(-1)?.date : today;
+  const firstDay = startDate && endDate && days.find(({ date }) => isInRange(date, { startDate, endDate }));
   if (!firstDay) return null;
 
-  const dayCount = Math.max(MIN_DAY_COUNT, countDaysBetween(firstDay.date, today) + 1);
+  const dayCount = Math.max(MIN_DAY_COUNT, countDaysBetween(firstDay.date, endDate) + 1);
   const unit = selectPeriodUnit(dayCount);
   const periods: Timeline<Day>['periods'] = [];
-  let nextDate = shiftDate(today, 1 - dayCount);
-  while (nextDate <= today) {
+  let nextDate = shiftDate(endDate, 1 - dayCount);
+  while (nextDate <= endDate) {
     const range = getPeriodRange(nextDate, unit, weekStart);
     periods.push({ startDate: range.startDate, days: days.filter(({ date }) => isInRange(date, range)) });
     nextDate = shiftDate(range.endDate, 1);
   }
-  return { unit, periods };
+  return { unit, showsYear: isAllTime, periods };
 }

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10, paddingVertical: 8 },
   description: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 1 },
-  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -11,13 +11,14 @@ import { GUTTER } from '@/constants/layout';
 import { formatDate } from '@/domain/date-format';
 import type { LocalDate } from '@/domain/dates';
 import type { Chart } from '@/domain/progress/chart';
-import { buildTimeline, type Timeline } from '@/domain/progress/timeline';
+import { buildTimeline, selectDefaultMonthCount, type Timeline } from '@/domain/progress/timeline';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { ChartsSkeleton } from './charts-skeleton';
 import { RangeSelect } from './range-select';
 
-const monthCountAtom = atom<number | null>(3);
+/** Undefined until the member chooses a range. Null is all time. */
+const chosenMonthCountAtom = atom<number | null>();
 
 type Props<Day> = PropsWithChildren<{
   /** Oldest first, or undefined while loading. */
@@ -36,12 +37,13 @@ export function ChartsView<Day extends { date: LocalDate }>({
   toolbarItem,
   children,
 }: Props<Day>) {
-  const [monthCount, setMonthCount] = useAtom(monthCountAtom);
+  const [chosenMonthCount, setMonthCount] = useAtom(chosenMonthCountAtom);
   const { units, weekStart } = useProfile();
   const today = useToday();
+  const latestDate = days?.at(-1)?.date ?? today;
+  const monthCount = chosenMonthCount === undefined ? selectDefaultMonthCount(latestDate, today) : chosenMonthCount;
   const timeline = days && buildTimeline(days, { today, weekStart, monthCount });
   const charts = timeline ? buildCharts(timeline, units) : [];
-  const latestDay = days?.at(-1);
 
   return (
     <>
@@ -54,11 +56,11 @@ export function ChartsView<Day extends { date: LocalDate }>({
         {charts.map((chart, index) => (
           <ChartCard key={`${monthCount}:${index}`} chart={chart} area={area} />
         ))}
-        {latestDay && charts.length === 0 && (
+        {days && charts.length === 0 && (
           <EmptyState
             illustration="progress"
             title="Nothing in this range"
-            message={`The latest entry is from ${formatDate(latestDay.date, 'dayMonthYear')}.`}
+            message={`Latest entry: ${formatDate(latestDate, 'dayMonthYear')}`}
           >
             {monthCount !== null && <Button label="Show all time" onPress={() => setMonthCount(null)} />}
           </EmptyState>

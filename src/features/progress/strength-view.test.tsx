@@ -22,7 +22,7 @@ afterEach(() => jest.useRealTimers());
 it("shows the best set in the member's units", async () => {
   await renderWithSets([{ weightKg: 61.23496995, reps: 10 }], { profile: { units: 'imperial' } });
 
-  expect(await screen.findByText('135 lb × 10 estimated 1RM 180 lb')).toBeOnTheScreen();
+  expect(await screen.findByText('135 lb × 10 est. 1RM 180 lb')).toBeOnTheScreen();
 });
 
 it('charts reps for an exercise without weight', async () => {
@@ -40,12 +40,19 @@ it('charts the exercise that the member selects', async () => {
   expect(await screen.findByRole('img', { name: /^Total time chart.*45 s/ })).toBeOnTheScreen();
 });
 
-it('offers all time when the range is empty', async () => {
+it('opens on all time when the last three months are empty', async () => {
   await renderWithSets([{}], { date: '2024-05-01' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all time' }));
+  expect(await screen.findByRole('img', { name: /^Total volume chart.*2024: 300 kg/ })).toBeOnTheScreen();
+});
 
-  expect(screen.getByRole('img', { name: /^Total volume chart.*May 2024: 300 kg/ })).toBeOnTheScreen();
+it('offers all time when the chosen range is empty', async () => {
+  await renderWithSets([{}], { date: '2024-05-01' });
+  await screen.findByText('Personal best');
+
+  fireEvent.press(screen.getByRole('radio', { name: '1 year' }));
+
+  expect(screen.getByRole('button', { name: 'Show all time' })).toBeOnTheScreen();
 });
 
 it('runs no query while the tab is not focused', async () => {

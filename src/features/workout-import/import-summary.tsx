@@ -19,7 +19,7 @@ function formatSessionDates(sessions: ImportedSession[]): string {
   return unique(boundaryDates).join(' – ');
 }
 
-function listNotes({ sessions, newSessions }: ImportPreview, exerciseNames: string[]): string[] {
+function listNotes({ sessions, newSessions, rejectedRows }: ImportPreview, exerciseNames: string[]): string[] {
   if (sessions.length === 0) return ['No row of this file can be imported.'];
   if (newSessions.length === 0) return ['Nothing new: every workout in this file was imported before.'];
 
@@ -29,6 +29,7 @@ function listNotes({ sessions, newSessions }: ImportPreview, exerciseNames: stri
   if (knownCount > 0) notes.push(`Leaves out ${formatCount(knownCount, 'workout')} that you imported before.`);
   if (unmatchedCount === 0) notes.push('Every exercise matches one in the library.');
   else notes.push(`Keeps your own name for ${formatCount(unmatchedCount, 'exercise')} outside the library.`);
+  if (rejectedRows.length > 0) notes.push(`Cannot take ${formatCount(rejectedRows.length, 'row')}, listed below.`);
   return notes;
 }
 

@@ -5,6 +5,7 @@ import type { CsvOptions } from '@/domain/workout-import/csv-format';
 import type { ImportPreview } from './import-preview';
 import { ImportSummary } from './import-summary';
 import { RejectedRowsSection } from './rejected-rows-section';
+import { SampleSection } from './sample-section';
 import { UnitsSection } from './units-section';
 
 type Props = {
@@ -20,19 +21,8 @@ export function PreviewStep({ preview, isUpdating, onChangeOptions, onChooseFile
   const canImport = newSessions.length > 0;
   const isAlreadyImported = preview.sessions.length > 0 && !canImport;
 
-  function changeOptions(options: Partial<CsvOptions>): void {
-    if (!isUpdating) void onChangeOptions(options);
-  }
-
   const footer = canImport ? (
-    <>
-      <Button
-        label={`Import ${formatCount(newSessions.length, 'workout')}`}
-        isLoading={isUpdating}
-        onPress={onImport}
-      />
-      <Button label="Choose another file" variant="plain" size="small" disabled={isUpdating} onPress={onChooseFile} />
-    </>
+    <Button label={`Import ${formatCount(newSessions.length, 'workout')}`} isLoading={isUpdating} onPress={onImport} />
   ) : (
     <Button label="Choose another file" onPress={onChooseFile} />
   );
@@ -41,9 +31,11 @@ export function PreviewStep({ preview, isUpdating, onChangeOptions, onChooseFile
     <StackScrollView footer={footer}>
       <ImportSummary preview={preview} />
       {(needsWeightUnit || needsDistanceUnit) && !isAlreadyImported && (
-        <UnitsSection preview={preview} onChange={changeOptions} />
+        <UnitsSection preview={preview} onChange={onChangeOptions} />
       )}
+      {canImport && <SampleSection sessions={newSessions} />}
       {rejectedRows.length > 0 && <RejectedRowsSection rows={rejectedRows} />}
+      {canImport && <Button label="Choose another file" variant="plain" size="small" onPress={onChooseFile} />}
     </StackScrollView>
   );
 }

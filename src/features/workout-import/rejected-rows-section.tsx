@@ -6,10 +6,11 @@ import { Section } from '@/components/section';
 import { formatCount } from '@/domain/numbers';
 import type { RejectedRow } from '@/domain/workout-import/parse-workout-csv';
 
-const PAGE_SIZE = 25;
+const INITIAL_ROW_COUNT = 5;
+const PAGE_SIZE = 50;
 
 export function RejectedRowsSection({ rows }: { rows: RejectedRow[] }) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   return (
     <Section title={`${formatCount(rows.length, 'row')} left out`}>
       <ListCard>

@@ -10,7 +10,7 @@ import type { ImportPreview } from './import-preview';
 const WEIGHT_OPTIONS = buildOptions(['kg', 'lb'], { kg: 'kg', lb: 'lb' });
 const DISTANCE_OPTIONS = buildOptions(['km', 'mi'], { km: 'km', mi: 'mi' });
 
-type Props = { preview: ImportPreview; onChange: (options: Partial<CsvOptions>) => void };
+type Props = { preview: ImportPreview; onChange: (options: Partial<CsvOptions>) => unknown };
 
 export function UnitsSection({ preview, onChange }: Props) {
   const { options } = preview.source;

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { useState } from 'react';
+import { atom, useAtom } from 'jotai';
+import { useRef, useState } from 'react';
 import type { UnitSystem } from '@/api/generated/schema';
 import { importSessions, undoLastImport } from '@/database/repositories/workout-imports';
 import type { CsvOptions } from '@/domain/workout-import/csv-format';
@@ -24,8 +25,10 @@ type ImportState =
   | { step: 'start'; errorMessage?: string }
   | { step: 'dateOrder'; source: ImportSource; message: string }
   | { step: 'preview'; preview: ImportPreview; isUpdating?: boolean }
-  | { step: 'writing'; title: string; fraction: number }
   | { step: 'finished'; sessionCount: number; setCount: number };
+
+// Outlives the screen, so that returning to it during a write cannot start a second one.
+const writingStateAtom = atom<{ step: 'writing'; title: string; fraction: number } | null>(null);
 
 /** The steps of an import. No action rejects: an error returns to the first step with a message. */
 export function useWorkoutImport() {
@@ -34,6 +37,8 @@ export function useWorkoutImport() {
   const { units } = useProfile();
   const showToast = useToast();
   const [state, setState] = useState<ImportState>({ step: 'start' });
+  const [writingState, setWritingState] = useAtom(writingStateAtom);
+  const latestSourceRef = useRef<ImportSource>(null);
 
   function showError(error: unknown, defaultMessage: string): void {
     if (error instanceof CsvFileError) return setState({ step: 'start', errorMessage: error.message });
@@ -41,14 +46,20 @@ export function useWorkoutImport() {
     setState({ step: 'start', errorMessage: defaultMessage });
   }
 
-  function startProgress(title: string): (fraction: number) => void {
-    setState({ step: 'writing', title, fraction: 0 });
-    return (fraction) => setState({ step: 'writing', title, fraction });
+  function trackProgress(
+    title: string,
+    write: (onProgress: (fraction: number) => void) => Promise<void>
+  ): Promise<void> {
+    const showProgress = (fraction: number) => setWritingState({ step: 'writing', title, fraction });
+    showProgress(0);
+    return write(showProgress).finally(() => setWritingState(null));
   }
 
   async function showPreview(source: ImportSource): Promise<void> {
+    latestSourceRef.current = source;
     try {
-      setState({ step: 'preview', preview: await buildImportPreview(store.database, source) });
+      const preview = await buildImportPreview(store.database, source);
+      if (latestSourceRef.current === source) setState({ step: 'preview', preview });
     } catch (error) {
       if (error instanceof AmbiguousDateError) setState({ step: 'dateOrder', source, message: error.message });
       else showError(error, READ_ERROR_MESSAGE);
@@ -73,17 +84,16 @@ export function useWorkoutImport() {
 
   function changeOptions(source: ImportSource, changedOptions: Partial<CsvOptions>): Promise<void> {
     const changedSource = { ...source, options: { ...source.options, ...changedOptions } };
-    if (state.step === 'preview')
+    if (state.step === 'preview') {
       setState({ ...state, preview: { ...state.preview, source: changedSource }, isUpdating: true });
+    }
     return showPreview(changedSource);
   }
 
   async function startImport({ source, newSessions }: ImportPreview): Promise<void> {
     try {
-      await importSessions(
-        store,
-        { fileName: source.fileName, sessions: newSessions },
-        startProgress('Importing your workouts')
+      await trackProgress('Importing your workouts', (onProgress) =>
+        importSessions(store, { fileName: source.fileName, sessions: newSessions }, onProgress)
       );
       setState({ step: 'finished', sessionCount: newSessions.length, setCount: countSets(newSessions) });
     } catch (error) {
@@ -93,7 +103,7 @@ export function useWorkoutImport() {
 
   async function undoImport(): Promise<void> {
     try {
-      await undoLastImport(store, startProgress('Undoing the import'));
+      await trackProgress('Undoing the import', (onProgress) => undoLastImport(store, onProgress));
       setState({ step: 'start' });
       showToast({ message: 'Import undone' });
     } catch (error) {
@@ -101,5 +111,5 @@ export function useWorkoutImport() {
     }
   }
 
-  return { state, chooseFile, changeOptions, startImport, undoImport };
+  return { state: writingState ?? state, chooseFile, changeOptions, startImport, undoImport };
 }

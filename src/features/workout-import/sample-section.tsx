@@ -1,0 +1,35 @@
+import { Badge } from '@/components/badge';
+import { ListCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { Section } from '@/components/section';
+import { formatCount } from '@/domain/numbers';
+import { formatSet } from '@/domain/training/measure-format';
+import { findBestSet } from '@/domain/training/set-ranking';
+import type { ImportedSession } from '@/domain/workout-import/imported-sessions';
+import { useProfile } from '@/hooks/use-profile';
+
+const SAMPLE_EXERCISE_COUNT = 3;
+
+/** Shows a few best sets as they will be stored, so that a wrong unit is noticed before the import. */
+export function SampleSection({ sessions }: { sessions: ImportedSession[] }) {
+  const { units } = useProfile();
+  const latestSession = sessions.at(-1);
+
+  return (
+    <Section title="From your latest workout">
+      <ListCard>
+        {latestSession?.plannedExercises.slice(0, SAMPLE_EXERCISE_COUNT).map(({ exercise, sets }) => {
+          const bestSet = findBestSet(latestSession.sets.filter((set) => set.exercise === exercise));
+          return (
+            <ListRow
+              key={exercise}
+              title={exercise}
+              subtitle={formatCount(sets, 'set')}
+              trailing={bestSet && <Badge tone="workout" label={formatSet(bestSet, units)} />}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}

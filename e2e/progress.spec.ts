@@ -17,7 +17,7 @@ test('a touch on a chart reads the nearest value', async ({ phone, member }) => 
   const card = phone.page.getByRole('region', { name: 'Best set' });
   await expect(card).toContainText('60 kg × 5');
 
-  await card.getByRole('img').click({ position: { x: 70, y: 70 } });
+  await card.getByRole('img', { name: 'Best set chart' }).click({ position: { x: 70, y: 70 } });
 
   await expect(card).toContainText('50 kg × 5');
 });

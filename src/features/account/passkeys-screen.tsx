@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { removePasskey, usePasskeys } from '@/api/passkeys';
 import type { Passkey } from '@/api/generated/schema';
+import { removePasskey, usePasskeys } from '@/api/passkeys';
 import { Button } from '@/components/button';
 import { ErrorMessage } from '@/components/form/error-message';
 import { OfflineNotice } from '@/components/offline-notice';

@@ -2,8 +2,8 @@ import type { Credentials } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { AuthFormLayout } from './auth-form-layout';
-import { credentialsSchema } from './credential-schemas';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD } from './credential-fields';
+import { credentialsSchema } from './credential-schemas';
 import { useAuthRequest } from './use-auth-request';
 
 type Props = {

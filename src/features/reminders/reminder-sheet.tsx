@@ -22,7 +22,7 @@ const KIND_OPTIONS = reminderKindValues.map((kind) => ({ value: kind, label: REM
 const formSchema = z.object({
   kind: z.enum(reminderKindValues),
   time: z.string(),
-  days: z.array(z.number()).min(1, 'Choose at least one day'),
+  days: z.array(z.number()).min(1),
 });
 
 type Props = { reminder: Reminder; isNew?: boolean; onClose: () => void };
@@ -81,7 +81,7 @@ export function ReminderSheet({ reminder, isNew, onClose }: Props) {
       </form.AppField>
       <form.AppField name="days">
         {(field) => (
-          <LabelledField label="Days" errorMessage={field.state.meta.errors[0]?.message}>
+          <LabelledField label="Days" errorMessage={field.state.meta.isValid ? undefined : 'Choose at least one day'}>
             <ChipMultiSelect
               label="Days"
               options={buildWeekdayOptions(weekStart)}

@@ -4,11 +4,13 @@ import { readLocalValue } from '@/database/local-values';
 import { countVersions } from '@/database/record-versions';
 import { formatCount } from '@/domain/numbers';
 import { FEEDBACK_QUEUE } from '@/features/feedback/feedback-queue';
+import { countPendingPhotos } from '@/features/photos/pending-photos';
 
 /** Returns the warning about what a sign-out would lose, or null when the server has everything. */
 export async function describeUnsentWork(database: Database): Promise<string | null> {
   const groups = [
     { noun: 'change', count: await countVersions(database, ['dirty', 'rejected']) },
+    { noun: 'photo', count: await countPendingPhotos(database) },
     { noun: 'feedback message', count: (await readLocalValue(database, FEEDBACK_QUEUE)).length },
   ].filter(({ count }) => count > 0);
   if (groups.length === 0) return null;

@@ -1,7 +1,7 @@
 import { useCatalogIngredients, useCatalogPrograms, useCatalogRecipes } from '@/api/catalog';
+import { useFeedbackRetries } from '@/features/feedback/use-feedback-retries';
 import { usePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { useCoverDownloads } from '@/features/recipes/use-cover-downloads';
-import { useFeedbackRetries } from '@/features/feedback/use-feedback-retries';
 import { useReminderNotifications } from '@/features/reminders/use-reminder-notifications';
 import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
 

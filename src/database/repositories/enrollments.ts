@@ -59,3 +59,15 @@ export async function advanceEnrollment(
   const enrollment = await findRecord(writer.database, 'enrollment', enrollmentId);
   if (enrollment) await writer.saveRecord('enrollment', await resolvePosition(writer.database, enrollment));
 }
+
+/** Call after `session` is deleted: returns the position to the day after the highest session that remains. */
+export async function rewindEnrollment(
+  writer: RecordWriter,
+  { enrollmentId }: Pick<WorkoutSession, 'enrollmentId'>
+): Promise<void> {
+  if (enrollmentId === null) return;
+  const enrollment = await findRecord(writer.database, 'enrollment', enrollmentId);
+  if (!enrollment || enrollment.status === 'completed') return;
+  const restartedEnrollment = { ...enrollment, currentWeek: 1, currentDay: 1 };
+  await writer.saveRecord('enrollment', await resolvePosition(writer.database, restartedEnrollment));
+}

@@ -16,6 +16,10 @@ function buildOverride(enrollment: Enrollment, date: LocalDate, targetDate: Loca
   return { id: getOverrideId(enrollment, date), enrollmentId: enrollment.id, date, targetDate };
 }
 
+function deleteOverride(writer: RecordWriter, enrollment: Enrollment, date: LocalDate): Promise<void> {
+  return writer.deleteRecords('scheduleOverride', [getOverrideId(enrollment, date)]);
+}
+
 export async function readSchedule(database: Database, { id, trainingWeekdays }: Enrollment): Promise<Schedule> {
   const overrides = await database.select().from(scheduleOverrides).where(eq(scheduleOverrides.enrollmentId, id));
   const sessions = await listProgramSessions(database, id);
@@ -36,12 +40,11 @@ export async function moveSession(
   { today, targetDate }: { today: LocalDate; targetDate: LocalDate }
 ): Promise<void> {
   const schedule = await readSchedule(writer.database, enrollment);
-  const originalDate = findPendingMove(schedule, today)?.date ?? getDueDate(schedule, today);
+  const pendingMove = findPendingMove(schedule, today);
+  if (pendingMove) await deleteOverride(writer, enrollment, pendingMove.date);
+  if (isSkipped(schedule, targetDate)) await deleteOverride(writer, enrollment, targetDate);
 
-  if (targetDate === originalDate || isSkipped(schedule, targetDate)) {
-    await writer.deleteRecords('scheduleOverride', [getOverrideId(enrollment, targetDate)]);
-  }
-  if (targetDate !== originalDate) {
-    await writer.saveRecord('scheduleOverride', buildOverride(enrollment, originalDate, targetDate));
-  }
+  const dueDate = getDueDate(await readSchedule(writer.database, enrollment), today);
+  if (dueDate !== targetDate)
+    await writer.saveRecord('scheduleOverride', buildOverride(enrollment, dueDate, targetDate));
 }

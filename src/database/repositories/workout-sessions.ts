@@ -8,7 +8,8 @@ import type { WorkoutSession } from '@/domain/records';
 import { listFinishedPrescriptions } from '@/domain/training/logged-exercises';
 import { applyWorkoutDetails, type WorkoutDetails } from '@/domain/training/workout-details';
 import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
-import { advanceEnrollment } from './enrollments';
+import { advanceEnrollment, rewindEnrollment } from './enrollments';
+import { saveRunSet } from './runs';
 
 async function attachSets(database: Database, sessions: WorkoutSession[]): Promise<Workout[]> {
   if (sessions.length === 0) return [];
@@ -56,6 +57,9 @@ export async function saveWorkoutSession(writer: RecordWriter, session: WorkoutS
 export async function finishWorkoutSession(writer: RecordWriter, sessionId: string, now: number): Promise<void> {
   const workout = await findWorkout(writer.database, sessionId);
   if (workout?.session.status !== 'in_progress') return;
+  if (workout.session.kind === 'run' && workout.sets.length === 0) {
+    await saveRunSet(writer, workout.session, { now, distanceM: null });
+  }
   await saveWorkoutSession(writer, {
     ...workout.session,
     endedAt: selectEndedAt(workout, now),
@@ -86,4 +90,5 @@ export async function deleteWorkout(writer: RecordWriter, sessionId: string): Pr
   const setIds = workout.sets.map((set) => set.id);
   await writer.deleteRecords('setEntry', setIds);
   await writer.deleteRecords('workoutSession', [sessionId]);
+  await rewindEnrollment(writer, workout.session);
 }

@@ -1,4 +1,4 @@
-import type { Program, WorkoutKind } from '@/api/generated/schema';
+import type { Program, ProgramDayRef, WorkoutKind } from '@/api/generated/schema';
 import { formatDate, formatWeekday } from '@/domain/date-format';
 import { countDaysBetween, listWeekdays, type LocalDate } from '@/domain/dates';
 import { formatCount } from '@/domain/numbers';
@@ -9,6 +9,10 @@ export function formatVersionSummary(kind: WorkoutKind, version: WorkoutVersion)
   return kind === 'run'
     ? `${formatCount(countSets(kind, version), 'run')} · ${version.durationMinutes} min with walks`
     : `${formatCount(version.exercises.length, 'exercise')} · about ${version.durationMinutes} min`;
+}
+
+export function formatDayRef({ week, day }: ProgramDayRef): string {
+  return `Week ${week}, day ${day}`;
 }
 
 /** Returns "today", "tomorrow", a weekday, or a date where the weekday would be ambiguous. */

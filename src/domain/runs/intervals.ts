@@ -31,6 +31,10 @@ export function sumDurationSec(intervals: Interval[]): number {
   return sumBy(intervals, ({ durationSec }) => durationSec);
 }
 
+export function listEndOffsetsSec(intervals: Interval[]): number[] {
+  return intervals.map((_, index) => sumDurationSec(intervals.slice(0, index + 1)));
+}
+
 export function listRunIntervals(intervals: Interval[]): Interval[] {
   return intervals.filter(({ activity }) => activity === 'run');
 }

@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { capitaliseName } from '@/domain/names';
 import type { NextSession } from '@/domain/programs/next-session';
 import { formatDueDate, formatVersionSummary } from '@/domain/programs/program-format';
+import { WorkoutHeader } from '@/features/workouts/workout-header';
+import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
 import { useToday } from '@/hooks/use-today';
 import { useNextSessionSheet } from './use-next-session-sheet';
 import { useSessionActions } from './use-session-actions';
-import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
 
 type Props = { nextSession: NextSession; onSwap: (nextSession: NextSession) => void };
 
@@ -42,8 +41,8 @@ export function NextSessionCard({ nextSession, onSwap }: Props) {
         <ListRow
           icon={status === 'saved' ? Check : WORKOUT_ICONS[programDay.kind]}
           area="workout"
-          title={programName}
-          subtitle={`${status === 'saved' ? 'Done' : 'Skipped'} · Next: ${programDay.name}, ${dueDateText}`}
+          title={`${programName} · ${status === 'saved' ? 'Done' : 'Skipped'}`}
+          subtitle={`Next: ${programDay.name}, ${dueDateText}`}
           onPress={openSession}
         />
       </Card>
@@ -52,16 +51,13 @@ export function NextSessionCard({ nextSession, onSwap }: Props) {
 
   return (
     <Card isPadded role="region" aria-label={programName}>
-      <Touchable onPress={openSession} style={styles.header}>
-        <IconTile icon={WORKOUT_ICONS[programDay.kind]} area="workout" size={52} />
-        <View style={styles.text}>
-          <Text variant="overline" color="workoutAccent">
-            {programName} · Week {programDay.week}
-          </Text>
-          <Text variant="headingSmall">{programDay.name}</Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {formatVersionSummary(programDay.kind, version)}
-          </Text>
+      <Touchable onPress={openSession}>
+        <WorkoutHeader
+          kind={programDay.kind}
+          overline={`${programName} · Week ${programDay.week}`}
+          title={programDay.name}
+          subtitle={formatVersionSummary(programDay.kind, version)}
+        >
           {(isDueLater || version.isShort || version.isNoEquipment) && (
             <View style={styles.badges}>
               {isDueLater && <Badge label={capitaliseName(dueDateText)} size="small" />}
@@ -69,7 +65,7 @@ export function NextSessionCard({ nextSession, onSwap }: Props) {
               {version.isNoEquipment && <Badge label="No equipment" tone="workout" size="small" />}
             </View>
           )}
-        </View>
+        </WorkoutHeader>
       </Touchable>
       <View style={styles.actions}>
         <Button
@@ -103,8 +99,6 @@ export function NextSessionCard({ nextSession, onSwap }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   // Start takes the spare width. On a narrow phone the other actions wrap together and fill their own row.

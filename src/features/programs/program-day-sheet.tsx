@@ -4,7 +4,7 @@ import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
-import { formatVersionSummary } from '@/domain/programs/program-format';
+import { formatDayRef, formatVersionSummary } from '@/domain/programs/program-format';
 import type { WorkoutVersion } from '@/domain/programs/workout-versions';
 import { buildIntervals } from '@/domain/runs/intervals';
 import { formatDuration, formatPrescription } from '@/domain/training/measure-format';
@@ -17,10 +17,15 @@ function getInstruction({ recoverySec }: Prescription): string | undefined {
   return recoverySec === null ? undefined : `Walk for ${formatDuration(recoverySec)} between runs`;
 }
 
-export function ProgramDaySheet({ programDay: { name, kind, week, day }, version, footer }: Props) {
+export function ProgramDaySheet({ programDay, version, footer }: Props) {
+  const { name, kind } = programDay;
   const { units } = useProfile();
   return (
-    <Sheet title={name} subtitle={`Week ${week}, day ${day} · ${formatVersionSummary(kind, version)}`} footer={footer}>
+    <Sheet
+      title={name}
+      subtitle={`${formatDayRef(programDay)} · ${formatVersionSummary(kind, version)}`}
+      footer={footer}
+    >
       {kind === 'run' && <IntervalTimeline intervals={buildIntervals(version.exercises)} />}
       <ListCard>
         {version.exercises.map((prescription, index) => (

@@ -14,9 +14,9 @@ import type { NextSession } from '@/domain/programs/next-session';
 import { formatVersionSummary } from '@/domain/programs/program-format';
 import { buildWorkoutVersion, getDefaultAdaptation, hasNoEquipmentVersion } from '@/domain/programs/workout-versions';
 import type { Enrollment } from '@/domain/records';
+import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
 import { useProfile } from '@/hooks/use-profile';
 import { ProgramDaySheet } from './program-day-sheet';
-import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
 
 type Props = { program: Program; enrollment: Enrollment | null; nextSession: NextSession | undefined };
 

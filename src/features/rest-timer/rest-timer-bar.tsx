@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '@/components/button';
+import { CountdownRing } from '@/components/countdown-ring';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
@@ -9,7 +10,6 @@ import { calculateRemainingSec, extendRestTimer, REST_STEP_SEC, type RestTimer }
 import { useSecondClock } from '@/hooks/use-clock';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useWrite } from '@/hooks/use-write';
-import { CountdownRing } from './countdown-ring';
 import { updateRunningTimer } from './stored-rest-timer';
 
 const MIN_LARGE_BAR_WINDOW_WIDTH = 360;
@@ -38,6 +38,9 @@ export function RestTimerBar({ timer, size, actionLabel, onPress }: Props) {
         <CountdownRing
           fraction={remainingSec / calculateRemainingSec(timer, timer.startedAt)}
           size={isLarge ? 52 : 40}
+          strokeWidth={isLarge ? 7 : 5}
+          color="primary"
+          trackColor="onTabBar"
         />
         <View>
           <Text variant="overline" color="onTabBar" maxFontSizeMultiplier={1.2}>

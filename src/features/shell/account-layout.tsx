@@ -7,6 +7,7 @@ import { findProfile } from '@/database/repositories/profiles';
 import { useSession } from '@/features/auth/session-provider';
 import { SetupScreen } from '@/features/profile/setup-screen';
 import { IS_SETUP_PENDING } from '@/features/profile/setup-status';
+import { RunGuidance } from '@/features/runs/run-guidance';
 import { AccountContext } from '@/hooks/use-account';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useLocalValue } from '@/hooks/use-local-value';
@@ -47,6 +48,7 @@ function AccountContent() {
       {!isPulled && <FirstPullScreen />}
       {isPulled && (isSetupPending ? <SetupScreen /> : <Stack screenOptions={{ headerShown: false }} />)}
       {isPulled && <BackgroundTasks />}
+      {isPulled && <RunGuidance />}
       <SheetHost />
     </ProfileContext>
   );

@@ -1,0 +1,43 @@
+import { writeRecords } from '@/database/record-writer';
+import type { Store } from '@/database/store';
+import { resumeClock } from '@/domain/runs/run-clock';
+import { createRunPrescriptions } from '@test/factories/programs';
+import { createWorkoutSession } from '@test/factories/training';
+import { createStore, saveRecords } from '@test/sqlite';
+import { updateRunClock } from './runs';
+import { findWorkout, finishWorkoutSession } from './workout-sessions';
+
+const session = createWorkoutSession({
+  kind: 'run',
+  status: 'in_progress',
+  plannedExercises: createRunPrescriptions(),
+});
+let store: Store;
+
+function startClock(sessionId: string) {
+  return writeRecords(store, (writer) =>
+    updateRunClock(writer, sessionId, (clock) => resumeClock(clock, session.startedAt / 1000))
+  );
+}
+
+async function finishAndListSets() {
+  await writeRecords(store, (writer) => finishWorkoutSession(writer, session.id, session.startedAt + 400_000));
+  return (await findWorkout(store.database, session.id))?.sets;
+}
+
+beforeEach(async () => {
+  store = await createStore();
+  await saveRecords(store, 'workoutSession', [session]);
+});
+
+it('stores the time of a run that is saved outside its screen', async () => {
+  await startClock(session.id);
+
+  expect(await finishAndListSets()).toMatchObject([{ exercise: 'Run', durationSec: 400, distanceM: null }]);
+});
+
+it('does not use the clock of another run', async () => {
+  await startClock('earlier-session');
+
+  expect(await finishAndListSets()).toEqual([]);
+});

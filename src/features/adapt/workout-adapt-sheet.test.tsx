@@ -1,0 +1,119 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import type { ProgramDay } from '@/api/generated/schema';
+import type { Profile } from '@/domain/records';
+import { NextSessionCard } from '@/features/programs/next-session-card';
+import { useNextSessions } from '@/features/programs/use-next-sessions';
+import { createEnrollment, createProgram, createRunDay, createStrengthDay } from '@test/factories/programs';
+import { renderScreen } from '@test/render-screen';
+import { createStore, saveRecords } from '@test/sqlite';
+import { useAdaptWorkout } from './use-adapt-workout';
+
+function AdaptableCard() {
+  const [nextSession] = useNextSessions() ?? [];
+  const adaptWorkout = useAdaptWorkout();
+  return nextSession && <NextSessionCard nextSession={nextSession} onSwap={adaptWorkout} />;
+}
+
+function getCard() {
+  return within(screen.getByLabelText('Strength basics'));
+}
+
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function openAdaptSheet(day: ProgramDay = createStrengthDay(), profile: Partial<Profile> = {}) {
+  const store = await createStore();
+  await saveRecords(store, 'enrollment', [createEnrollment({ programSnapshot: createProgram({ days: [day] }) })]);
+  await renderScreen(<AdaptableCard />, { store, profile });
+  fireEvent.press(await screen.findByRole('button', { name: 'Swap' }));
+}
+
+// A Tuesday. The enrollment trains on Tuesday, Thursday and Saturday.
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 9), advanceTimers: true }));
+
+it('selects the short version', async () => {
+  await openAdaptSheet();
+
+  pressButton('4 sets instead of 6');
+
+  expect(await getCard().findByText('Short version')).toBeOnTheScreen();
+});
+
+it('selects the no-equipment version', async () => {
+  await openAdaptSheet();
+
+  pressButton('Bodyweight squat, Push-up');
+
+  expect(await getCard().findByText('No equipment')).toBeOnTheScreen();
+});
+
+it('selects short and no equipment together', async () => {
+  await openAdaptSheet();
+
+  pressButton('Short, no equipment');
+
+  expect(await getCard().findByText('Short version')).toBeOnTheScreen();
+  expect(getCard().getByText('No equipment')).toBeOnTheScreen();
+});
+
+it('returns to the full version', async () => {
+  await openAdaptSheet();
+  pressButton('Short version');
+  await getCard().findByText('Short version');
+
+  pressButton('Swap');
+  pressButton('Full version');
+
+  expect(await getCard().findByText('2 exercises · about 20 min')).toBeOnTheScreen();
+});
+
+it('restores the previous version on Undo', async () => {
+  await openAdaptSheet();
+  pressButton('Short version');
+  await getCard().findByText('Short version');
+
+  pressButton('Undo');
+
+  await waitFor(() => expect(getCard().queryByText('Short version')).not.toBeOnTheScreen());
+});
+
+it('keeps the alternatives when a member without gym access shortens', async () => {
+  await openAdaptSheet(createStrengthDay(), { gymAccess: false });
+
+  pressButton('Short version');
+
+  await getCard().findByText('Short version');
+  expect(getCard().getByText('No equipment')).toBeOnTheScreen();
+});
+
+it('halves the intervals of a run', async () => {
+  await openAdaptSheet(createRunDay({ sets: 8 }));
+
+  pressButton('4 runs instead of 8');
+
+  expect(await getCard().findByText('4 runs · 19 min with walks')).toBeOnTheScreen();
+});
+
+it('offers an early finish instead of a short version for a continuous run', async () => {
+  await openAdaptSheet(createRunDay({ sets: 1 }));
+
+  expect(screen.getByRole('button', { name: 'Do as much as suits you' })).toBeOnTheScreen();
+  expect(screen.queryByText('Short version')).not.toBeOnTheScreen();
+});
+
+it('moves the session to another day', async () => {
+  await openAdaptSheet();
+
+  pressButton('Move to Friday');
+
+  expect(await getCard().findByText('Friday')).toBeOnTheScreen();
+});
+
+it('leaves the session until the next training day on the last day of the week', async () => {
+  await openAdaptSheet(createStrengthDay(), { weekStart: 3 });
+
+  pressButton('Leave it until Thursday');
+
+  expect(await screen.findByText('Next: Full body A, Thursday')).toBeOnTheScreen();
+});

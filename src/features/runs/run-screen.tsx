@@ -1,0 +1,36 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { navigateBack } from '@/components/screens/navigate-back';
+import { StackScreen } from '@/components/screens/stack-screen';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { GUTTER } from '@/constants/layout';
+import { RunView } from './run-view';
+import { useGuidedRun } from './use-guided-run';
+
+export function RunScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const run = useGuidedRun(id);
+
+  if (run?.session.status === 'in_progress') return <RunView run={run} />;
+  if (run?.session.status === 'saved') return <Redirect href={{ pathname: '/workouts/[id]', params: { id } }} />;
+  return (
+    <StackScreen title="Run">
+      {run === undefined ? (
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock height={320} />
+          <SkeletonBlock height={100} />
+        </Skeleton>
+      ) : (
+        <EmptyState illustration="workout" title="This run is closed" message="Your next session is on Today.">
+          <Button label="Go back" onPress={navigateBack} />
+        </EmptyState>
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 20, padding: GUTTER },
+});

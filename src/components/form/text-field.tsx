@@ -11,13 +11,15 @@ import { LabelledField } from './labelled-field';
 
 type Props = Omit<InputProps, 'value' | 'onChangeText' | 'style' | 'ref'> & {
   hint?: string;
+  /** Shown while the field's value is null. */
+  fallbackText?: string;
   isPassword?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** With `enterKeyHint` "next" the return key moves to the next field, and with "go" it submits the form. */
-export function TextField({ hint, isPassword, style, ...props }: Props) {
-  const field = useFieldContext<string>();
+export function TextField({ hint, fallbackText, isPassword, style, ...props }: Props) {
+  const field = useFieldContext<string | null>();
   const inputRef = useFieldInputRef(field);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   // The context erases the error type. Every form validates with a schema, which reports issues.
@@ -33,7 +35,7 @@ export function TextField({ hint, isPassword, style, ...props }: Props) {
       <View>
         <Input
           ref={inputRef}
-          value={field.state.value}
+          value={field.state.value ?? fallbackText}
           onChangeText={field.handleChange}
           onBlur={field.handleBlur}
           onSubmitEditing={handleReturnKey}

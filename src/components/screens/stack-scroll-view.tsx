@@ -1,6 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use-colors';
@@ -8,10 +12,13 @@ import { createThemedStyles } from '@/hooks/use-colors';
 // Keeps the error message under the focused field visible too.
 const FIELD_CLEARANCE = 48;
 
-type Props = PropsWithChildren<{ footer?: ReactNode; onScroll?: ScrollViewProps['onScroll'] }>;
+type Props = Pick<ScrollViewProps, 'children' | 'onScroll' | 'onContentSizeChange'> & {
+  footer?: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+};
 
 /** The body of a stack screen. The focused field and the pinned `footer` stay above the keyboard. */
-export function StackScrollView({ footer, onScroll, children }: Props) {
+export function StackScrollView({ footer, children, ...props }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -22,7 +29,7 @@ export function StackScrollView({ footer, onScroll, children }: Props) {
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        onScroll={onScroll}
+        {...props}
         contentContainerStyle={[styles.content, { paddingBottom: GUTTER + (footer ? 0 : insets.bottom) }]}
       >
         {children}

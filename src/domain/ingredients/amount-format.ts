@@ -23,12 +23,17 @@ function convertToImperial(amount: Amount): Amount {
   return { qty: convertQuantity(amount, unit) ?? 0, unit };
 }
 
-/** Returns "100 g", "2 cloves", or "2" for pieces. A positive amount never shows as 0, and no amount is empty text. */
+/** Converts and rounds `amount` for display. A positive amount never becomes 0. */
+export function toShownAmount(amount: Amount, unitSystem: UnitSystem): Amount {
+  const { qty, unit } = unitSystem === 'imperial' ? convertToImperial(amount) : amount;
+  return { qty: qty === 0 ? 0 : Math.max(roundToHundredths(qty), SMALLEST_SHOWN_QTY), unit };
+}
+
+/** Returns "100 g", "2 cloves", or "2" for pieces. No amount is empty text. */
 export function formatAmount(amount: Amount, unitSystem: UnitSystem): string {
   if (amount.qty === 0) return '';
-  const { qty, unit } = unitSystem === 'imperial' ? convertToImperial(amount) : amount;
-  const shownQty = Math.max(roundToHundredths(qty), SMALLEST_SHOWN_QTY);
-  return unit === 'piece' ? formatNumber(shownQty) : `${formatNumber(shownQty)} ${formatUnit(unit, shownQty)}`;
+  const { qty, unit } = toShownAmount(amount, unitSystem);
+  return unit === 'piece' ? formatNumber(qty) : `${formatNumber(qty)} ${formatUnit(unit, qty)}`;
 }
 
 /** Returns the unit to propose in a form for something that the catalog measures in `unit`. */

@@ -14,6 +14,8 @@ export const localPhotoSchema = z.discriminatedUnion('status', [
 /** A photo that was picked on this phone. Its file stays after the upload, so that it also shows offline. */
 export type LocalPhoto = z.infer<typeof localPhotoSchema>;
 
+export type PhotoChange = { action: 'keep' } | { action: 'remove' } | { action: 'replace'; uri: string };
+
 /** False once `recipe` has another picture, or has lost the uploaded one. */
 export function isPhotoOf(photo: LocalPhoto, recipe: Pick<Recipe, 'id' | 'imageUrl'>): boolean {
   if (photo.recipeId !== recipe.id) return false;

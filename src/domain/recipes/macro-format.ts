@@ -1,9 +1,9 @@
 import { mapValues, pick } from 'remeda';
 import { formatNumber } from '@/domain/numbers';
 
-const MACRO_NAMES = ['kcal', 'protein', 'carbs', 'fat'] as const;
+export const MACRO_NAMES = ['kcal', 'protein', 'carbs', 'fat'] as const;
 
-type MacroName = (typeof MACRO_NAMES)[number];
+export type MacroName = (typeof MACRO_NAMES)[number];
 
 /** Formats each macro as a whole number. */
 export function formatMacros(macros: Record<MacroName, number>): Record<MacroName, string> {

@@ -2,13 +2,13 @@ import { useStore } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { unitValues, type Aisle, type Unit } from '@/api/generated/schema';
+import { unitValues, type Aisle, type Unit, type UnitSystem } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { LabelledField } from '@/components/form/labelled-field';
 import { Select } from '@/components/form/select';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
-import { selectInputUnit } from '@/domain/ingredients/amount-format';
+import { selectInputUnit, toShownAmount } from '@/domain/ingredients/amount-format';
 import { findIngredient, resolveIngredientName } from '@/domain/ingredients/ingredient-table';
 import { nameSchema, optionalQuantitySchema } from '@/domain/input-schemas';
 import { capitaliseName } from '@/domain/names';
@@ -27,25 +27,33 @@ type Props = {
   subtitle?: string;
   initialFields?: Omit<IngredientFields, 'aisle'>;
   /** Resolves to whether the fields were stored. Otherwise the sheet stays open with its text. */
-  onSave: (fields: IngredientFields) => Promise<boolean>;
-  onDelete?: () => Promise<boolean>;
+  onSave: (fields: IngredientFields) => boolean | Promise<boolean>;
+  onDelete?: () => boolean | Promise<boolean>;
   onClose: () => void;
 };
+
+function buildFormValues(fields: Props['initialFields'], unitSystem: UnitSystem) {
+  const name = capitaliseName(fields?.name ?? '');
+  const unit = fields?.unit ?? 'piece';
+  if (!fields || fields.qty === null) return { name, qty: '', unit };
+  const shownAmount = toShownAmount({ qty: fields.qty, unit }, unitSystem);
+  return { name, qty: formatInputNumber(shownAmount.qty), unit: shownAmount.unit };
+}
 
 /** Takes a name, resolved through the ingredient table, and an optional amount. */
 export function IngredientSheet({ title, subtitle, initialFields, onSave, onDelete, onClose }: Props) {
   const table = useIngredientTable();
   const { units } = useProfile();
+  const defaultValues = buildFormValues(initialFields, units);
   const form = useAppForm({
     ...FORM_BEHAVIOUR,
-    defaultValues: {
-      name: capitaliseName(initialFields?.name ?? ''),
-      qty: formatInputNumber(initialFields?.qty ?? null),
-      unit: initialFields?.unit ?? 'piece',
-    },
+    defaultValues,
     validators: { onDynamic: formSchema },
     onSubmit: async ({ value }) => {
-      const { name, qty, unit } = formSchema.parse(value);
+      const { name, ...typedAmount } = formSchema.parse(value);
+      // The fields show a converted, rounded amount, which must not replace the stored one.
+      const isAmountUnchanged = value.qty === defaultValues.qty && value.unit === defaultValues.unit;
+      const { qty, unit } = initialFields && isAmountUnchanged ? initialFields : typedAmount;
       if (await onSave({ ...resolveIngredientName(table, name), qty, unit: qty === null ? null : unit })) onClose();
     },
   });

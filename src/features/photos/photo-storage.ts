@@ -4,12 +4,10 @@ import { createRecordId } from '@/database/record-id';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import type { Transaction } from '@/database/store';
-import type { LocalPhoto } from '@/domain/photos/local-photos';
+import type { LocalPhoto, PhotoChange } from '@/domain/photos/local-photos';
 import type { OwnRecipe } from '@/domain/records';
 import type { Files } from '@/services/services';
 import { listCurrentPhotos, LOCAL_PHOTOS } from './pending-photos';
-
-export type PhotoChange = { action: 'keep' } | { action: 'remove' } | { action: 'replace'; uri: string };
 
 async function deletePhotos(
   transaction: Transaction,

@@ -65,7 +65,7 @@ function useImageSource(recipe: Recipe | null): ImageSource | null {
   return { uri: apiUrl + path, headers: isPrivateMedia(path) ? { Authorization: `Bearer ${token}` } : undefined };
 }
 
-function selectPlaceholder(recipe: Recipe | null) {
+export function selectPlaceholder(recipe: Recipe | null) {
   return recipe ? RECIPE_PLACEHOLDERS[Math.floor(hashToFraction(recipe.id) * RECIPE_PLACEHOLDERS.length)] : plate;
 }
 

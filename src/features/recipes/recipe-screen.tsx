@@ -20,10 +20,15 @@ export function RecipeScreen() {
   const recipe = recipes?.find(({ id }) => id === params.id);
 
   if (recipe) return <RecipeDetail key={recipe.id} recipe={recipe} initialCell={cellSchema.safeParse(params).data} />;
+  return <MissingRecipeScreen isLoading={!recipes} />;
+}
+
+/** Stands in for a recipe that is loading, not downloaded or deleted. */
+export function MissingRecipeScreen({ isLoading }: { isLoading: boolean }) {
   return (
     <StackScreen title="Recipe">
       <StackScrollView>
-        <RecipePlaceholder isLoading={!recipes} />
+        <RecipePlaceholder isLoading={isLoading} />
       </StackScrollView>
     </StackScreen>
   );

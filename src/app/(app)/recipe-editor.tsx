@@ -1,0 +1,1 @@
+export { RecipeEditorScreen as default } from '@/features/recipe-editor/recipe-editor-screen';

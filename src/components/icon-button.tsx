@@ -8,15 +8,16 @@ import { Touchable, type TouchableProps } from './touchable';
 type Props = Omit<TouchableProps, 'children'> & {
   icon: LucideIcon;
   label: string;
+  iconSize?: number;
   color?: ColorName;
   fill?: ColorName;
 };
 
 /** A bare icon in a full touch target. `Button` with `isIconOnly` is the outlined or filled form. */
-export function IconButton({ icon, label, color, fill, style, ...props }: Props) {
+export function IconButton({ icon, label, iconSize = 24, color, fill, style, ...props }: Props) {
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, props.disabled && styles.disabled, style]}>
-      <Icon icon={icon} size={24} color={color} fill={fill} />
+      <Icon icon={icon} size={iconSize} color={color} fill={fill} />
     </Touchable>
   );
 }

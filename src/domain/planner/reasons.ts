@@ -1,41 +1,61 @@
 import type { RecipeIngredient, Unit } from '@/api/generated/schema';
 import { formatDate } from '@/domain/date-format';
-import { listMealIngredients } from '@/domain/meal-plan/meals';
+import { findIngredient, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { normaliseName } from '@/domain/names';
+import { collectPantryNames, listNeededIngredients, type NeededIngredient } from './ingredient-names';
 import type { PlanRequest, Proposal } from './plan-request';
-import { collectPantryNames } from './scoring';
 
 const SEASONING_UNITS: Unit[] = ['tsp', 'tbsp', 'pinch', 'clove'];
 
-function isSeasoning({ aisle, unit }: RecipeIngredient): boolean {
-  return aisle === 'spices' || SEASONING_UNITS.includes(unit);
+type ExplainedProposal = Proposal & { reason: string };
+
+/** Gives each proposal its strongest reason that no earlier proposal has given. */
+export function explainProposals(
+  proposals: Proposal[],
+  request: PlanRequest,
+  ingredientTable: IngredientTable
+): ExplainedProposal[] {
+  const neededIngredients = listNeededIngredients(request.weekMeals, proposals);
+  const givenReasons = new Set<string>();
+
+  return proposals.map((proposal) => {
+    const reasons = listReasons(proposal, request, neededIngredients, ingredientTable);
+    const reason = reasons.find((candidate) => !givenReasons.has(candidate)) ?? reasons[0] ?? 'Something different';
+    givenReasons.add(reason);
+    return { ...proposal, reason };
+  });
 }
 
-/** Returns the strongest reason for `proposal` in a few words. `proposals` is the whole proposed week. */
-export function explainProposal({ date, recipe }: Proposal, proposals: Proposal[], request: PlanRequest): string {
-  if (request.favouriteIds.has(recipe.id)) return 'One of your favourites';
-
-  // "Uses your salt" is true of every recipe.
-  const names = recipe.ingredients.filter((ingredient) => !isSeasoning(ingredient)).map(({ name }) => name);
+function listReasons(
+  { date, recipe }: Proposal,
+  request: PlanRequest,
+  neededIngredients: NeededIngredient[],
+  ingredientTable: IngredientTable
+): string[] {
   const pantryNames = collectPantryNames(request.pantryItems);
-  const pantryName = names.find((name) => pantryNames.has(normaliseName(name)));
-  if (pantryName) return `Uses your ${pantryName}`;
+  // "Uses your salt" would be true of every recipe.
+  const ingredients = recipe.ingredients
+    .filter(({ aisle, unit }) => aisle !== 'spices' && !SEASONING_UNITS.includes(unit))
+    .map((ingredient) => ({ name: normaliseName(ingredient.name), noun: selectNoun(ingredient, ingredientTable) }));
 
-  if (request.busyDates.includes(date)) return 'Quick for a busy day';
-  if (request.trainingDates.includes(date)) return 'Quick for a training day';
-
-  const mealsOnOtherDays = [
-    ...request.weekMeals
-      .filter(({ status }) => status === 'planned')
-      .map((meal) => ({ date: meal.date, ingredients: listMealIngredients(meal) })),
-    ...proposals.map((proposal) => ({ date: proposal.date, ingredients: proposal.recipe.ingredients })),
-  ].filter((meal) => meal.date !== date);
-
-  for (const name of names) {
-    const sharingMeal = mealsOnOtherDays.find(({ ingredients }) =>
-      ingredients.some((ingredient) => normaliseName(ingredient.name) === normaliseName(name))
-    );
-    if (sharingMeal) return `Shares ${name} with ${formatDate(sharingMeal.date, 'weekday')}`;
+  const reasons: string[] = [];
+  if (request.favouriteIds.has(recipe.id)) reasons.push('One of your favourites');
+  for (const { name, noun } of ingredients) {
+    if (pantryNames.has(name)) reasons.push(`Uses your ${noun}`);
   }
-  return 'Something different';
+  if (request.busyDates.includes(date)) reasons.push('Quick for a busy day');
+  if (request.trainingDates.includes(date)) reasons.push('Quick for a training day');
+  for (const { name, noun } of ingredients) {
+    const otherUse = neededIngredients.find((needed) => needed.name === name && needed.date !== date);
+    if (otherUse) reasons.push(`Shares ${noun} with ${formatDate(otherUse.date, 'weekday')}`);
+  }
+  if (recipe.ownerId !== null) reasons.push('Your own recipe');
+  return reasons;
+}
+
+/** Returns "eggs" for an ingredient that is counted, when the table lists that plural. */
+function selectNoun({ name, unit }: RecipeIngredient, ingredientTable: IngredientTable): string {
+  if (unit !== 'piece') return name;
+  const aliases = findIngredient(ingredientTable, name)?.aliases ?? [];
+  return aliases.find((alias) => alias === `${name}s` || alias === `${name}es`) ?? name;
 }

@@ -3,8 +3,10 @@ import type { Recipe } from '@/api/generated/schema';
 import { hashToFraction } from '@/domain/hash';
 import { normaliseName } from '@/domain/names';
 import { matchesDiet } from '@/domain/recipes/diet';
-import type { PantryItem } from '@/domain/records';
+import { collectPantryNames } from './ingredient-names';
 import type { PlanRequest } from './plan-request';
+
+const LONG_PREP_MINUTES = 45;
 
 /** One point is worth one line of the shopping list. */
 const POINTS = {
@@ -13,17 +15,15 @@ const POINTS = {
   ingredientInPantry: 0.5,
   favourite: 4,
   dinnerLastWeek: -8,
-  /** Multiplied by the square of the count, so a second meal of one cuisine is common and a third is rare. */
-  sameCuisine: -1,
+  minuteBeyondLongPrep: -0.1,
   maxSeededBonus: 2.5,
+  // These two are multiplied by the square of their count, so a second such meal is common and a third is rare.
+  sameCuisine: -1,
+  sameFirstIngredient: -0.75,
 };
 
 /** A recipe that suits the diet, with the part of its score that does not depend on the rest of the week. */
 export type Candidate = { recipe: Recipe; baseScore: number; namesToBuy: string[] };
-
-export function collectPantryNames(pantryItems: PantryItem[]): Set<string> {
-  return new Set(pantryItems.filter(({ qty }) => qty !== 0).map(({ name }) => normaliseName(name)));
-}
 
 export function listCandidates(request: PlanRequest): Candidate[] {
   const pantryNames = collectPantryNames(request.pantryItems);
@@ -38,6 +38,7 @@ export function listCandidates(request: PlanRequest): Candidate[] {
         (names.length - namesToBuy.length) * POINTS.ingredientInPantry +
         (request.favouriteIds.has(recipe.id) ? POINTS.favourite : 0) +
         (lastDinnerIds.includes(recipe.id) ? POINTS.dinnerLastWeek : 0) +
+        Math.max(0, recipe.prepMinutes - LONG_PREP_MINUTES) * POINTS.minuteBeyondLongPrep +
         hashToFraction(`${request.seed}:${recipe.id}`) * POINTS.maxSeededBonus;
       return { recipe, baseScore, namesToBuy };
     });
@@ -48,6 +49,11 @@ export function calculateScore(candidate: Candidate, neededNames: Set<string>, s
   const shoppingScore = sumBy(candidate.namesToBuy, (name) =>
     neededNames.has(name) ? POINTS.ingredientAlreadyNeeded : POINTS.ingredientToBuy
   );
-  const sameCuisineCount = slotRecipes.filter(({ cuisine }) => cuisine === candidate.recipe.cuisine).length;
-  return candidate.baseScore + shoppingScore + sameCuisineCount ** 2 * POINTS.sameCuisine;
+  return candidate.baseScore + shoppingScore + calculateVarietyScore(candidate.recipe, slotRecipes);
+}
+
+function calculateVarietyScore({ cuisine, ingredients }: Recipe, slotRecipes: Recipe[]): number {
+  const cuisineCount = slotRecipes.filter((other) => other.cuisine === cuisine).length;
+  const ingredientCount = slotRecipes.filter((other) => other.ingredients[0]?.name === ingredients[0]?.name).length;
+  return cuisineCount ** 2 * POINTS.sameCuisine + ingredientCount ** 2 * POINTS.sameFirstIngredient;
 }

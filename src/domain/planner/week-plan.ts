@@ -1,9 +1,9 @@
 import { firstBy, sortBy } from 'remeda';
 import type { MealSlot, Recipe } from '@/api/generated/schema';
 import { isSameCell, listFreeCells } from '@/domain/meal-plan/cells';
-import { compareCells, listMealIngredients, type PlanCell } from '@/domain/meal-plan/meals';
-import { normaliseName } from '@/domain/names';
+import { compareCells, type PlanCell } from '@/domain/meal-plan/meals';
 import { suitsSlot } from '@/domain/recipes/filters';
+import { listNeededIngredients } from './ingredient-names';
 import { getMaxPrepMinutes, type PlanRequest, type Proposal } from './plan-request';
 import { calculateScore, listCandidates, type Candidate } from './scoring';
 
@@ -50,12 +50,7 @@ function selectRecipe(
   proposals: Proposal[],
   { weekMeals, replacedRecipeIds = [] }: PlanRequest
 ): Recipe | undefined {
-  const neededIngredients = [
-    ...weekMeals.filter(({ status }) => status === 'planned').flatMap(listMealIngredients),
-    ...proposals.flatMap(({ recipe }) => recipe.ingredients),
-  ];
-  const neededNames = new Set(neededIngredients.map(({ name }) => normaliseName(name)));
-
+  const neededNames = new Set(listNeededIngredients(weekMeals, proposals).map(({ name }) => name));
   const filledCells = [...weekMeals.map((meal) => ({ slot: meal.slot, recipe: meal.recipeSnapshot })), ...proposals];
   const slotRecipes = filledCells.filter((cell) => cell.slot === slot).flatMap(({ recipe }) => recipe ?? []);
   const otherSlotIds = filledCells.filter((cell) => cell.slot !== slot).map(({ recipe }) => recipe?.id);

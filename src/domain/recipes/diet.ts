@@ -11,3 +11,8 @@ export function matchesDiet(food: { dietTags: DietTag[] }, requiredTags: DietTag
     food.dietTags.some((tag) => tag === requiredTag || IMPLIED_TAGS[tag]?.includes(requiredTag))
   );
 }
+
+/** Returns "vegan" alone for a food that is vegan, vegetarian and pescatarian. */
+export function omitImpliedTags(dietTags: DietTag[]): DietTag[] {
+  return dietTags.filter((tag) => !dietTags.some((otherTag) => IMPLIED_TAGS[otherTag]?.includes(tag)));
+}

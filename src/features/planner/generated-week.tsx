@@ -11,7 +11,8 @@ import { formatCell, listFreeCells } from '@/domain/meal-plan/cells';
 import { buildPlanEntry } from '@/domain/meal-plan/meals';
 import { formatCount } from '@/domain/numbers';
 import type { Proposal } from '@/domain/planner/plan-request';
-import { explainProposal } from '@/domain/planner/reasons';
+import { explainProposals } from '@/domain/planner/reasons';
+import { useIngredientTable } from '@/features/ingredients/use-ingredient-table';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { AcceptButton, type AcceptEntries } from './accept-button';
@@ -28,6 +29,7 @@ type Props = { week: DateRange; data: WeekData; initialPreferences: PlannerPrefe
 export function GeneratedWeek({ week, data, initialPreferences, onAccept }: Props) {
   const today = useToday();
   const { defaultServings } = useProfile();
+  const ingredientTable = useIngredientTable();
   const weekProposal = useWeekProposal(week, data, initialPreferences);
   const { request, proposals, preferences } = weekProposal;
 
@@ -48,9 +50,9 @@ export function GeneratedWeek({ week, data, initialPreferences, onAccept }: Prop
   }
 
   const unfilledCells = listFreeCells(request.cells, proposals);
-  const items = proposals.map((proposal) => ({
+  const items = explainProposals(proposals, request, ingredientTable).map((proposal) => ({
     entry: buildPlanEntry({ ...proposal, id: `${proposal.date}-${proposal.slot}`, servings: defaultServings }),
-    caption: explainProposal(proposal, proposals, request),
+    caption: proposal.reason,
     onOpen: () => openRecipe(proposal),
     onReplace: () => weekProposal.replaceProposal(proposal),
   }));

@@ -28,7 +28,6 @@ export function PreferenceFields({ preferences, onChange }: Props) {
         options={SLOT_OPTIONS}
         value={preferences.slots}
         onChange={(slots) => onChange({ slots })}
-        isSingleRow
       />
       <View style={styles.labelRow}>
         <Text variant="bodySmall" weight="bold">

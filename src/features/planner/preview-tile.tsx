@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { formatRelativeDate } from '@/domain/date-format';
@@ -24,9 +24,6 @@ export function PreviewTile({ entry, caption, onOpen, onReplace }: PreviewItem) 
     <>
       <RecipeImage recipe={recipe} style={styles.cover} />
       <View style={styles.details}>
-        <Text variant="overline" color="mealAccent">
-          {formatRelativeDate(entry.date, today, 'weekday')}
-        </Text>
         <Text weight="black" numberOfLines={3} style={styles.name}>
           {getMealName(entry)}
         </Text>
@@ -44,6 +41,19 @@ export function PreviewTile({ entry, caption, onOpen, onReplace }: PreviewItem) 
 
   return (
     <Card role="listitem" style={styles.fill}>
+      <View style={styles.header}>
+        <Text variant="overline" color="mealAccent" maxFontSizeMultiplier={1.2} style={styles.day}>
+          {formatRelativeDate(entry.date, today, 'weekday')}
+        </Text>
+        {onReplace && (
+          <IconButton
+            label={`Replace ${formatCell(entry, today)}`}
+            icon={RefreshCw}
+            iconSize={18}
+            onPress={onReplace}
+          />
+        )}
+      </View>
       {onOpen ? (
         <Touchable onPress={onOpen} style={styles.fill}>
           {content}
@@ -51,26 +61,16 @@ export function PreviewTile({ entry, caption, onOpen, onReplace }: PreviewItem) 
       ) : (
         content
       )}
-      {onReplace && (
-        <Button
-          label={`Replace ${formatCell(entry, today)}`}
-          icon={RefreshCw}
-          isIconOnly
-          variant="outline"
-          size="small"
-          onPress={onReplace}
-          style={styles.replace}
-        />
-      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flexGrow: 1 },
-  cover: { aspectRatio: 1.6, borderBottomWidth: 1, borderColor: colors.border },
+  header: { minHeight: 36, flexDirection: 'row', alignItems: 'center', paddingLeft: 10 },
+  day: { flex: 1, marginRight: -10 },
+  cover: { aspectRatio: 1.6, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   details: { flexGrow: 1, gap: 2, padding: 10, paddingBottom: 4 },
   name: { lineHeight: 19 },
   caption: { paddingHorizontal: 10, paddingBottom: 10 },
-  replace: { position: 'absolute', top: 4, right: 4 },
 }));

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -18,10 +20,15 @@ export function RecipeHeader({ recipe, isOpaque }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFavourite = useFavouriteIds()?.has(recipe.id) ?? false;
+  const isFocused = useIsFocused();
+  const hasPhoto = recipe.imageUrl !== null && recipe.ownerId !== null;
+  // Catalog covers have a light background in both themes.
+  const hasLightCover = recipe.imageUrl !== null && recipe.ownerId === null;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      {hasPhoto && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
+      {hasLightCover && isFocused && !isOpaque && <StatusBar style="dark" />}
       {isOpaque && <Animated.View entering={FadeIn.duration(120)} style={[StyleSheet.absoluteFill, styles.bar]} />}
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.button} />
       {isOpaque && (
@@ -49,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 8,
     pointerEvents: 'box-none',
   },
-  // Keeps the status bar legible over a cover of any colour.
+  // Keeps the status bar legible over a photo of any colour.
   statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6, backgroundColor: colors.background },
   bar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   button: { borderRadius: RADIUS.full, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

@@ -11,8 +11,6 @@ import { RecipeImage } from '@/features/photos/recipe-image';
 import { FavouriteButton } from './favourite-button';
 import { RecipeFacts } from './recipe-facts';
 
-const THUMBNAIL_SIZE = 84;
-
 type Props = { recipe: Recipe; isFavourite: boolean; onPress: (recipe: Recipe) => void };
 
 export function RecipeRow({ recipe, isFavourite, onPress }: Props) {
@@ -49,7 +47,7 @@ export function RecipeRowsSkeleton() {
     <Skeleton>
       {range(0, 5).map((index) => (
         <Card key={index} style={styles.row}>
-          <SkeletonBlock width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+          <SkeletonBlock width="25%" height={82} />
           <View style={styles.details}>
             <SkeletonBlock width="65%" height={22} />
             <SkeletonBlock width="50%" height={18} />
@@ -63,7 +61,7 @@ export function RecipeRowsSkeleton() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10 },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  thumbnail: { width: '25%', aspectRatio: 1 },
   details: { flex: 1, gap: 4 },
   name: { marginRight: 32, lineHeight: 21 },
   macros: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },

@@ -3,9 +3,12 @@ import type { Recipe } from '@/api/generated/schema';
 import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
 import { DIET_TAG_LABELS } from '@/domain/labels';
+import { omitImpliedTags } from '@/domain/recipes/diet';
 import { formatMacros } from '@/domain/recipes/macro-format';
 import { RecipeFacts } from './recipe-facts';
 import { StatStrip } from './stat-strip';
+
+const LONG_NAME_LENGTH = 32;
 
 export function RecipeSummary({ recipe }: { recipe: Recipe }) {
   const { kcal, protein, carbs, fat } = formatMacros(recipe);
@@ -19,14 +22,18 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }) {
   return (
     <View style={styles.summary}>
       <View style={styles.title}>
-        <Text role="heading" variant="headingLarge" maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={recipe.name.length > LONG_NAME_LENGTH ? 'heading' : 'headingLarge'}
+          maxFontSizeMultiplier={1.3}
+        >
           {recipe.name}
         </Text>
         <RecipeFacts recipe={recipe} />
       </View>
       {recipe.dietTags.length > 0 && (
         <View style={styles.tags}>
-          {recipe.dietTags.map((tag) => (
+          {omitImpliedTags(recipe.dietTags).map((tag) => (
             <Badge key={tag} label={DIET_TAG_LABELS[tag]} tone="workout" size="small" />
           ))}
         </View>

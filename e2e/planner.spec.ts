@@ -37,6 +37,16 @@ test('seven dinners and their list take four taps from Today', async ({ phone, m
   await expect(phone.page.getByRole('checkbox')).toHaveCount(new Set(ingredientNames).size);
 });
 
+test('Undo removes the whole proposed week', async ({ phone }) => {
+  await openPlanner(phone);
+  await phone.getButton('Add 7 meals to plan').click();
+  await expect(phone.getButton('Add to Tuesday lunch')).toBeVisible();
+
+  await phone.getButton('Undo').click();
+
+  await expect(phone.getHeading('Nothing planned yet')).toBeVisible();
+});
+
 test('a vegan, gluten-free member with three busy days gets a full week', async ({ createPhone, member }) => {
   await member.updateProfile({ dietTags: ['vegan', 'gluten_free'] });
   const phone = await createPhone();

@@ -13,14 +13,16 @@ import { Text } from './text';
 
 const ILLUSTRATIONS = { checkIn, offline, pantry, plan, progress, recipes, shopping, workout };
 
-type Props = PropsWithChildren<{ illustration: keyof typeof ILLUSTRATIONS; title: string; message: string }>;
+type Props = PropsWithChildren<{ illustration?: keyof typeof ILLUSTRATIONS; title: string; message: string }>;
 
 /** `children` are the actions that fill the screen. */
 export function EmptyState({ illustration, title, message, children }: Props) {
   const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height: height * 0.19 }} />
+      {illustration && (
+        <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height: height * 0.19 }} />
+      )}
       <Text role="heading" variant="headingSmall" align="center">
         {title}
       </Text>

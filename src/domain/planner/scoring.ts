@@ -29,10 +29,14 @@ export function listCandidates(request: PlanRequest): Candidate[] {
   const pantryNames = collectPantryNames(request.pantryItems);
   const lastDinnerIds = request.lastWeekMeals.filter(({ slot }) => slot === 'dinner').map(({ recipeId }) => recipeId);
 
+  // Unicode normalisation is slow, and thousands of ingredients share a few hundred names.
+  const distinctNames = new Set(request.recipes.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)));
+  const normalisedNames = new Map([...distinctNames].map((name) => [name, normaliseName(name)]));
+
   return request.recipes
     .filter((recipe) => matchesDiet(recipe, request.dietTags))
     .map((recipe) => {
-      const names = recipe.ingredients.map(({ name }) => normaliseName(name));
+      const names = recipe.ingredients.map(({ name }) => normalisedNames.get(name) ?? name);
       const namesToBuy = names.filter((name) => !pantryNames.has(name));
       const baseScore =
         (names.length - namesToBuy.length) * POINTS.ingredientInPantry +

@@ -65,6 +65,12 @@ it('finds a name in another script', () => {
   expect(searchNames('борщ')).toEqual(['Борщ']);
 });
 
+it('finds a recipe by its cuisine', () => {
+  const falafel = createRecipe({ cuisine: 'middle_eastern' });
+
+  expect(searchRecipes(buildRecipeIndex([...recipes, falafel], new Map()), 'middle east')).toEqual([falafel]);
+});
+
 it('returns nothing for an unrelated word', () => {
   expect(searchNames('xylophone')).toEqual([]);
 });

@@ -10,7 +10,8 @@ const MIN_INEXACT_TERM_LENGTH = 4;
 const FUZZY_THRESHOLD = 0.4;
 const MAX_SCORE_ABOVE_BEST = 0.1;
 
-type IndexedRecipe = { recipe: Recipe; nameWords: string[]; wordsPerIngredient: string[][] };
+/** The details of a recipe are its cuisine and each ingredient. */
+type IndexedRecipe = { recipe: Recipe; nameWords: string[]; wordsPerDetail: string[][] };
 
 /** Fuse sees each distinct word once, and that vocabulary grows far more slowly than the catalog. */
 type RecipeIndex = { indexedRecipes: IndexedRecipe[]; words: string[]; fuse: Fuse<string> };
@@ -36,10 +37,10 @@ export function buildRecipeIndex(recipes: Recipe[], ingredientTable: IngredientT
   const indexedRecipes = recipes.map((recipe) => ({
     recipe,
     nameWords: splitWords(recipe.name),
-    wordsPerIngredient: recipe.ingredients.map(({ name }) => listIngredientWords(name)),
+    wordsPerDetail: [recipe.cuisine.split('_'), ...recipe.ingredients.map(({ name }) => listIngredientWords(name))],
   }));
-  const wordLists = [...indexedRecipes.map(({ nameWords }) => nameWords), ...wordsByIngredientName.values()];
-  const words = [...new Set(wordLists.flat())];
+  const wordLists = new Set(indexedRecipes.flatMap(({ nameWords, wordsPerDetail }) => [nameWords, ...wordsPerDetail]));
+  const words = [...new Set([...wordLists].flat())];
   return { indexedRecipes, words, fuse: new Fuse(words, { threshold: FUZZY_THRESHOLD, includeScore: true }) };
 }
 
@@ -59,14 +60,14 @@ function containsAnyWord(words: string[], searchedWords: Set<string>): boolean {
   return words.some((word) => searchedWords.has(word));
 }
 
-/** Returns the recipes that match every word of `query`. Matches in the name rank above matches in the ingredients. */
+/** Returns the recipes that match every word of `query`. Matches in the name rank above the others. */
 export function searchRecipes(index: RecipeIndex, query: string): Recipe[] {
   const wordsPerTerm = splitWords(query).map((term) => new Set(findMatchingWords(index, term)));
 
-  const matches = index.indexedRecipes.flatMap(({ recipe, nameWords, wordsPerIngredient }) => {
+  const matches = index.indexedRecipes.flatMap(({ recipe, nameWords, wordsPerDetail }) => {
     const termsOutsideName = wordsPerTerm.filter((termWords) => !containsAnyWord(nameWords, termWords));
     const isMatch = termsOutsideName.every((termWords) =>
-      wordsPerIngredient.some((ingredientWords) => containsAnyWord(ingredientWords, termWords))
+      wordsPerDetail.some((detailWords) => containsAnyWord(detailWords, termWords))
     );
     return isMatch ? [{ recipe, rank: termsOutsideName.length }] : [];
   });

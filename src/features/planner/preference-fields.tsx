@@ -7,6 +7,7 @@ import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
 import { MEAL_SLOT_LABELS } from '@/domain/labels';
 import { BUSY_DAY_MAX_MINUTES } from '@/domain/planner/plan-request';
+import { ChipScrollView } from '@/features/recipes/chip-scroll-view';
 import { useProfile } from '@/hooks/use-profile';
 import type { PlannerPreferences } from './planner-preferences';
 
@@ -23,12 +24,14 @@ export function PreferenceFields({ preferences, onChange }: Props) {
 
   return (
     <View>
-      <ChipMultiSelect
-        label="Meals to plan"
-        options={SLOT_OPTIONS}
-        value={preferences.slots}
-        onChange={(slots) => onChange({ slots })}
-      />
+      <ChipScrollView>
+        <ChipMultiSelect
+          label="Meals to plan"
+          options={SLOT_OPTIONS}
+          value={preferences.slots}
+          onChange={(slots) => onChange({ slots })}
+        />
+      </ChipScrollView>
       <View style={styles.labelRow}>
         <Text variant="bodySmall" weight="bold">
           Any busy days?

@@ -1,14 +1,13 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Heart from 'lucide-react-native/icons/heart';
-import { ScrollView, StyleSheet } from 'react-native';
 import { cuisineValues } from '@/api/generated/schema';
 import { Chip } from '@/components/chip';
 import { buildOptions } from '@/components/options';
 import { useSheet } from '@/components/sheets/use-sheet';
-import { GUTTER } from '@/constants/layout';
 import { CUISINE_LABELS, DIET_TAG_LABELS } from '@/domain/labels';
 import type { RecipeFilters } from '@/domain/recipes/filters';
+import { ChipScrollView } from './chip-scroll-view';
 import { DietFilterSheet } from './diet-filter-sheet';
 import { ActiveFilterChip, FilterChip } from './filter-chip';
 
@@ -17,7 +16,6 @@ const PREP_OPTIONS = [10, 15, 20, 30, 45, 60].map((minutes) => ({ value: minutes
 
 type Props = { filters: RecipeFilters; onChange: (changes: Partial<RecipeFilters>) => void };
 
-/** Scrolls from edge to edge inside a parent that has the gutter as its padding. */
 export function RecipeFilterBar({ filters, onChange }: Props) {
   const openSheet = useSheet();
 
@@ -28,13 +26,7 @@ export function RecipeFilterBar({ filters, onChange }: Props) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScrollView>
       {filters.dietTags.map((tag) => (
         <ActiveFilterChip
           key={tag}
@@ -69,11 +61,6 @@ export function RecipeFilterBar({ filters, onChange }: Props) {
         isSelected={filters.isOwnOnly}
         onPress={() => onChange({ isOwnOnly: !filters.isOwnOnly })}
       />
-    </ScrollView>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -GUTTER },
-  chips: { gap: 8, paddingHorizontal: GUTTER },
-});

@@ -21,14 +21,13 @@ export function RecipeHeader({ recipe, isOpaque }: Props) {
   const insets = useSafeAreaInsets();
   const isFavourite = useFavouriteIds()?.has(recipe.id) ?? false;
   const isFocused = useIsFocused();
+  // An illustrated cover has a light background in both themes, and a photo can have any colour.
   const hasPhoto = recipe.imageUrl !== null && recipe.ownerId !== null;
-  // Catalog covers have a light background in both themes.
-  const hasLightCover = recipe.imageUrl !== null && recipe.ownerId === null;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
       {hasPhoto && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
-      {hasLightCover && isFocused && !isOpaque && <StatusBar style="dark" />}
+      {!hasPhoto && isFocused && !isOpaque && <StatusBar style="dark" />}
       {isOpaque && <Animated.View entering={FadeIn.duration(120)} style={[StyleSheet.absoluteFill, styles.bar]} />}
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.button} />
       {isOpaque && (
@@ -56,7 +55,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 8,
     pointerEvents: 'box-none',
   },
-  // Keeps the status bar legible over a photo of any colour.
   statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6, backgroundColor: colors.background },
   bar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   button: { borderRadius: RADIUS.full, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

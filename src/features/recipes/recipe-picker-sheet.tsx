@@ -31,13 +31,16 @@ export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
   const favouriteIds = useFavouriteIds();
   const { results, query, setQuery, filters, updateFilters, clearFilters } = useRecipeSearch(recipes, favouriteIds);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  // Ranking by the current favourites would move a row away from under the tapped heart.
+  const [initialFavouriteIds] = useState(favouriteIds);
 
   const typedText = query.trim();
   const isFavourite = (recipe: Recipe) => favouriteIds?.has(recipe.id) ?? false;
+  const wasFavourite = (recipe: Recipe) => initialFavouriteIds?.has(recipe.id) ?? isFavourite(recipe);
   const pickRecipe = (recipe: Recipe) => onPick({ recipe, note: '' });
   const rankedRecipes =
     results && typedText === ''
-      ? sortBy(results, [(recipe) => suitsSlot(recipe, slot), 'desc'], [isFavourite, 'desc'])
+      ? sortBy(results, [(recipe) => suitsSlot(recipe, slot), 'desc'], [wasFavourite, 'desc'])
       : results;
 
   function changeQuery(text: string): void {

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 4 },
   name: { marginRight: 32, lineHeight: 21 },
   macros: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
-  favourite: { position: 'absolute', top: 4, right: 2 },
+  favourite: { position: 'absolute', top: 0, right: 0 },
 });

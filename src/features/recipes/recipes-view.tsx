@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Recipe } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -18,6 +18,9 @@ import { RecipeRowsSkeleton } from './recipe-row';
 import { useFavouriteIds } from './use-favourite-ids';
 import { useRecipeSearch } from './use-recipe-search';
 import { useRecipes } from './use-recipes';
+
+// In a shorter window the illustration would push "Clear filters" behind the search field.
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 function openEditor(): void {
   router.navigate('/recipe-editor');
@@ -65,9 +68,15 @@ export function RecipesView() {
 }
 
 function NoResults({ hasRecipes, onClearFilters }: { hasRecipes: boolean; onClearFilters: () => void }) {
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+
   if (hasRecipes) {
     return (
-      <EmptyState illustration="recipes" title="No recipes match" message="Try fewer filters or another word.">
+      <EmptyState
+        illustration={hasRoomForIllustration ? 'recipes' : undefined}
+        title="No recipes match"
+        message="Try fewer filters or another word."
+      >
         <Button label="Clear filters" onPress={onClearFilters} />
       </EmptyState>
     );

@@ -31,16 +31,16 @@ export function useRecipeSearch(
   const index = useMemo(() => buildRecipeIndex(recipes ?? [], ingredientTable), [recipes, ingredientTable]);
   const queryMatches = useMemo(() => searchRecipes(index, deferredQuery), [index, deferredQuery]);
   const filters = { ...EMPTY_FILTERS, dietTags, ...filterChanges };
+  const results = recipes && favouriteIds && filterRecipes(queryMatches, filters, favouriteIds);
 
-  return {
-    results: recipes && favouriteIds && filterRecipes(queryMatches, filters, favouriteIds),
-    query,
-    setQuery,
-    filters,
-    updateFilters: (changes) => setFilterChanges((previousChanges) => ({ ...previousChanges, ...changes })),
-    clearFilters() {
-      setFilterChanges(EMPTY_FILTERS);
-      if (queryMatches.length === 0) setQuery('');
-    },
-  };
+  function updateFilters(changes: Partial<RecipeFilters>): void {
+    setFilterChanges((previousChanges) => ({ ...previousChanges, ...changes }));
+  }
+
+  function clearFilters(): void {
+    setFilterChanges(EMPTY_FILTERS);
+    if (queryMatches.length === 0) setQuery('');
+  }
+
+  return { results, query, setQuery, filters, updateFilters, clearFilters };
 }

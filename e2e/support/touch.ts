@@ -18,7 +18,7 @@ export class Touch {
   ) {}
 
   static async start(locator: Locator) {
-    await locator.tap({ trial: true });
+    await locator.scrollIntoViewIfNeeded();
     const session = await locator.page().context().newCDPSession(locator.page());
     const point = await getCentre(locator);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });

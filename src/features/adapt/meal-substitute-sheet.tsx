@@ -17,7 +17,7 @@ export function MealSubstituteSheet({ meal, onClose }: { meal: Meal; onClose: ()
   return (
     <Sheet
       title={ingredient ? `Instead of ${ingredient.name}` : 'What is missing?'}
-      subtitle={`${getMealName(meal)}, this time only`}
+      subtitle={ingredient ? 'This meal only. Macros stay the recipe’s.' : getMealName(meal)}
     >
       {ingredient ? (
         <>

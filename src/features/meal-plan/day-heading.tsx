@@ -12,18 +12,14 @@ export function DayHeading({ date, isToday, meals }: { date: LocalDate; isToday:
   const { total, portion } = calculateDailyTotals(meals);
   return (
     <View style={styles.heading}>
-      <View style={styles.day}>
+      <View style={styles.firstLine}>
         <Text role="heading" aria-label={formatDate(date, 'full')} weight="bold">
           {`${formatDate(date, 'shortWeekday')} ${formatDate(date, 'day')}`}
         </Text>
         {isToday && <Badge label="Today" tone="primary" size="small" />}
+        {meals.some(isCounted) && <MacrosLine macros={total} />}
       </View>
-      {meals.some(isCounted) && (
-        <View style={styles.totals}>
-          <MacrosLine macros={total} />
-          {portion && <MacrosLine prefix="Your portion " macros={portion} />}
-        </View>
-      )}
+      {portion && <MacrosLine prefix="Your portion " macros={portion} />}
     </View>
   );
 }
@@ -36,6 +32,7 @@ function MacrosLine({ prefix = '', macros }: { prefix?: string; macros: Macros }
       variant="caption"
       color="textSecondary"
       align="right"
+      style={styles.macros}
     >
       {prefix}
       <Text variant="caption" weight="bold" color="textSecondary">{`${kcal} kcal`}</Text>
@@ -45,7 +42,7 @@ function MacrosLine({ prefix = '', macros }: { prefix?: string; macros: Macros }
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4, paddingBottom: 2 },
-  day: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  totals: { flexGrow: 1, flexShrink: 1 },
+  heading: { paddingBottom: 2 },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  macros: { flexGrow: 1 },
 });

@@ -1,9 +1,8 @@
-import { useState } from 'react';
-import { View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { MealSlot } from '@/api/generated/schema';
 import { RADIUS } from '@/constants/layout';
-import { shiftDate, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useToday } from '@/hooks/use-today';
@@ -14,42 +13,33 @@ import { COLUMN_GAP, SlotColumns } from './slot-columns';
 import { useDropRow, type MealDrag } from './use-meal-drag';
 import { usePlanSheets } from './use-plan-sheets';
 
-type Props = { date: LocalDate; meals: Meal[]; drag: MealDrag; contentHeight: number };
+type Props = { date: LocalDate; meals: Meal[]; drag: MealDrag; onLayout: ViewProps['onLayout'] };
 
-export function DayRow({ date, meals, drag, contentHeight }: Props) {
+export function DayRow({ date, meals, drag, onLayout }: Props) {
   const styles = useStyles();
   const today = useToday();
   const { openAddSheet, openEntrySheet } = usePlanSheets();
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   const rowRef = useDropRow(drag, date);
-  const { scrollRef, target } = drag;
+  const { target } = drag;
 
   const highlightStyle = useAnimatedStyle(() => ({
     opacity: target.get()?.date === date ? 1 : 0,
     transform: [{ translateX: `${(target.get()?.slotIndex ?? 0) * 100}%` }],
   }));
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    // Late in the week today would be below the screen, so the grid opens with it in the second row.
-    if (!layout && date === shiftDate(today, -1))
-      scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-    setLayout(nativeEvent.layout);
-  }
-
   function renderSlot(slot: MealSlot) {
     const slotMeals = meals.filter((meal) => meal.slot === slot);
     if (slotMeals.length === 0) return <EmptyTile cell={{ date, slot }} today={today} onPress={openAddSheet} />;
 
-    const { y, height } = layout ?? { y: 0, height: 0 };
     return slotMeals.map((meal) => (
-      <DraggableMeal key={meal.id} meal={meal} drag={drag} scrollDistances={[y + height, contentHeight - y]}>
+      <DraggableMeal key={meal.id} meal={meal} drag={drag}>
         <MealTile meal={meal} today={today} onPress={openEntrySheet} />
       </DraggableMeal>
     ));
   }
 
   return (
-    <View ref={rowRef} collapsable={false} onLayout={handleLayout} style={styles.row}>
+    <View ref={rowRef} collapsable={false} onLayout={onLayout} style={styles.row}>
       <DayHeading date={date} isToday={date === today} meals={meals} />
       <View style={styles.cells}>
         <Animated.View style={[styles.highlight, highlightStyle]} />

@@ -28,9 +28,11 @@ export function SlotHeadings() {
     <View aria-hidden style={styles.headings}>
       <SlotColumns
         renderSlot={(slot) => (
-          <Text variant="overline" color="mealAccent" numberOfLines={1} adjustsFontSizeToFit style={styles.heading}>
-            {MEAL_SLOT_LABELS[slot]}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="overline" color="mealAccent" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+              {MEAL_SLOT_LABELS[slot]}
+            </Text>
+          </View>
         )}
       />
     </View>
@@ -41,5 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: COLUMN_GAP },
   column: { flex: 1, gap: COLUMN_GAP },
   headings: { marginHorizontal: GUTTER, paddingBottom: 6, borderBottomWidth: 2, borderColor: colors.divider },
-  heading: { marginRight: -COLUMN_GAP, letterSpacing: 0 },
+  // "Breakfast" is wider than a column on the narrowest phones.
+  heading: { marginRight: -COLUMN_GAP },
+  label: { letterSpacing: 0 },
 }));

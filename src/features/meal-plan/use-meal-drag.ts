@@ -1,8 +1,10 @@
 import type { ScrollView, View } from 'react-native';
 import {
   measure,
+  scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
+  useFrameCallback,
   useScrollOffset,
   useSharedValue,
   type AnimatedRef,
@@ -10,7 +12,12 @@ import {
 } from 'react-native-reanimated';
 import type { LocalDate } from '@/domain/dates';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
-import { findSlotIndex, type Point } from './drop-target';
+import { calculateScrollVelocity, findSlotIndex, type Point } from './drag-geometry';
+
+// Limits the jump after a dropped frame.
+const MAX_FRAME_MS = 50;
+
+type DropTarget = { date: LocalDate; slotIndex: number };
 
 /** The state of a drag, shared by the tiles and rows of one grid. */
 export type MealDrag = {
@@ -19,15 +26,33 @@ export type MealDrag = {
   /** The finger's position in the window, or null when no tile is being dragged. */
   touchPoint: SharedValue<Point | null>;
   /** The visible cell under the finger. */
-  target: SharedValue<{ date: LocalDate; slotIndex: number } | null>;
+  target: SharedValue<DropTarget | null>;
+  startDrag: () => void;
+  endDrag: () => void;
 };
 
 export function useMealDrag(): MealDrag {
   const scrollRef = useAnimatedRef<ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const touchPoint = useSharedValue<Point | null>(null);
-  const target = useSharedValue<MealDrag['target']['value']>(null);
-  return { scrollRef, scrollOffset, touchPoint, target };
+  const target = useSharedValue<DropTarget | null>(null);
+  const coveredHeight = useBottomOffsets().floatingBar;
+
+  // The library's auto-scroll stops a fixed distance from its own sortable, and costs a frame callback for each.
+  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const point = touchPoint.get();
+    if (!point || !timeSincePreviousFrame) return;
+    const velocity = calculateScrollVelocity(point, measure(scrollRef), coveredHeight);
+    const distance = (velocity * Math.min(timeSincePreviousFrame, MAX_FRAME_MS)) / 1000;
+    if (distance !== 0) scrollTo(scrollRef, 0, Math.max(0, scrollOffset.get() + distance), false);
+  }, false);
+
+  function endDrag(): void {
+    autoScroll.setActive(false);
+    touchPoint.set(null);
+  }
+
+  return { scrollRef, scrollOffset, touchPoint, target, startDrag: () => autoScroll.setActive(true), endDrag };
 }
 
 /**

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { FloatingBar } from '@/components/screens/floating-bar';
@@ -8,34 +8,45 @@ import { GUTTER } from '@/constants/layout';
 import { listDates, type DateRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { useToday } from '@/hooks/use-today';
 import { DayRow } from './day-row';
 import { PlanWeekButton, RepeatWeekButton } from './planner-buttons';
 import { COLUMN_GAP, SlotHeadings } from './slot-columns';
 import { useMealDrag } from './use-meal-drag';
 
+// The share of the window's height that the header and the floating controls leave for the grid.
+const VISIBLE_GRID_FRACTION = 0.45;
+
 export function WeekGrid({ week, meals }: { week: DateRange; meals: Meal[] }) {
   const offsets = useBottomOffsets();
   const drag = useMealDrag();
   const { scrollRef, touchPoint } = drag;
-  const [contentHeight, setContentHeight] = useState(0);
+  const today = useToday();
+  const { height: windowHeight } = useWindowDimensions();
+  const [initialOffset, setInitialOffset] = useState<number | null>(null);
   // The button would cover cells that a dragged meal can be dropped on.
   const buttonStyle = useAnimatedStyle(() => ({ opacity: withTiming(touchPoint.get() ? 0 : 1, { duration: 120 }) }));
+
+  useEffect(() => {
+    if (initialOffset) scrollRef.current?.scrollTo({ y: initialOffset, animated: false });
+  }, [initialOffset, scrollRef]);
+
+  function revealToday({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isVisible = layout.y + layout.height <= windowHeight * VISIBLE_GRID_FRACTION;
+    setInitialOffset((offset) => offset ?? (isVisible ? 0 : layout.y));
+  }
 
   return (
     <Sortable.PortalProvider>
       <SlotHeadings />
-      <Animated.ScrollView
-        ref={scrollRef}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
-        contentContainerStyle={[styles.content, { paddingBottom: offsets.content }]}
-      >
+      <Animated.ScrollView ref={scrollRef} contentContainerStyle={[styles.content, { paddingBottom: offsets.content }]}>
         {listDates(week).map((date) => (
           <DayRow
             key={date}
             date={date}
             meals={meals.filter((meal) => meal.date === date)}
             drag={drag}
-            contentHeight={contentHeight}
+            onLayout={date === today ? revealToday : undefined}
           />
         ))}
         <View style={styles.footer}>

@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { toLocalDate } from '@/domain/dates';
 import { createPlanEntry, createRecipe } from '@test/factories/meals';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { WeekPlanView } from './week-plan-view';
+
+// Jest has no native scroll view, and useScrollOffset warns about that on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const recipe = createRecipe({ name: 'Stew', kcal: 300, protein: 20, carbs: 40, fat: 10 });
 

@@ -34,11 +34,7 @@ function WeekContent({ week }: { week: DateRange }) {
 
   return (
     <TabScrollView>
-      <EmptyState
-        illustration="plan"
-        title="Nothing planned yet"
-        message="Pick a few meals, and your shopping list writes itself."
-      >
+      <EmptyState illustration="plan" title="Nothing planned yet" message="Pick meals. The list writes itself.">
         <PlanWeekButton />
         <Button label="Browse recipes" variant="outline" onPress={() => router.setParams({ view: 'recipes' })} />
         <View style={styles.links}>

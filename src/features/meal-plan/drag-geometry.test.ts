@@ -1,4 +1,4 @@
-import { findSlotIndex } from './drop-target';
+import { calculateScrollVelocity, findSlotIndex } from './drag-geometry';
 
 const VIEWPORT = { pageX: 0, pageY: 200, width: 440, height: 600 };
 const COVERED_HEIGHT = 100;
@@ -15,4 +15,14 @@ it.each([
   const row = { pageX: 20, pageY: rowY, width: 400, height: 100 };
 
   expect(findSlotIndex(point, row, VIEWPORT, COVERED_HEIGHT)).toBe(expectedIndex);
+});
+
+it.each([
+  [0, -900],
+  [200, -450],
+  [450, 0],
+  [700, 450],
+  [800, 900],
+])('scrolls for a finger at y %d with the velocity %d', (y, expectedVelocity) => {
+  expect(calculateScrollVelocity({ x: 50, y }, VIEWPORT, COVERED_HEIGHT)).toBe(expectedVelocity);
 });

@@ -41,6 +41,7 @@ test('dragging to the bottom edge scrolls to the last day', async ({ phone }) =>
 
   await touch.moveTo(await getCentre(phone.page.getByRole('tab', { name: 'Shop' })));
   await expect(phone.page.getByText('Hold a meal to drag it')).toBeInViewport({ ratio: 1 });
+  await touch.moveTo(await getCentre(phone.page.locator('body')));
   await touch.moveTo(await getCentre(phone.getButton('Add to Sunday snack')));
   await touch.release();
 

@@ -48,7 +48,7 @@ describe('suggestSubstitutes', () => {
   function listNames(options: { substitutes?: string[]; pantryItems?: PantryItem[]; dietTags?: DietTag[] }) {
     const { substitutes = [], pantryItems = [], dietTags = [] } = options;
     const onion = createIngredient({ name: 'onion', substitutes });
-    return suggestSubstitutes(onion, { table, pantryItems, dietTags }).map(({ substitution }) => substitution.name);
+    return suggestSubstitutes(onion, { table, pantryItems, dietTags }).map(({ name }) => name);
   }
 
   it('lists a substitute once when both the recipe and the table name it', () => {

@@ -11,8 +11,6 @@ const RECIPE_ONLY_TAGS: DietTag[] = ['high_protein', 'low_carb'];
 // A dried spice seasons about as much as six times its weight of the fresh food.
 const SPICE_STRENGTH = 6;
 
-export type SubstituteSuggestion = { substitution: Substitution; isInPantry: boolean };
-
 function getStrength({ aisle }: Ingredient): number {
   return aisle === 'spices' ? SPICE_STRENGTH : 1;
 }
@@ -58,16 +56,13 @@ export function buildSubstitution(table: IngredientTable, ingredient: RecipeIngr
 export function suggestSubstitutes(
   ingredient: RecipeIngredient,
   { table, pantryItems, dietTags }: { table: IngredientTable; pantryItems: PantryItem[]; dietTags: DietTag[] }
-): SubstituteSuggestion[] {
+): Substitution[] {
   const requiredTags = dietTags.filter((tag) => !RECIPE_ONLY_TAGS.includes(tag));
   const pantryNames = new Set(pantryItems.filter((item) => item.qty !== 0).map((item) => normaliseName(item.name)));
   const names = [...ingredient.substitutes, ...(findIngredient(table, ingredient.name)?.substitutes ?? [])];
   const substitutions = names
     .filter((name) => matchesDiet(findIngredient(table, name) ?? { dietTags: [] }, requiredTags))
     .map((name) => buildSubstitution(table, ingredient, name));
-  const suggestions = uniqueBy(substitutions, ({ name }) => normaliseName(name)).map((substitution) => ({
-    substitution,
-    isInPantry: pantryNames.has(normaliseName(substitution.name)),
-  }));
-  return sortBy(suggestions, (suggestion) => !suggestion.isInPantry);
+  const uniqueSubstitutions = uniqueBy(substitutions, ({ name }) => normaliseName(name));
+  return sortBy(uniqueSubstitutions, ({ name }) => !pantryNames.has(normaliseName(name)));
 }

@@ -2,17 +2,17 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { RecipeIngredient, Substitution } from '@/api/generated/schema';
-import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { deleteSubstitution, saveSubstitution } from '@/database/repositories/plan-entries';
 import { buildSubstitution, suggestSubstitutes } from '@/domain/adapt/substitutes';
-import { formatAmount } from '@/domain/ingredients/amount-format';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { capitaliseName, normaliseName } from '@/domain/names';
+import { calculateCoverage } from '@/domain/shopping/coverage';
 import { IngredientSheet, type IngredientFields } from '@/features/ingredients/ingredient-sheet';
 import { useIngredientTable } from '@/features/ingredients/use-ingredient-table';
+import { CoveredIngredientRow } from '@/features/pantry/covered-ingredient-row';
 import { useAvailableItems } from '@/features/pantry/use-available-items';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
@@ -24,12 +24,16 @@ export function MealSubstituteOptions({ meal, ingredient, onSaved }: Props) {
   const openSheet = useSheet();
   const table = useIngredientTable();
   const pantryItems = useAvailableItems(meal.date) ?? [];
-  const { dietTags, units } = useProfile();
+  const { dietTags } = useProfile();
 
-  const suggestions = suggestSubstitutes(ingredient, { table, pantryItems, dietTags });
   const isSubstituted = Object.keys(meal.substitutions).includes(normaliseName(ingredient.name));
   // A substitution is stored for the recipe's own servings, but shown and typed for those being cooked.
   const scale = meal.cookedServings / (meal.recipeSnapshot?.servings ?? 1);
+  const suggestions = suggestSubstitutes(ingredient, { table, pantryItems, dietTags }).map((substitution) => ({
+    ...substitution,
+    qty: substitution.qty * scale,
+    substitution,
+  }));
 
   function writeSubstitution(substitution: Substitution | null): Promise<boolean> {
     const summary = substitution ? `${substitution.name} instead of ${ingredient.name}` : `${ingredient.name} left out`;
@@ -71,13 +75,11 @@ export function MealSubstituteOptions({ meal, ingredient, onSaved }: Props) {
     <>
       {suggestions.length > 0 && (
         <ListCard>
-          {suggestions.map(({ substitution, isInPantry }) => (
-            <ListRow
-              key={substitution.name}
-              title={capitaliseName(substitution.name)}
-              subtitle={formatAmount({ ...substitution, qty: substitution.qty * scale }, units)}
-              trailing={isInPantry ? <Badge label="have" tone="workout" /> : undefined}
-              onPress={() => selectSubstitution(substitution)}
+          {calculateCoverage(suggestions, pantryItems).map((suggestion) => (
+            <CoveredIngredientRow
+              key={suggestion.name}
+              ingredient={suggestion}
+              onPress={() => void selectSubstitution(suggestion.substitution)}
             />
           ))}
         </ListCard>

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import type { RecipeIngredient } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
-import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
-import { formatAmount } from '@/domain/ingredients/amount-format';
-import { getMealName, listMealIngredients, type Meal } from '@/domain/meal-plan/meals';
-import { capitaliseName } from '@/domain/names';
-import { useProfile } from '@/hooks/use-profile';
+import { getMealName, type Meal } from '@/domain/meal-plan/meals';
+import { normaliseName } from '@/domain/names';
+import { scaleIngredients } from '@/domain/recipes/scaling';
+import { calculateCoverage } from '@/domain/shopping/coverage';
+import { CoveredIngredientRow } from '@/features/pantry/covered-ingredient-row';
+import { useAvailableItems } from '@/features/pantry/use-available-items';
 import { MealSubstituteOptions } from './meal-substitute-options';
 
 /** Asks which ingredient is missing, and then what to use instead. */
@@ -17,7 +18,7 @@ export function MealSubstituteSheet({ meal, onClose }: { meal: Meal; onClose: ()
   return (
     <Sheet
       title={ingredient ? `Instead of ${ingredient.name}` : 'What is missing?'}
-      subtitle={ingredient ? 'This meal only. Macros stay the recipe’s.' : getMealName(meal)}
+      subtitle={ingredient ? 'This meal only. Macros stay the recipe’s.' : `Tap an ingredient of ${getMealName(meal)}.`}
     >
       {ingredient ? (
         <>
@@ -38,23 +39,27 @@ export function MealSubstituteSheet({ meal, onClose }: { meal: Meal; onClose: ()
 }
 
 function IngredientList({ meal, onSelect }: { meal: Meal; onSelect: (ingredient: RecipeIngredient) => void }) {
-  const { units } = useProfile();
-  const usedIngredients = listMealIngredients(meal);
+  const pantryItems = useAvailableItems(meal.date) ?? [];
+  if (!meal.recipeSnapshot) return null;
 
-  function describeUse({ name }: RecipeIngredient): string {
-    const usedIngredient = usedIngredients.find(({ originalName }) => originalName === name);
-    if (!usedIngredient) return 'Left out';
-    return usedIngredient.name === name ? formatAmount(usedIngredient, units) : `Swapped for ${usedIngredient.name}`;
+  const substitutions = new Map(Object.entries(meal.substitutions));
+  const ingredients = meal.recipeSnapshot.ingredients.map((ingredient) => ({ ...ingredient, unscaled: ingredient }));
+  const scaledIngredients = scaleIngredients({ ...meal.recipeSnapshot, ingredients }, meal.cookedServings);
+
+  function describeSubstitution(name: string): string | undefined {
+    const substitution = substitutions.get(normaliseName(name));
+    if (substitution === null) return 'Left out';
+    return substitution && `Swapped for ${substitution.name}`;
   }
 
   return (
     <ListCard>
-      {meal.recipeSnapshot?.ingredients.map((ingredient, index) => (
-        <ListRow
+      {calculateCoverage(scaledIngredients, pantryItems).map((ingredient, index) => (
+        <CoveredIngredientRow
           key={index}
-          title={capitaliseName(ingredient.name)}
-          subtitle={describeUse(ingredient)}
-          onPress={() => onSelect(ingredient)}
+          ingredient={ingredient}
+          subtitle={describeSubstitution(ingredient.name)}
+          onPress={() => onSelect(ingredient.unscaled)}
         />
       ))}
     </ListCard>

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { mapValues } from 'remeda';
 import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
 import { formatDate } from '@/domain/date-format';
 import type { LocalDate } from '@/domain/dates';
 import { calculateDailyTotals, isCounted, type Macros } from '@/domain/meal-plan/daily-totals';
 import type { Meal } from '@/domain/meal-plan/meals';
-import { formatNumber } from '@/domain/numbers';
+import { formatMacros } from '@/domain/recipes/macro-format';
 
 export function DayHeading({ date, isToday, meals }: { date: LocalDate; isToday: boolean; meals: Meal[] }) {
   const { total, portion } = calculateDailyTotals(meals);
@@ -25,7 +24,7 @@ export function DayHeading({ date, isToday, meals }: { date: LocalDate; isToday:
 }
 
 function MacrosLine({ prefix = '', macros }: { prefix?: string; macros: Macros }) {
-  const { kcal, protein, carbs, fat } = mapValues(macros, (value) => formatNumber(Math.round(value)));
+  const { kcal, protein, carbs, fat } = formatMacros(macros);
   return (
     <Text
       aria-label={`${prefix}${kcal} kcal, protein ${protein} g, carbs ${carbs} g, fat ${fat} g`}

@@ -19,7 +19,9 @@ export function EntryNoteSheet({ meal, onClose }: { meal: Meal; onClose: () => v
     defaultValues: { note: meal.note },
     validators: { onDynamic: formSchema },
     onSubmit: async ({ value }) => {
-      if (await write((writer) => writer.updateRecord('planEntry', meal.id, formSchema.parse(value)))) onClose();
+      const fields = formSchema.parse(value);
+      const undoMessage = isName ? 'Meal renamed' : 'Note saved';
+      if (await write((writer) => writer.updateRecord('planEntry', meal.id, fields), { undoMessage })) onClose();
     },
   });
   const hasUnsavedChanges = useStore(form.store, (state) => !state.isDefaultValue);

@@ -14,7 +14,6 @@ import { ChipSelect } from '@/components/chip-select';
 import { ListRow } from '@/components/list-row';
 import { buildOptions } from '@/components/options';
 import { Sheet } from '@/components/sheets/sheet';
-import { useSheet } from '@/components/sheets/use-sheet';
 import { deletePlanEntry } from '@/database/repositories/plan-entries';
 import { MEAL_STATUS_LABELS } from '@/domain/labels';
 import { formatCell } from '@/domain/meal-plan/cells';
@@ -23,14 +22,13 @@ import { useMealStatus } from '@/features/plan-entries/use-meal-status';
 import { useMeals } from '@/features/plan-entries/use-meals';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
-import { EntryNoteSheet } from './entry-note-sheet';
 import { EntrySummary } from './entry-summary';
 import { ServingsRow } from './servings-row';
 
 const STATUS_OPTIONS = buildOptions(planEntryStatusValues, MEAL_STATUS_LABELS);
 
 /** What to open once the sheet has closed, with the meal as the sheet left it. */
-export type EntryAction = { type: 'adapt' | 'add' | 'cook' | 'cookExtra' | 'move'; meal: Meal };
+export type EntryAction = { type: 'adapt' | 'add' | 'cook' | 'cookExtra' | 'move' | 'note'; meal: Meal };
 
 type Props = { initialMeal: Meal; onClose: (action?: EntryAction) => void };
 
@@ -38,7 +36,6 @@ type Props = { initialMeal: Meal; onClose: (action?: EntryAction) => void };
 export function EntrySheet({ initialMeal, onClose }: Props) {
   const write = useWrite();
   const today = useToday();
-  const openSheet = useSheet();
   const setMealStatus = useMealStatus();
   const dayMeals = useMeals({ startDate: initialMeal.date, endDate: initialMeal.date });
   const meal = dayMeals?.find(({ id }) => id === initialMeal.id) ?? initialMeal;
@@ -108,7 +105,7 @@ export function EntrySheet({ initialMeal, onClose }: Props) {
             icon={PencilLine}
             title={meal.recipeSnapshot ? 'Note' : 'Rename'}
             subtitle={meal.recipeSnapshot ? meal.note : undefined}
-            onPress={() => openSheet((close) => <EntryNoteSheet meal={meal} onClose={close} />)}
+            onPress={() => closeWithAction('note')}
           />
           <ListRow icon={Plus} title="Add another dish" onPress={() => closeWithAction('add')} />
         </ListCard>

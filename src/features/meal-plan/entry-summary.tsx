@@ -3,7 +3,8 @@ import { Text } from '@/components/text';
 import { RADIUS } from '@/constants/layout';
 import { isCounted } from '@/domain/meal-plan/daily-totals';
 import type { Meal } from '@/domain/meal-plan/meals';
-import { formatCount, formatNumber } from '@/domain/numbers';
+import { formatCount } from '@/domain/numbers';
+import { formatMacros } from '@/domain/recipes/macro-format';
 import { RecipeImage } from '@/features/photos/recipe-image';
 import { createThemedStyles } from '@/hooks/use-colors';
 
@@ -15,7 +16,7 @@ function describePreparation({ recipeSnapshot, isLeftovers }: Meal): string {
 function listDetails(meal: Meal): string[] {
   if (!meal.recipeSnapshot || !isCounted(meal)) return ['Not counted, and not on your list'];
 
-  const details = [`${formatNumber(Math.round(meal.recipeSnapshot.kcal))} kcal a serving`];
+  const details = [`${formatMacros(meal.recipeSnapshot).kcal} kcal a serving`];
   const extraServings = meal.cookedServings - meal.servings;
   if (extraServings > 0) details.push(`Plus ${formatCount(extraServings, 'serving')} for leftovers`);
   const changeCount = Object.keys(meal.substitutions).length;

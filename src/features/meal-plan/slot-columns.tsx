@@ -45,5 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
   headings: { marginHorizontal: GUTTER, paddingBottom: 6, borderBottomWidth: 2, borderColor: colors.divider },
   // "Breakfast" is wider than a column on the narrowest phones.
   heading: { marginRight: -COLUMN_GAP },
-  label: { letterSpacing: 0 },
+  label: { letterSpacing: -0.2 },
 }));

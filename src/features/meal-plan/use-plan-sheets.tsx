@@ -4,6 +4,7 @@ import type { Meal, PlanCell } from '@/domain/meal-plan/meals';
 import { useAdaptMeal } from '@/features/adapt/use-adapt-meal';
 import { MoveMealSheet } from '@/features/plan-entries/move-meal-sheet';
 import { AddMealSheet } from './add-meal-sheet';
+import { EntryNoteSheet } from './entry-note-sheet';
 import { EntrySheet, type EntryAction } from './entry-sheet';
 import { LeftoversSheet } from './leftovers-sheet';
 
@@ -23,6 +24,7 @@ export function usePlanSheets(): PlanSheets {
     cook: (meal) => router.navigate(`/cook/${meal.id}`),
     cookExtra: (meal) => openSheet((close) => <LeftoversSheet source={meal} onClose={close} />),
     move: (meal) => openSheet((close) => <MoveMealSheet meal={meal} onClose={close} />),
+    note: (meal) => openSheet((close) => <EntryNoteSheet meal={meal} onClose={close} />),
   };
 
   async function openEntrySheet(meal: Meal): Promise<void> {

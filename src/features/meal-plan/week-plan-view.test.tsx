@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { findRecord } from '@/database/record-tables';
 import { toLocalDate } from '@/domain/dates';
-import { createPlanEntry, createRecipe } from '@test/factories/meals';
+import { createMeal, createPlanEntry, createRecipe } from '@test/factories/meals';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
+import { EntryNoteSheet } from './entry-note-sheet';
 import { WeekPlanView } from './week-plan-view';
 
 // Jest has no native scroll view, and useScrollOffset warns about that on every mount.
@@ -73,22 +75,6 @@ describe('the entry sheet', () => {
     expect(await screen.findByText('not counted')).toBeOnTheScreen();
   });
 
-  it('saves a note', async () => {
-    await pressButton('Note');
-    fireEvent.changeText(screen.getByLabelText('Note'), 'Defrost first');
-    await pressButton('Save');
-
-    expect(await screen.findByText('Defrost first')).toBeOnTheScreen();
-  });
-
-  it('explains a note that is too long', async () => {
-    await pressButton('Note');
-    fireEvent.changeText(screen.getByLabelText('Note'), 'a'.repeat(501));
-    await pressButton('Save');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent('Use at most 500 characters');
-  });
-
   it('leads to the empty state when the last entry is deleted', async () => {
     await pressButton('Delete');
 
@@ -102,5 +88,38 @@ describe('the entry sheet', () => {
     await pressButton('Undo');
 
     expect(await screen.findByLabelText(/^Stew, /)).toBeOnTheScreen();
+  });
+});
+
+describe('the note sheet', () => {
+  it('saves the trimmed note', async () => {
+    const store = await createStore();
+    const meal = createMeal();
+    await saveRecords(store, 'planEntry', [meal]);
+    await renderScreen(<EntryNoteSheet meal={meal} onClose={jest.fn()} />, { store });
+
+    fireEvent.changeText(screen.getByLabelText('Note'), ' Defrost first ');
+    await pressButton('Save');
+    await screen.findByText('Note saved');
+
+    expect(await findRecord(store.database, 'planEntry', meal.id)).toMatchObject({ note: 'Defrost first' });
+  });
+
+  it('explains a note that is too long', async () => {
+    await renderScreen(<EntryNoteSheet meal={createMeal()} onClose={jest.fn()} />);
+
+    fireEvent.changeText(screen.getByLabelText('Note'), 'a'.repeat(501));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use at most 500 characters');
+  });
+
+  it('requires a name for a free-text meal', async () => {
+    await renderScreen(<EntryNoteSheet meal={createMeal({ recipe: null, note: 'Pizza' })} onClose={jest.fn()} />);
+
+    fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name');
   });
 });

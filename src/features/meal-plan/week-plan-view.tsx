@@ -28,7 +28,7 @@ function WeekContent({ week }: { week: DateRange }) {
   const [isEmptyGridShown, setIsEmptyGridShown] = useState(false);
 
   if (!meals) return <WeekGridSkeleton />;
-  // The request ends with the first meal, so that deleting the last one shows the empty state again.
+  // Reset with the first meal, so that deleting the last one shows the empty state again.
   if (meals.length > 0 && isEmptyGridShown) setIsEmptyGridShown(false);
   if (meals.length > 0 || isEmptyGridShown) return <WeekGrid week={week} meals={meals} />;
 

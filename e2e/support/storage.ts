@@ -14,7 +14,9 @@ export function readStorage(phone: Phone) {
 
     const fileTexts = await readFileTexts(await navigator.storage.getDirectory());
     return {
-      localStorageKeys: Object.keys(localStorage).sort(),
+      nonCatalogKeys: Object.keys(localStorage)
+        .filter((key) => !key.startsWith('catalog.'))
+        .sort(),
       indexedDatabases: await indexedDB.databases(),
       cacheNames: await caches.keys(),
       databaseCount: fileTexts.filter((text) => text.includes('SQLite format 3')).length,

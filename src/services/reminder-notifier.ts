@@ -16,8 +16,8 @@ export type ReminderNotifier = {
   hasExactAlarms: () => Promise<boolean>;
   openExactAlarmSettings: () => Promise<void>;
   /**
-   * Replaces a pending reminder with the same id. Does nothing without permission, for a past `triggerAt`, or beyond
-   * the platform's limit of pending notifications.
+   * Replaces a pending reminder with the same id. Without permission, it is deferred until `requestPermission` is
+   * granted. Does nothing for a past `triggerAt`, or beyond the platform's limit of pending notifications.
    */
   schedule: (reminder: ScheduledReminder) => Promise<void>;
   listScheduledIds: () => Promise<string[]>;

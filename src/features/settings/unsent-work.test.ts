@@ -1,5 +1,7 @@
+import { saveLocalValue } from '@/database/local-values';
 import { enqueueFeedback } from '@/features/feedback/feedback-queue';
-import { createPantryItem } from '@test/factories/meals';
+import { LOCAL_PHOTOS } from '@/features/photos/pending-photos';
+import { createPantryItem, createRecipe } from '@test/factories/meals';
 import { createStore, saveRecords } from '@test/sqlite';
 import { describeUnsentWork } from './unsent-work';
 
@@ -17,4 +19,13 @@ it('counts unsynced changes and queued feedback', async () => {
   expect(await describeUnsentWork(store.database)).toBe(
     '2 changes and 1 feedback message are only on this phone and would be lost.'
   );
+});
+
+it('counts a photo that has not been uploaded', async () => {
+  const store = await createStore();
+  await saveRecords(store, 'ownRecipe', [createRecipe({ id: 'soup', ownerId: 'account', imageUrl: null })]);
+  const photo = { recipeId: 'soup', fileName: 'soup.jpg', status: 'queued', replacedUrl: null } as const;
+  await store.runTransaction((transaction) => saveLocalValue(transaction, LOCAL_PHOTOS, [photo]));
+
+  expect(await describeUnsentWork(store.database)).toContain('1 change and 1 photo');
 });

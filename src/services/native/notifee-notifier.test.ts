@@ -39,6 +39,27 @@ it('schedules nothing without permission', async () => {
   expect(await notifier.listScheduledIds()).toEqual([]);
 });
 
+it('schedules a deferred notification once permission is granted', async () => {
+  notifeeModule.isAuthorised = false;
+  await notifier.schedule(reminder);
+
+  notifeeModule.isAuthorised = true;
+  await notifier.requestPermission();
+
+  expect(await notifier.listScheduledIds()).toEqual(['rest']);
+});
+
+it('drops a deferred notification that was cancelled', async () => {
+  notifeeModule.isAuthorised = false;
+  await notifier.schedule(reminder);
+  await notifier.cancel('rest');
+
+  notifeeModule.isAuthorised = true;
+  await notifier.requestPermission();
+
+  expect(await notifier.listScheduledIds()).toEqual([]);
+});
+
 it('does not prompt when it schedules', async () => {
   notifeeModule.isAuthorised = false;
 

@@ -51,7 +51,6 @@ async function hasExactAlarms(): Promise<boolean> {
 }
 
 async function scheduleNotification({ id, triggerAt, repeat }: ScheduledReminder): Promise<void> {
-  if (!(await hasPermission())) return;
   const pendingIds = await notifee.getTriggerNotificationIds();
   if (pendingIds.length >= MAX_PENDING_COUNT && !pendingIds.includes(id)) return;
 
@@ -78,7 +77,29 @@ async function scheduleNotification({ id, triggerAt, repeat }: ScheduledReminder
 export function createNotifeeNotifier(): ReminderNotifier {
   // Scheduling takes several native calls, and a later cancellation would otherwise overtake it.
   const enqueueTask = createTaskQueue();
+  // Permission is often granted during a rest or a run, whose alerts were requested before it.
+  const deferredById = new Map<string, ScheduledReminder>();
   const pressListeners = new Set<(id: string) => void>();
+
+  async function scheduleWhenPermitted(reminder: ScheduledReminder): Promise<void> {
+    deferredById.delete(reminder.id);
+    if (await hasPermission()) await scheduleNotification(reminder);
+    else deferredById.set(reminder.id, reminder);
+  }
+
+  async function scheduleDeferredReminders(): Promise<void> {
+    for (const reminder of [...deferredById.values()]) await scheduleWhenPermitted(reminder);
+  }
+
+  function cancelNotification(id: string): Promise<void> {
+    deferredById.delete(id);
+    return notifee.cancelNotification(id);
+  }
+
+  function cancelAllNotifications(): Promise<void> {
+    deferredById.clear();
+    return notifee.cancelAllNotifications();
+  }
 
   function handleEvent({ type, detail }: Event): void {
     const id = detail.notification?.id;
@@ -91,16 +112,17 @@ export function createNotifeeNotifier(): ReminderNotifier {
   return {
     async requestPermission() {
       await notifee.requestPermission({ badge: false, carPlay: false });
+      await enqueueTask(scheduleDeferredReminders);
       return hasPermission();
     },
     hasPermission,
     openNotificationSettings: () => (IS_ANDROID ? notifee.openNotificationSettings() : Linking.openSettings()),
     hasExactAlarms,
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-    schedule: (reminder) => enqueueTask(() => scheduleNotification(reminder)),
+    schedule: (reminder) => enqueueTask(() => scheduleWhenPermitted(reminder)),
     listScheduledIds: () => enqueueTask(() => notifee.getTriggerNotificationIds()),
-    cancel: (id) => enqueueTask(() => notifee.cancelNotification(id)),
-    cancelAll: () => enqueueTask(() => notifee.cancelAllNotifications()),
+    cancel: (id) => enqueueTask(() => cancelNotification(id)),
+    cancelAll: () => enqueueTask(cancelAllNotifications),
     subscribeToPresses(listener) {
       pressListeners.add(listener);
       return () => void pressListeners.delete(listener);

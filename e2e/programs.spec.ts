@@ -54,7 +54,7 @@ test('Adapt starts a continuous run, which can then be finished early', async ({
   await getSessionCard(phone, 'First 5K').getByRole('button', { name: 'Swap' }).click();
 
   await phone.getButton(/^Do as much as suits you/).click();
-  await expect(phone.page.getByRole('timer')).toBeVisible();
+  await expect(phone.getHeading('Ready when you are')).toBeVisible();
   await phone.getButton('Start').click();
   await phone.getButton('Finish').click();
   await phone.getButton('Save run').click();
@@ -65,7 +65,7 @@ test('Adapt starts a continuous run, which can then be finished early', async ({
 test('a guided run continues after process death', async ({ phone, member }) => {
   await saveEnrollment(member, 'first-5k');
   await getSessionCard(phone, 'First 5K').getByRole('button', { name: 'Start' }).click();
-  await expect(phone.page.getByRole('timer')).toBeVisible();
+  await expect(phone.getHeading('Ready when you are')).toBeVisible();
   await phone.getButton('Start').click();
   await expect(phone.getButton('Pause')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import type { Prescription, Program, ProgramDay } from '@/api/generated/schema';
-import type { Enrollment } from '@/domain/records';
+import type { Enrollment, ScheduleOverride } from '@/domain/records';
 import { createId } from './ids';
 import { createPrescription } from './training';
 
@@ -60,4 +60,8 @@ export function createEnrollment(overrides: Partial<Enrollment> = {}): Enrollmen
     trainingWeekdays: [2, 4, 6],
     ...overrides,
   };
+}
+
+export function createScheduleOverride(overrides: Partial<ScheduleOverride> = {}): ScheduleOverride {
+  return { id: createId('override'), enrollmentId: 'enrollment', date: '2027-01-12', targetDate: null, ...overrides };
 }

@@ -20,9 +20,9 @@ function startClock(sessionId: string) {
   );
 }
 
-async function finishAndListSets() {
-  await writeRecords(store, (writer) => finishWorkoutSession(writer, session.id, session.startedAt + 400_000));
-  return (await findWorkout(store.database, session.id))?.sets;
+async function finishAfter(elapsedMs: number) {
+  await writeRecords(store, (writer) => finishWorkoutSession(writer, session.id, session.startedAt + elapsedMs));
+  return findWorkout(store.database, session.id);
 }
 
 beforeEach(async () => {
@@ -33,11 +33,17 @@ beforeEach(async () => {
 it('stores the time of a run that is saved outside its screen', async () => {
   await startClock(session.id);
 
-  expect(await finishAndListSets()).toMatchObject([{ exercise: 'Run', durationSec: 400, distanceM: null }]);
+  expect((await finishAfter(400_000))?.sets).toMatchObject([{ exercise: 'Run', durationSec: 400, distanceM: null }]);
 });
 
 it('does not use the clock of another run', async () => {
   await startClock('earlier-session');
 
-  expect(await finishAndListSets()).toEqual([]);
+  expect((await finishAfter(400_000))?.sets).toEqual([]);
+});
+
+it('ends a run that is saved late at the end of its last interval', async () => {
+  await startClock(session.id);
+
+  expect((await finishAfter(3_600_000))?.session.endedAt).toBe(session.startedAt + 1_110_000);
 });

@@ -2,11 +2,13 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Database } from '@/database/database';
 import { readLocalValue, type LocalValue } from '@/database/local-values';
 import type { RecordWriter } from '@/database/record-writer';
-import type { WorkoutSession } from '@/domain/records';
+import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { buildIntervals } from '@/domain/runs/intervals';
 import { createRunClock, getRunProgress, runClockSchema, type RunClock } from '@/domain/runs/run-clock';
 
 const RUN_EXERCISE = 'Run';
+
+export type RunEnd = { now: number; distanceM: number | null };
 
 /** The clock of the latest run that was started on this phone. */
 export const RUN_CLOCK: LocalValue<RunClock | null> = {
@@ -29,19 +31,19 @@ export async function updateRunClock(
 }
 
 /**
- * Stores the whole outing as one set. The time includes the walks, because the distance does and pace divides the two.
+ * Returns the whole outing as one set. The time includes the walks, because the distance does and pace divides the two.
  * A run with neither has no set.
  */
-export async function saveRunSet(
-  writer: RecordWriter,
+export async function buildRunSet(
+  database: Database,
   session: WorkoutSession,
-  { now, distanceM }: { now: number; distanceM: number | null }
-): Promise<void> {
-  const clock = await readRunClock(writer.database, session.id);
+  { now, distanceM }: RunEnd
+): Promise<SetEntry | null> {
+  const clock = await readRunClock(database, session.id);
   const { elapsedSec } = getRunProgress(buildIntervals(session.plannedExercises), clock, getUnixTime(now));
-  if (elapsedSec === 0 && distanceM === null) return;
+  if (elapsedSec === 0 && distanceM === null) return null;
 
-  await writer.saveRecord('setEntry', {
+  return {
     id: `${session.id}:run`,
     sessionId: session.id,
     exercise: RUN_EXERCISE,
@@ -54,5 +56,5 @@ export async function saveRunSet(
     effortValue: null,
     isWarmup: false,
     completedAt: session.startedAt + elapsedSec * 1000,
-  });
+  };
 }

@@ -9,7 +9,7 @@ import { listFinishedPrescriptions } from '@/domain/training/logged-exercises';
 import { applyWorkoutDetails, type WorkoutDetails } from '@/domain/training/workout-details';
 import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
 import { advanceEnrollment, rewindEnrollment } from './enrollments';
-import { saveRunSet } from './runs';
+import { buildRunSet, type RunEnd } from './runs';
 
 async function attachSets(database: Database, sessions: WorkoutSession[]): Promise<Workout[]> {
   if (sessions.length === 0) return [];
@@ -53,13 +53,18 @@ export async function saveWorkoutSession(writer: RecordWriter, session: WorkoutS
   await advanceEnrollment(writer, savedSession);
 }
 
+/** A run ends with its clock, however much later it is saved. */
+export async function finishRun(writer: RecordWriter, session: WorkoutSession, runEnd: RunEnd): Promise<void> {
+  const set = await buildRunSet(writer.database, session, runEnd);
+  if (set) await writer.saveRecord('setEntry', set);
+  await saveWorkoutSession(writer, { ...session, endedAt: set?.completedAt ?? session.startedAt });
+}
+
 /** Saves a session that is in progress. A second call changes nothing. */
 export async function finishWorkoutSession(writer: RecordWriter, sessionId: string, now: number): Promise<void> {
   const workout = await findWorkout(writer.database, sessionId);
   if (workout?.session.status !== 'in_progress') return;
-  if (workout.session.kind === 'run' && workout.sets.length === 0) {
-    await saveRunSet(writer, workout.session, { now, distanceM: null });
-  }
+  if (workout.session.kind === 'run') return finishRun(writer, workout.session, { now, distanceM: null });
   await saveWorkoutSession(writer, {
     ...workout.session,
     endedAt: selectEndedAt(workout, now),

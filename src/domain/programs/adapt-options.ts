@@ -9,7 +9,7 @@ import {
   type WorkoutVersion,
 } from './workout-versions';
 
-export type AdaptOption = { title: string; changes: string[]; version: WorkoutVersion };
+export type AdaptOption = { title: string; change: string; version: WorkoutVersion };
 
 type TitledAdaptation = Adaptation & { title: string };
 
@@ -28,17 +28,18 @@ const NO_GYM_ADAPTATIONS: TitledAdaptation[] = [
   { isShort: true, isNoEquipment: false, title: 'Short, at a gym' },
 ];
 
-function listChanges(kind: WorkoutKind, currentVersion: WorkoutVersion, version: WorkoutVersion): string[] {
-  const changes: string[] = [];
+/** Returns null if `version` has the same sets and equipment as `currentVersion`. */
+function describeChange(kind: WorkoutKind, currentVersion: WorkoutVersion, version: WorkoutVersion): string | null {
   const setCount = countSets(kind, version);
   const currentSetCount = countSets(kind, currentVersion);
-  if (setCount !== currentSetCount) {
-    changes.push(`${formatCount(setCount, kind === 'run' ? 'run' : 'set')} instead of ${currentSetCount}`);
+  const changesEquipment = version.isNoEquipment !== currentVersion.isNoEquipment;
+  if (setCount === currentSetCount) {
+    return changesEquipment ? version.exercises.map(({ exercise }) => exercise).join(', ') : null;
   }
-  if (version.isNoEquipment !== currentVersion.isNoEquipment) {
-    changes.push(version.exercises.map(({ exercise }) => exercise).join(', '));
-  }
-  return changes;
+
+  const setChange = `${formatCount(setCount, kind === 'run' ? 'run' : 'set')} instead of ${currentSetCount}`;
+  if (!changesEquipment) return setChange;
+  return `${setChange}, ${version.isNoEquipment ? 'bodyweight only' : 'with equipment'}`;
 }
 
 /** Lists every version of `day` other than `currentVersion`, each with what it changes. */
@@ -47,10 +48,10 @@ export function listAdaptOptions(
   currentVersion: WorkoutVersion,
   preferences: TrainingPreferences
 ): AdaptOption[] {
-  const options = (preferences.gymAccess ? GYM_ADAPTATIONS : NO_GYM_ADAPTATIONS).map((adaptation) => {
+  const options = (preferences.gymAccess ? GYM_ADAPTATIONS : NO_GYM_ADAPTATIONS).flatMap((adaptation) => {
     const version = buildWorkoutVersion(day, adaptation, preferences);
-    return { title: adaptation.title, changes: listChanges(day.kind, currentVersion, version), version };
+    const change = describeChange(day.kind, currentVersion, version);
+    return change === null ? [] : { title: adaptation.title, change, version };
   });
-  const distinctOptions = uniqueWith(options, (first, second) => isDeepEqual(first.version, second.version));
-  return distinctOptions.filter(({ changes }) => changes.length > 0);
+  return uniqueWith(options, (first, second) => isDeepEqual(first.version, second.version));
 }

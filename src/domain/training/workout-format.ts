@@ -4,7 +4,8 @@ import { formatRelativeDate } from '@/domain/date-format';
 import type { LocalDate } from '@/domain/dates';
 import { formatNumber } from '@/domain/numbers';
 import type { WorkoutSession } from '@/domain/records';
-import { formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
+import { formatClockDuration, formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
+import { convertFromMetres, DISTANCE_UNITS } from './measure-units';
 import { calculateVolumeKg } from './set-ranking';
 import { calculateDurationMin } from './workout-details';
 import type { Workout } from './workout-sessions';
@@ -14,12 +15,17 @@ export function listWorkoutTotals({ session, sets }: Workout, units: UnitSystem)
   const durationMin = calculateDurationMin(session);
   const volumeKg = calculateVolumeKg(sets);
   const distanceM = sumBy(sets, (set) => set.distanceM ?? 0);
+  const durationSec = sumBy(sets, (set) => set.durationSec ?? 0);
 
   const totals = [];
   if (durationMin) totals.push({ label: 'Time', text: formatDuration(durationMin * 60) });
   if (session.kind === 'strength' && sets.length > 0) totals.push({ label: 'Sets', text: formatNumber(sets.length) });
   if (volumeKg > 0) totals.push({ label: 'Volume', text: formatRoundedWeight(volumeKg, units) });
   if (distanceM > 0) totals.push({ label: 'Distance', text: formatDistance(distanceM, units) });
+  if (session.kind === 'run' && distanceM > 0 && durationSec > 0) {
+    const paceSec = durationSec / convertFromMetres(distanceM, units);
+    totals.push({ label: `Pace per ${DISTANCE_UNITS[units]}`, text: formatClockDuration(paceSec) });
+  }
   return totals;
 }
 

@@ -64,7 +64,7 @@ export function WorkoutAdaptSheet({ nextSession, onStart, onClose }: Props) {
             icon={getVersionIcon(programDay.kind, option.version)}
             area="workout"
             title={option.title}
-            subtitle={option.changes.join(': ')}
+            subtitle={option.change}
             trailing={<Badge label={`${option.version.durationMinutes} min`} tone="workout" />}
             onPress={() => handleSelect(option)}
           />
@@ -85,7 +85,7 @@ export function WorkoutAdaptSheet({ nextSession, onStart, onClose }: Props) {
           icon={Coffee}
           area="workout"
           title={`Leave it until ${formatDueDate(getDueDateAfterSkip(schedule, today), today)}`}
-          subtitle="Same session, on your next training day"
+          subtitle="You keep your place"
           onPress={handleSkip}
         />
       </ListCard>

@@ -6,37 +6,36 @@ import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
 import { formatDayRef, formatVersionSummary } from '@/domain/programs/program-format';
 import type { WorkoutVersion } from '@/domain/programs/workout-versions';
-import { buildIntervals } from '@/domain/runs/intervals';
-import { formatDuration, formatPrescription } from '@/domain/training/measure-format';
+import { findExercise } from '@/domain/training/exercise-library';
+import { formatPrescription } from '@/domain/training/measure-format';
 import { useProfile } from '@/hooks/use-profile';
-import { IntervalTimeline } from './interval-timeline';
+import { RunPlan } from './run-plan';
 
 type Props = { programDay: ProgramDay; version: WorkoutVersion; footer?: ReactNode };
 
-function getInstruction({ recoverySec }: Prescription): string | undefined {
-  return recoverySec === null ? undefined : `Walk for ${formatDuration(recoverySec)} between runs`;
-}
-
 export function ProgramDaySheet({ programDay, version, footer }: Props) {
   const { name, kind } = programDay;
+  const subtitle = `${formatDayRef(programDay)} · ${formatVersionSummary(kind, version)}`;
+  const Plan = kind === 'run' ? RunPlan : StrengthPlan;
+  return (
+    <Sheet title={name} subtitle={subtitle} footer={footer}>
+      <Plan prescriptions={version.exercises} />
+    </Sheet>
+  );
+}
+
+function StrengthPlan({ prescriptions }: { prescriptions: Prescription[] }) {
   const { units } = useProfile();
   return (
-    <Sheet
-      title={name}
-      subtitle={`${formatDayRef(programDay)} · ${formatVersionSummary(kind, version)}`}
-      footer={footer}
-    >
-      {kind === 'run' && <IntervalTimeline intervals={buildIntervals(version.exercises)} />}
-      <ListCard>
-        {version.exercises.map((prescription, index) => (
-          <ListRow
-            key={index}
-            title={prescription.exercise}
-            subtitle={getInstruction(prescription)}
-            trailing={<Badge label={formatPrescription(prescription, units)} tone="workout" />}
-          />
-        ))}
-      </ListCard>
-    </Sheet>
+    <ListCard>
+      {prescriptions.map((prescription, index) => (
+        <ListRow
+          key={index}
+          title={prescription.exercise}
+          subtitle={findExercise(prescription.exercise)?.cue}
+          trailing={<Badge label={formatPrescription(prescription, units)} tone="workout" />}
+        />
+      ))}
+    </ListCard>
   );
 }

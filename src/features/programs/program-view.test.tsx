@@ -21,7 +21,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 9), advanceTime
 it('previews a day of a later week', async () => {
   await renderProgram([]);
 
-  await pressControl('radio', '2');
+  await pressControl('button', 'Next week');
   await pressControl('button', 'Full body B');
 
   expect(screen.getByText('Week 2, day 2 · 2 exercises · about 20 min')).toBeOnTheScreen();

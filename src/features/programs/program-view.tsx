@@ -8,15 +8,15 @@ import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
-import { countCompletedDays, isOngoing } from '@/domain/programs/enrollments';
+import { countCompletedDays, getProgramKind, isOngoing } from '@/domain/programs/enrollments';
 import { formatProgramLength } from '@/domain/programs/program-format';
 import { EnrollmentProgress } from './enrollment-progress';
 import { EnrollmentSettings } from './enrollment-settings';
 import { ProgramActions } from './program-actions';
-import { ProgramCover } from './program-cover';
 import { ProgramWeeks } from './program-weeks';
 import { useNextSessions } from './use-next-sessions';
 import { usePrograms } from './use-programs';
+import { WorkoutCover } from './workout-cover';
 
 export function ProgramView({ programId }: { programId: string }) {
   const { listings } = usePrograms();
@@ -44,7 +44,7 @@ export function ProgramView({ programId }: { programId: string }) {
     <StackScreen title={program.name}>
       <StackScrollView footer={<ProgramActions {...listing} nextSession={nextSession} />}>
         <Card>
-          <ProgramCover program={program} height={140} />
+          <WorkoutCover kind={getProgramKind(program)} height={140} />
           <View style={styles.summary}>
             <View style={styles.description}>
               <Text variant="overline" color="workoutAccent">

@@ -1,10 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { range } from 'remeda';
+import { StyleSheet, View } from 'react-native';
 import type { Program, ProgramDay } from '@/api/generated/schema';
 import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
-import { ChipSelect } from '@/components/chip-select';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { useSheet } from '@/components/sheets/use-sheet';
@@ -26,11 +28,31 @@ export function ProgramWeeks({ program, enrollment, nextSession }: Props) {
   const week = selectedWeek ?? enrollment?.currentWeek ?? 1;
   const completedDays = program.days.slice(0, enrollment ? countCompletedDays(enrollment) : 0);
   const weekDays = program.days.filter((day) => day.week === week);
-  const weekOptions = range(1, program.weeks + 1).map((value) => ({ value, label: String(value) }));
+  const pager = (
+    <View style={styles.pager}>
+      <Button
+        label="Previous week"
+        icon={ChevronLeft}
+        isIconOnly
+        variant="outline"
+        size="small"
+        disabled={week === 1}
+        onPress={() => setSelectedWeek(week - 1)}
+      />
+      <Button
+        label="Next week"
+        icon={ChevronRight}
+        isIconOnly
+        variant="outline"
+        size="small"
+        disabled={week === program.weeks}
+        onPress={() => setSelectedWeek(week + 1)}
+      />
+    </View>
+  );
 
   return (
-    <Section title={`Week ${week}`}>
-      <ChipSelect label="Week" options={weekOptions} value={week} onChange={setSelectedWeek} />
+    <Section title={`Week ${week}`} trailing={pager}>
       <ListCard>
         {weekDays.map((day) => (
           <ProgramDayRow key={day.day} day={day} isDone={completedDays.includes(day)} nextSession={nextSession} />
@@ -66,3 +88,7 @@ function ProgramDayRow({ day, isDone, nextSession }: RowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', gap: 8 },
+});

@@ -8,10 +8,11 @@ import { Section } from '@/components/section';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { getProgramKind } from '@/domain/programs/enrollments';
 import { formatProgramLength } from '@/domain/programs/program-format';
 import { EnrollmentProgress } from './enrollment-progress';
-import { ProgramCover } from './program-cover';
 import { usePrograms, type ProgramListing } from './use-programs';
+import { WorkoutCover } from './workout-cover';
 
 export function ProgramsSection() {
   const { listings, isCatalogUnavailable, reloadCatalog } = usePrograms();
@@ -35,10 +36,11 @@ export function ProgramsSection() {
 
 function ProgramCard({ latestProgram, enrollment }: ProgramListing) {
   const program = enrollment?.programSnapshot ?? latestProgram;
+  const showsProgress = enrollment !== null && enrollment.status !== 'left';
   return (
     <Touchable onPress={() => router.navigate({ pathname: '/programs/[id]', params: { id: program.id } })}>
       <Card>
-        <ProgramCover program={program} height={100} />
+        {!showsProgress && <WorkoutCover kind={getProgramKind(program)} height={108} />}
         <View style={styles.body}>
           <View style={styles.header}>
             <View style={styles.title}>
@@ -49,7 +51,7 @@ function ProgramCard({ latestProgram, enrollment }: ProgramListing) {
             </View>
             <Icon icon={ChevronRight} />
           </View>
-          {enrollment && enrollment.status !== 'left' && <EnrollmentProgress enrollment={enrollment} />}
+          {showsProgress && <EnrollmentProgress enrollment={enrollment} />}
         </View>
       </Card>
     </Touchable>

@@ -1,4 +1,3 @@
-import { createRecordId } from '@/database/record-id';
 import { skipSession } from '@/database/repositories/schedule-overrides';
 import { saveWorkoutSession } from '@/database/repositories/workout-sessions';
 import { countRemainingDays } from '@/domain/programs/enrollments';
@@ -23,7 +22,8 @@ export function useSessionActions(): SessionActions {
     const { enrollment, programDay } = nextSession;
     const startedAt = Date.now();
     const session = buildWorkoutSession(buildWorkoutTemplate(nextSession), {
-      id: createRecordId(),
+      // A second tap, or a second phone, overwrites this session instead of adding one.
+      id: `${enrollment.id}:${programDay.week}:${programDay.day}`,
       date: today,
       startedAt,
     });

@@ -10,21 +10,21 @@ import { useColors } from '@/hooks/use-colors';
 const PALETTES = {
   run: { background: 'workoutAccent', content: 'background' },
   walk: { background: 'mealTint', content: 'mealAccent' },
-  stopped: { background: 'surfaceMuted', content: 'textSecondary' },
+  paused: { background: 'surfaceMuted', content: 'textSecondary' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
 // What the gutters, the header, the timeline and the controls take from the window.
 const RESERVED_WIDTH = 76;
 const RESERVED_HEIGHT = 460;
 // Inside a smaller ring the digits would be too small to read at arm's length, so a short phone shows them alone.
-const MIN_RING_SIZE = 270;
+const MIN_RING_SIZE = 280;
 
 type Props = { interval: Interval; remainingSec: number; caption: string; isRunning: boolean };
 
 export function IntervalCountdown({ interval, remainingSec, caption, isRunning }: Props) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
-  const { background, content } = PALETTES[isRunning ? interval.activity : 'stopped'];
+  const { background, content } = PALETTES[isRunning ? interval.activity : 'paused'];
   const ringSize = Math.min(width - RESERVED_WIDTH, height - RESERVED_HEIGHT);
   const hasRing = ringSize >= MIN_RING_SIZE;
 

@@ -37,15 +37,16 @@ export function RunControls({ run }: { run: GuidedRun }) {
         style={styles.sideControl}
       />
       <Button {...mainActions[status]} variant={status === 'running' ? 'primary' : 'workout'} style={styles.main} />
-      <Button
-        label="Skip interval"
-        icon={SkipForward}
-        variant="outline"
-        isIconOnly
-        disabled={status === 'ready'}
-        onPress={skipCurrentInterval}
-        style={styles.sideControl}
-      />
+      {status !== 'ready' && (
+        <Button
+          label="Skip interval"
+          icon={SkipForward}
+          variant="outline"
+          isIconOnly
+          onPress={skipCurrentInterval}
+          style={styles.sideControl}
+        />
+      )}
     </View>
   );
 }

@@ -6,7 +6,6 @@ import { formatRunPosition } from '@/domain/runs/cues';
 import { getClockStatus, type RunProgress } from '@/domain/runs/run-clock';
 import { formatClockDuration, formatDuration } from '@/domain/training/measure-format';
 import { IntervalTimeline } from '@/features/programs/interval-timeline';
-import { WorkoutReminderOffer } from '@/features/reminders/workout-reminder-offer';
 import { IntervalCountdown } from './interval-countdown';
 import { RunControls } from './run-controls';
 import type { GuidedRun } from './use-guided-run';
@@ -18,19 +17,17 @@ export function RunGuide({ run, progress }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { intervals, clock } = run;
   const [interval, nextInterval] = intervals.slice(progress.intervalIndex);
-  const status = getClockStatus(clock);
-  const captions = { ready: 'Ready', paused: 'Paused', running: formatRunPosition(intervals, progress.intervalIndex) };
+  const isRunning = getClockStatus(clock) === 'running';
 
   return (
     <StackScrollView footer={<RunControls run={run} />}>
-      {status === 'ready' && <WorkoutReminderOffer />}
       {interval && (
         <IntervalCountdown
           key={progress.intervalIndex}
           interval={interval}
           remainingSec={progress.intervalRemainingSec}
-          caption={captions[status]}
-          isRunning={status === 'running'}
+          caption={isRunning ? formatRunPosition(intervals, progress.intervalIndex) : 'Paused'}
+          isRunning={isRunning}
         />
       )}
       <View style={styles.overview}>

@@ -8,6 +8,7 @@ import { formatDayRef } from '@/domain/programs/program-format';
 import { getClockStatus, getRunProgress } from '@/domain/runs/run-clock';
 import { useSecondClock } from '@/hooks/use-clock';
 import { RunGuide } from './run-guide';
+import { RunPreview } from './run-preview';
 import { RunResultForm } from './run-result-form';
 import type { GuidedRun } from './use-guided-run';
 import { useRunActions } from './use-run-actions';
@@ -18,6 +19,7 @@ export function RunView({ run }: { run: GuidedRun }) {
   const [isFinishingEarly, setIsFinishingEarly] = useState(false);
   const nowSec = useSecondClock(getUnixTime);
   const progress = getRunProgress(intervals, clock, nowSec);
+  const isStarted = isFinishingEarly || getClockStatus(clock) !== 'ready';
   const isFinished = isFinishingEarly || progress.remainingSec === 0;
 
   async function finishEarly(): Promise<void> {
@@ -32,10 +34,9 @@ export function RunView({ run }: { run: GuidedRun }) {
     if (await discardRun()) navigateBack();
   }
 
-  const headerAction =
-    getClockStatus(clock) === 'ready'
-      ? { label: 'Cancel', onPress: handleDiscard }
-      : { label: 'Finish', onPress: finishEarly };
+  const headerAction = isStarted
+    ? { label: 'Finish', onPress: finishEarly }
+    : { label: 'Cancel', onPress: handleDiscard };
 
   return (
     <StackScreen
@@ -44,10 +45,10 @@ export function RunView({ run }: { run: GuidedRun }) {
       backIcon={ChevronDown}
       headerAction={!isFinished && <Button {...headerAction} variant="outline" size="small" />}
     >
-      {isFinished ? (
+      {!isStarted && <RunPreview run={run} />}
+      {isStarted && !isFinished && <RunGuide run={run} progress={progress} />}
+      {isStarted && isFinished && (
         <RunResultForm run={run} progress={progress} onContinue={continueRun} onDiscard={handleDiscard} />
-      ) : (
-        <RunGuide run={run} progress={progress} />
       )}
     </StackScreen>
   );

@@ -1,6 +1,6 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { saveRunSet, updateRunClock } from '@/database/repositories/runs';
-import { discardWorkoutSession, finishWorkoutSession } from '@/database/repositories/workout-sessions';
+import { updateRunClock } from '@/database/repositories/runs';
+import { discardWorkoutSession, finishRun } from '@/database/repositories/workout-sessions';
 import { pauseClock, resumeClock, skipInterval, type RunClock } from '@/domain/runs/run-clock';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
@@ -34,11 +34,7 @@ export function useRunActions({ session, intervals }: GuidedRun): RunActions {
   }
 
   function saveRun(distanceM: number | null): Promise<boolean> {
-    const now = Date.now();
-    return write(async (writer) => {
-      await saveRunSet(writer, session, { now, distanceM });
-      await finishWorkoutSession(writer, session.id, now);
-    });
+    return write((writer) => finishRun(writer, session, { now: Date.now(), distanceM }));
   }
 
   return {

@@ -1,19 +1,18 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
-import type { Program } from '@/api/generated/schema';
-import { getProgramKind } from '@/domain/programs/enrollments';
+import type { WorkoutKind } from '@/api/generated/schema';
 import { createThemedStyles } from '@/hooks/use-colors';
 import run from '@assets/images/programs/run.webp';
 import strength from '@assets/images/programs/strength.webp';
 
 const COVERS = { run, strength };
 
-/** The illustration at the top of a program's card. */
-export function ProgramCover({ program, height }: { program: Program; height: number }) {
+/** The illustration at the top of a card. */
+export function WorkoutCover({ kind, height }: { kind: WorkoutKind; height: number }) {
   const styles = useStyles();
   return (
     <View style={styles.frame}>
-      <Image source={COVERS[getProgramKind(program)]} alt="" contentFit="cover" style={{ height }} />
+      <Image source={COVERS[kind]} alt="" contentFit="cover" style={{ height }} />
     </View>
   );
 }

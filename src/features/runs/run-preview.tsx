@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/card';
+import { StackScrollView } from '@/components/screens/stack-scroll-view';
+import { Text } from '@/components/text';
+import { RunPlan } from '@/features/programs/run-plan';
+import { WorkoutCover } from '@/features/programs/workout-cover';
+import { WorkoutReminderOffer } from '@/features/reminders/workout-reminder-offer';
+import { RunControls } from './run-controls';
+import type { GuidedRun } from './use-guided-run';
+
+/** Shown until the member starts the clock. */
+export function RunPreview({ run }: { run: GuidedRun }) {
+  return (
+    <StackScrollView footer={<RunControls run={run} />}>
+      <Card>
+        <WorkoutCover kind="run" height={130} />
+        <View style={styles.introduction}>
+          <Text role="heading" variant="headingSmall">
+            Ready when you are
+          </Text>
+          <Text color="textSecondary">A voice and a buzz tell you when to run and when to walk.</Text>
+        </View>
+      </Card>
+      <WorkoutReminderOffer />
+      <RunPlan prescriptions={run.session.plannedExercises} />
+    </StackScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 2, padding: 14 },
+});

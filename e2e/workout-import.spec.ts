@@ -5,7 +5,7 @@ import type { Phone } from './support/phone';
 
 async function chooseFile(phone: Phone, file: Parameters<FileChooser['setFiles']>[0]) {
   await phone.getButton('Settings').click();
-  await phone.getButton(/^Import workout history/).click();
+  await phone.getButton(/From Strong, Hevy or FitNotes/).click();
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton('Choose a CSV file').click();
   await (await fileChooser).setFiles(file);

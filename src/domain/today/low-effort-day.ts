@@ -104,8 +104,8 @@ function proposeDinner(input: LowEffortInput): Omit<LowEffortDay, 'shortWorkouts
   const [dinnersToday, laterDinners] = partition(dinners, ({ date }) => date === today);
 
   const current = firstBy(listPlannedOptions(dinnersToday, availableItems), [calculateEffortMinutes, 'desc']);
-  const isDinnerSettled = dinnersToday.length > 0 && !current;
-  if (isDinnerSettled) return { dinner: null, displacedDinner: null };
+  const canProposeDinner = dinnersToday.length === 0 || current !== undefined;
+  if (!canProposeDinner) return { dinner: null, displacedDinner: null };
 
   // A later dinner is often bought already. One that provides leftovers stays, so that they keep their source.
   const movableDinners = laterDinners.filter((meal) => meal.cookedServings === meal.servings);

@@ -9,19 +9,19 @@ import { RADIUS } from '@/constants/layout';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useOptimisticToggle } from '@/hooks/use-optimistic-toggle';
-import { useTickedSteps } from './use-ticked-steps';
+import { useCheckedSteps } from './use-checked-steps';
 
 export function CookingSteps({ meal, steps }: { meal: Meal; steps: string[] }) {
-  const { isTicked, saveTick } = useTickedSteps(meal);
-  const tickedCount = steps.filter((_, index) => isTicked(index)).length;
-  const currentIndex = steps.findIndex((_, index) => !isTicked(index));
+  const { isChecked, saveChecked } = useCheckedSteps(meal);
+  const checkedCount = steps.filter((_, index) => isChecked(index)).length;
+  const currentIndex = steps.findIndex((_, index) => !isChecked(index));
 
   return (
     <Section
       title="Steps"
       trailing={
         <Text variant="bodySmall" color="textSecondary" isTabular>
-          {tickedCount === 0 ? 'Tap to tick off' : `${tickedCount} of ${steps.length}`}
+          {checkedCount === 0 ? 'Tap to tick off' : `${checkedCount} of ${steps.length}`}
         </Text>
       }
     >
@@ -31,8 +31,8 @@ export function CookingSteps({ meal, steps }: { meal: Meal; steps: string[] }) {
           number={index + 1}
           text={text}
           isCurrent={index === currentIndex}
-          isStoredAsTicked={isTicked(index)}
-          onTick={(value) => saveTick(index, value)}
+          isStoredAsChecked={isChecked(index)}
+          onChange={(value) => saveChecked(index, value)}
         />
       ))}
     </Section>
@@ -43,19 +43,19 @@ type StepProps = {
   number: number;
   text: string;
   isCurrent: boolean;
-  isStoredAsTicked: boolean;
-  onTick: (isTicked: boolean) => Promise<boolean>;
+  isStoredAsChecked: boolean;
+  onChange: (isChecked: boolean) => Promise<boolean>;
 };
 
-function StepCard({ number, text, isCurrent, isStoredAsTicked, onTick }: StepProps) {
+function StepCard({ number, text, isCurrent, isStoredAsChecked, onChange }: StepProps) {
   const styles = useStyles();
-  const [isTicked, toggleTick] = useOptimisticToggle(isStoredAsTicked, onTick);
+  const [isChecked, toggleChecked] = useOptimisticToggle(isStoredAsChecked, onChange);
 
   return (
-    <Touchable role="checkbox" aria-checked={isTicked} aria-label={`Step ${number}: ${text}`} onPress={toggleTick}>
-      <Card isPadded style={[styles.card, isTicked && styles.tickedCard]}>
-        <View style={[styles.marker, isCurrent && styles.currentMarker, isTicked && styles.tickedMarker]}>
-          {isTicked ? (
+    <Touchable role="checkbox" aria-checked={isChecked} aria-label={`Step ${number}: ${text}`} onPress={toggleChecked}>
+      <Card isPadded style={[styles.card, isChecked && styles.checkedCard]}>
+        <View style={[styles.marker, isCurrent && styles.currentMarker, isChecked && styles.checkedMarker]}>
+          {isChecked ? (
             <Icon icon={Check} size={18} color="workoutAccent" />
           ) : (
             <Text weight="black" color={isCurrent ? 'onPrimary' : 'mealAccent'} maxFontSizeMultiplier={1.3}>
@@ -63,7 +63,7 @@ function StepCard({ number, text, isCurrent, isStoredAsTicked, onTick }: StepPro
             </Text>
           )}
         </View>
-        <Text variant="headingSmall" weight="medium" color={isTicked ? 'textSecondary' : 'text'} style={styles.text}>
+        <Text variant="headingSmall" weight="medium" color={isChecked ? 'textSecondary' : 'text'} style={styles.text}>
           {text}
         </Text>
       </Card>
@@ -73,7 +73,7 @@ function StepCard({ number, text, isCurrent, isStoredAsTicked, onTick }: StepPro
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
-  tickedCard: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
+  checkedCard: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   marker: {
     minWidth: 32,
     minHeight: 32,
@@ -83,6 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.mealTint,
   },
   currentMarker: { backgroundColor: colors.primary },
-  tickedMarker: { backgroundColor: colors.workoutTint },
+  checkedMarker: { backgroundColor: colors.workoutTint },
   text: { flex: 1, paddingTop: 2, lineHeight: 28 },
 }));

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
@@ -19,15 +20,20 @@ export function CoveredIngredientRow({ ingredient, subtitle, onPress }: Props) {
       maxSubtitleLines={2}
       onPress={onPress}
       trailing={
-        <>
+        <View style={ingredient.coverage === 'check_amount' ? styles.stacked : styles.inline}>
           {ingredient.coverage !== 'missing' && (
             <Text variant="caption" weight="bold" color="workoutAccent">
               {ingredient.coverage === 'have' ? 'have' : 'check amount'}
             </Text>
           )}
           {ingredient.qty > 0 && <Badge label={formatAmount(ingredient, units)} />}
-        </>
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
+});

@@ -46,7 +46,7 @@ export const ShoppingRow = memo(function ShoppingRow({ line, isRegrouped, action
       >
         <CheckMark isChecked={isChecked} />
         <View style={styles.text}>
-          <Text weight="bold" color={isChecked ? 'textSecondary' : 'text'} style={isChecked && styles.struck}>
+          <Text weight="bold" color={isChecked ? 'textSecondary' : 'text'} style={isChecked && styles.strikethrough}>
             {name}
           </Text>
           {detail !== '' && (
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   text: { flex: 1 },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   chip: { marginRight: 12 },
   iconButton: { marginLeft: -10, marginRight: 4 },
 });

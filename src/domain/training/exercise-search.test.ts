@@ -1,0 +1,28 @@
+import type { WorkoutSession } from '@/domain/records';
+import { createPrescription, createWorkoutSession } from '@test/factories/training';
+import { buildExerciseGroups, searchExercises } from './exercise-search';
+
+function searchNames(typedText: string, recentSessions: WorkoutSession[] = []) {
+  return searchExercises(buildExerciseGroups(recentSessions), typedText).map(({ exercise }) => exercise);
+}
+
+it.each([
+  ['deadlift', 'Deadlift'],
+  ['pullups', 'Pull-up'],
+  ['press up', 'Push-up'],
+  ['bench press', 'Bench press'],
+  ['curl hammer', 'Hammer curl'],
+  ['crunches', 'Crunch'],
+])('for %j lists %j first', (typedText, expectedName) => {
+  expect(searchNames(typedText)[0]).toBe(expectedName);
+});
+
+it('offers an unknown name as an own exercise', () => {
+  expect(searchNames(' tyre flip ')).toEqual(['Tyre flip']);
+});
+
+it('reuses the spelling of a recent own exercise', () => {
+  const session = createWorkoutSession({ plannedExercises: [createPrescription({ exercise: 'Tyre Flip' })] });
+
+  expect(searchNames('tyre flip', [session])).toEqual(['Tyre Flip']);
+});

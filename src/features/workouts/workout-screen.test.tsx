@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
+import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import type { RecordingNotifier } from '@test/fakes/recording-notifier';
+import { renderScreen } from '@test/render-screen';
+import { createStore, saveRecords } from '@test/sqlite';
+import { WorkoutView } from './workout-screen';
+
+const NOW = Date.parse('2027-01-13T18:00:00Z');
+const lastSession = createWorkoutSession();
+const session = createWorkoutSession({ status: 'in_progress', startedAt: NOW, endedAt: null });
+let notifier: RecordingNotifier;
+
+function WorkoutWithRestAlert() {
+  useRestAlert();
+  return <WorkoutView sessionId={session.id} />;
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function saveFirstSet() {
+  await pressButton('Save set 1');
+  await screen.findByText('1:30');
+}
+
+function listAlertTimes() {
+  return [...notifier.scheduledReminders.values()].map((reminder) => reminder.triggerAt);
+}
+
+beforeEach(async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(NOW);
+  const store = await createStore();
+  await saveRecords(store, 'workoutSession', [lastSession, session]);
+  await saveRecords(store, 'setEntry', [createSetEntry({ sessionId: lastSession.id, weightKg: 57.5 })]);
+  const { services } = await renderScreen(<WorkoutWithRestAlert />, { store });
+  notifier = services.reminderNotifier;
+  await screen.findByLabelText('Set 1 reps');
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+it("saves last time's result with one tap", async () => {
+  await saveFirstSet();
+  await pressButton('Finish');
+
+  expect(await screen.findByText('57.5 kg × 5')).toBeOnTheScreen();
+});
+
+it('keeps the values of a set that is unticked', async () => {
+  fireEvent.changeText(screen.getByLabelText('Set 1 RPE'), '8');
+  await saveFirstSet();
+  jest.mocked(Date.now).mockReturnValue(NOW + 5000);
+
+  await pressButton('Undo set 1');
+
+  await screen.findByRole('button', { name: 'Save set 1' });
+  expect(screen.getByLabelText('Set 1 RPE')).toHaveDisplayValue('8');
+});
+
+it('asks before finishing drops typed text', async () => {
+  fireEvent.changeText(screen.getByLabelText('Set 2 reps'), '6');
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText('Some sets are not ticked')).toBeOnTheScreen();
+});
+
+it('shows a personal best in the summary', async () => {
+  fireEvent.changeText(screen.getByLabelText('Set 1 weight in kg'), '60');
+  await saveFirstSet();
+
+  await pressButton('Finish');
+
+  expect(await screen.findByText(/Estimated 1RM 70 kg/)).toBeOnTheScreen();
+});
+
+describe('the rest alert', () => {
+  beforeEach(saveFirstSet);
+
+  it('is scheduled for the end of the rest without asking for permission', async () => {
+    await waitFor(() => expect(listAlertTimes()).toEqual([NOW + 90_000]));
+    expect(notifier.promptCount).toBe(0);
+  });
+
+  it('moves with +15 s', async () => {
+    await pressButton('+15 s');
+
+    await waitFor(() => expect(listAlertTimes()).toEqual([NOW + 105_000]));
+  });
+
+  it.each(['Skip rest', 'Finish'])('is cancelled by %j', async (buttonName) => {
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(listAlertTimes()).toEqual([]));
+  });
+});

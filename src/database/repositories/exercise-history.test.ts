@@ -9,7 +9,9 @@ let store: Store;
 
 async function saveWorkout(fields: Partial<WorkoutSession>, sets: Partial<SetEntry>[]) {
   const session = createWorkoutSession(fields);
-  const setEntries = sets.map((set, order) => createSetEntry({ sessionId: session.id, completedAt: session.startedAt, order, ...set }));
+  const setEntries = sets.map((set, order) =>
+    createSetEntry({ sessionId: session.id, completedAt: session.startedAt, order, ...set })
+  );
   await saveRecords(store, 'workoutSession', [session]);
   await saveRecords(store, 'setEntry', setEntries);
   return session;

@@ -7,7 +7,15 @@ import { addExercises, editExercise, editExercises, saveSet } from './logged-exe
 import { findWorkout } from './workout-sessions';
 
 const LEG_PRESS = { exercise: 'Leg press', measureType: 'weight_reps' } as const;
-const VALUES = { weightKg: 60, reps: 5, distanceM: null, durationSec: null, effortType: 'rpe', effortValue: null, isWarmup: false } as const;
+const VALUES = {
+  weightKg: 60,
+  reps: 5,
+  distanceM: null,
+  durationSec: null,
+  effortType: 'rpe',
+  effortValue: null,
+  isWarmup: false,
+} as const;
 const session = createWorkoutSession({
   status: 'in_progress',
   endedAt: null,
@@ -16,7 +24,9 @@ const session = createWorkoutSession({
 let store: Store;
 
 function saveSquatSet(rowIndex: number) {
-  return writeRecords(store, (writer) => saveSet(writer, { session, exerciseName: 'Back squat', rowIndex, values: VALUES }, 1));
+  return writeRecords(store, (writer) =>
+    saveSet(writer, { session, exerciseName: 'Back squat', rowIndex, values: VALUES }, 1)
+  );
 }
 
 function editSquat(edit: ExerciseEdit) {
@@ -91,7 +101,9 @@ it('renames the sets when a fully logged exercise is replaced', async () => {
 });
 
 it('reorders exercises', async () => {
-  await writeRecords(store, (writer) => editExercises(writer, session.id, (exercises) => moveExercise(exercises, 'Bench press', -1)));
+  await writeRecords(store, (writer) =>
+    editExercises(writer, session.id, (exercises) => moveExercise(exercises, 'Bench press', -1))
+  );
 
   expect(await readPlan()).toEqual(['3 Bench press', '2 Back squat']);
 });

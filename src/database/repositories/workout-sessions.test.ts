@@ -3,7 +3,14 @@ import { setEntries } from '@/database/schema/training';
 import type { Store } from '@/database/store';
 import { createPrescription, createSetEntry, createWorkoutSession } from '@test/factories/training';
 import { createStore, saveRecords } from '@test/sqlite';
-import { deleteWorkout, findWorkout, finishWorkoutSession, listOpenWorkouts, listSavedSessions, updateWorkoutDetails } from './workout-sessions';
+import {
+  deleteWorkout,
+  findWorkout,
+  finishWorkoutSession,
+  listOpenWorkouts,
+  listSavedSessions,
+  updateWorkoutDetails,
+} from './workout-sessions';
 
 const STARTED_AT = Date.parse('2027-01-11T18:00:00Z');
 const COMPLETED_AT = Date.parse('2027-01-11T18:20:00Z');
@@ -27,7 +34,9 @@ function finishSession(now: number) {
 
 async function finishAndMoveSession(date: string) {
   await finishSession(FINISHED_AT);
-  await writeRecords(store, (writer) => updateWorkoutDetails(writer, session.id, { name: 'Legs', date, durationMin: 30 }, NEXT_MORNING));
+  await writeRecords(store, (writer) =>
+    updateWorkoutDetails(writer, session.id, { name: 'Legs', date, durationMin: 30 }, NEXT_MORNING)
+  );
 }
 
 beforeEach(async () => {

@@ -20,7 +20,7 @@ const searchTextsByName = new Map(
   ])
 );
 
-/** The library's categories, after the member's recent exercises if there are any. */
+/** The member's recent exercises, if there are any, and then the library's categories. */
 export function buildExerciseGroups(recentSessions: WorkoutSession[]): ExerciseGroup[] {
   const prescriptions = recentSessions.flatMap(({ kind, plannedExercises }) =>
     kind === 'strength' ? plannedExercises : []

@@ -5,6 +5,7 @@ import { useSheet } from '@/components/sheets/use-sheet';
 import type { WorkoutSession } from '@/domain/records';
 import { formatExerciseNames } from '@/domain/training/workout-format';
 import { BLANK_WORKOUT, buildRepeatTemplate } from '@/domain/training/workout-sessions';
+import { useOpenWorkouts } from '@/features/workouts/use-open-workouts';
 import { useStartWorkout } from '@/features/workouts/use-start-workout';
 import { StartWorkoutSheet, type WorkoutSource } from './start-workout-sheet';
 
@@ -14,6 +15,9 @@ const MAX_RECENT_SESSION_COUNT = 5;
 export function StartWorkoutButton({ savedSessions }: { savedSessions: WorkoutSession[] }) {
   const openSheet = useSheet();
   const startWorkout = useStartWorkout();
+  const openWorkouts = useOpenWorkouts();
+  // The card of an open workout holds the next step, and the rest timer needs the room.
+  if (openWorkouts?.length !== 0) return null;
 
   async function chooseWorkout(): Promise<void> {
     const repeatableSessions = savedSessions.filter((session) => session.plannedExercises.length > 0);

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findWorkout } from '@/database/repositories/workout-sessions';
+import type { Store } from '@/database/store';
 import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
 import { createSetEntry, createWorkoutSession } from '@test/factories/training';
 import type { RecordingNotifier } from '@test/fakes/recording-notifier';
@@ -9,6 +11,7 @@ import { WorkoutView } from './workout-screen';
 const NOW = Date.parse('2027-01-13T18:00:00Z');
 const lastSession = createWorkoutSession();
 const session = createWorkoutSession({ status: 'in_progress', startedAt: NOW, endedAt: null });
+let store: Store;
 let notifier: RecordingNotifier;
 
 function WorkoutWithRestAlert() {
@@ -22,24 +25,24 @@ async function pressButton(name: string) {
 
 async function saveFirstSet() {
   await pressButton('Save set 1');
-  await screen.findByText('1:30');
+  await screen.findByRole('button', { name: 'Skip rest' });
 }
 
-function listAlertTimes() {
-  return [...notifier.scheduledReminders.values()].map((reminder) => reminder.triggerAt);
+/** The delay of each scheduled alert after the first set. */
+async function listAlertDelaysSec() {
+  const { sets } = (await findWorkout(store.database, session.id))!;
+  return [...notifier.scheduledReminders.values()].map(({ triggerAt }) => (triggerAt - sets[0].completedAt) / 1000);
 }
 
 beforeEach(async () => {
-  jest.spyOn(Date, 'now').mockReturnValue(NOW);
-  const store = await createStore();
+  jest.useFakeTimers({ now: NOW, advanceTimers: true });
+  store = await createStore();
   await saveRecords(store, 'workoutSession', [lastSession, session]);
   await saveRecords(store, 'setEntry', [createSetEntry({ sessionId: lastSession.id, weightKg: 57.5 })]);
   const { services } = await renderScreen(<WorkoutWithRestAlert />, { store });
   notifier = services.reminderNotifier;
   await screen.findByLabelText('Set 1 reps');
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 it("saves last time's result with one tap", async () => {
   await saveFirstSet();
@@ -51,7 +54,7 @@ it("saves last time's result with one tap", async () => {
 it('keeps the values of a set that is unticked', async () => {
   fireEvent.changeText(screen.getByLabelText('Set 1 RPE'), '8');
   await saveFirstSet();
-  jest.mocked(Date.now).mockReturnValue(NOW + 5000);
+  jest.setSystemTime(Date.now() + 5000);
 
   await pressButton('Undo set 1');
 
@@ -80,19 +83,19 @@ describe('the rest alert', () => {
   beforeEach(saveFirstSet);
 
   it('is scheduled for the end of the rest without asking for permission', async () => {
-    await waitFor(() => expect(listAlertTimes()).toEqual([NOW + 90_000]));
+    await waitFor(async () => expect(await listAlertDelaysSec()).toEqual([90]));
     expect(notifier.promptCount).toBe(0);
   });
 
   it('moves with +15 s', async () => {
     await pressButton('+15 s');
 
-    await waitFor(() => expect(listAlertTimes()).toEqual([NOW + 105_000]));
+    await waitFor(async () => expect(await listAlertDelaysSec()).toEqual([105]));
   });
 
   it.each(['Skip rest', 'Finish'])('is cancelled by %j', async (buttonName) => {
     await pressButton(buttonName);
 
-    await waitFor(() => expect(listAlertTimes()).toEqual([]));
+    await waitFor(async () => expect(await listAlertDelaysSec()).toEqual([]));
   });
 });

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { listLastSets } from '@/database/repositories/exercise-history';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
+import { findExercise } from '@/domain/training/exercise-library';
 import type { LoggedExercise } from '@/domain/training/logged-exercises';
 import { formatPrescription } from '@/domain/training/measure-format';
 import { formatPlatesPerSide, isBarbellExercise } from '@/domain/training/plates';
@@ -60,6 +61,8 @@ function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & 
   const openOptions = useExerciseOptions(session, exercise, addWarmupRow);
   const nextRow = isCurrent ? rows.find((row) => !row.savedSet) : undefined;
   const isPlanEditable = session.kind === 'strength';
+  const isFirstTime = session.status === 'in_progress' && lastSets.length === 0;
+  const cue = isFirstTime ? findExercise(exercise.exercise)?.cue : undefined;
 
   function addWarmupRow(): Promise<void> {
     const firstWorkingRow = rows.find((row) => !row.values.isWarmup);
@@ -81,6 +84,11 @@ function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & 
           <IconButton icon={Ellipsis} label={`Options for ${exercise.exercise}`} onPress={openOptions} />
         )}
       </View>
+      {cue !== undefined && (
+        <Text variant="bodySmall" color="workoutAccent" style={styles.cue}>
+          {cue}
+        </Text>
+      )}
       <SetTableHeader measureType={exercise.measureType} effortType={effortType} />
       {rows.map((row) => (
         <SetTableRow key={row.index} row={row} exercise={exercise} isNext={row === nextRow} actions={actions} />
@@ -100,6 +108,7 @@ function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & 
 const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', paddingLeft: 14, paddingRight: 6, paddingTop: 12, paddingBottom: 10 },
   title: { flex: 1 },
+  cue: { marginTop: -6, paddingHorizontal: 14, paddingBottom: 10 },
   addSet: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -45,7 +45,7 @@ export function ExerciseList({ workout, firstSetNotice }: Props) {
 
   if (exercises.length === 0) {
     return (
-      <EmptyState illustration="workout" title="No exercises yet" message="Pick from the library, or name your own.">
+      <EmptyState illustration="workout" title="No exercises yet" message="Pick some, or name your own.">
         {addButton}
       </EmptyState>
     );

@@ -30,15 +30,17 @@ export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, on
   const recentSessions = useSavedSessions(RECENT_SESSION_COUNT);
   const usedNames = useExerciseNames(sessionId);
   const [searchText, setSearchText] = useState('');
-  const [groupIndex, setGroupIndex] = useState(0);
+  const [selectedGroupIndex, setSelectedGroupIndex] = useState<number>();
   const [selection, setSelection] = useState<ExerciseChoice[]>([]);
 
   const groups = buildExerciseGroups(recentSessions ?? []);
+  const isUnused = ({ exercise }: ExerciseChoice) => !usedNames.includes(exercise);
+  const groupIndex = selectedGroupIndex ?? groups.findIndex((group) => group.choices.some(isUnused));
   const isSearching = searchText.trim() !== '';
   const choices = isSearching ? searchExercises(groups, searchText) : (groups[groupIndex]?.choices ?? []);
 
   function selectGroup(index: number): void {
-    setGroupIndex(index);
+    setSelectedGroupIndex(index);
     setSearchText('');
   }
 
@@ -84,7 +86,7 @@ export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, on
               choice={choice}
               role={isMultiple ? 'checkbox' : 'button'}
               isSelected={selection.some(({ exercise }) => exercise === choice.exercise)}
-              isInWorkout={usedNames.includes(choice.exercise)}
+              isInWorkout={!isUnused(choice)}
               onPress={() => (isMultiple ? toggleChoice(choice) : onPick([choice]))}
             />
           ))}

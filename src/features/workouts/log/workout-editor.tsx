@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -20,6 +21,9 @@ export function WorkoutEditor({ workout, onDone }: { workout: Workout; onDone: (
   async function closeEditor(): Promise<void> {
     if (await checkUnsavedSets()) onDone();
   }
+
+  // The editor shares its route with the summary, which is where Back leads.
+  usePreventRemove(true, () => void closeEditor());
 
   return (
     <StackScreen

@@ -10,7 +10,7 @@ export type RecipeOption = { recipe: Recipe; missingCount: number };
 
 type Criteria = { recipes: Recipe[]; pantryItems: PantryItem[]; dietTags: DietTag[]; maxPrepMinutes: number };
 
-export type QuickerRecipes = {
+type QuickerRecipes = {
   options: RecipeOption[];
   /** Nothing matches, so `options` are the quickest that there are. */
   isNearest: boolean;

@@ -18,7 +18,7 @@ export function MealSubstituteSheet({ meal, onClose }: { meal: Meal; onClose: ()
   return (
     <Sheet
       title={ingredient ? `Instead of ${ingredient.name}` : 'What is missing?'}
-      subtitle={ingredient ? 'This meal only. Macros stay the recipe’s.' : `Tap an ingredient of ${getMealName(meal)}.`}
+      subtitle={ingredient ? 'This meal only. Macros stay the recipe’s.' : getMealName(meal)}
     >
       {ingredient ? (
         <>

@@ -14,13 +14,16 @@ type Props = PropsWithChildren<{ meal: Meal; drag: MealDrag }>;
 export function DraggableMeal({ meal, drag, children }: Props) {
   const { touchPoint, target, startDrag, endDrag } = drag;
   const moveMeal = useMoveMeal();
+  const entryId = meal.id;
 
   function trackTouch({ touchData }: DragMoveParams): void {
     'worklet';
-    touchPoint.set({ x: touchData.absoluteX, y: touchData.absoluteY });
+    touchPoint.set({ x: touchData.absoluteX, y: touchData.absoluteY, entryId });
   }
 
   function dropMeal(): void {
+    // A tap, or a second finger on this tile, also ends with a lifted finger.
+    if (touchPoint.get()?.entryId !== entryId) return;
     const dropTarget = target.get();
     endDrag();
     const slot = dropTarget && mealSlotValues[dropTarget.slotIndex];

@@ -3,8 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { Button, type ButtonProps } from '@/components/button';
 
-export function PlanWeekButton() {
-  return <Button label="Plan my week" icon={WandSparkles} onPress={() => router.navigate('/plan-week')} />;
+export function PlanWeekButton({ size }: Pick<ButtonProps, 'size'>) {
+  return <Button label="Plan my week" icon={WandSparkles} size={size} onPress={() => router.navigate('/plan-week')} />;
 }
 
 export function RepeatWeekButton({ variant }: Pick<ButtonProps, 'variant'>) {

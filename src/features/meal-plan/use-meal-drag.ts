@@ -17,14 +17,15 @@ import { calculateScrollVelocity, findSlotIndex, type Point } from './drag-geome
 // Limits the jump after a dropped frame.
 const MAX_FRAME_MS = 50;
 
+type DragPoint = Point & { entryId: string };
 type DropTarget = { date: LocalDate; slotIndex: number };
 
 /** The state of a drag, shared by the tiles and rows of one grid. */
 export type MealDrag = {
   scrollRef: AnimatedRef<ScrollView>;
   scrollOffset: SharedValue<number>;
-  /** The finger's position in the window, or null when no tile is being dragged. */
-  touchPoint: SharedValue<Point | null>;
+  /** The finger's position in the window and the entry that it drags, or null between drags. */
+  touchPoint: SharedValue<DragPoint | null>;
   /** The visible cell under the finger. */
   target: SharedValue<DropTarget | null>;
   startDrag: () => void;
@@ -34,7 +35,7 @@ export type MealDrag = {
 export function useMealDrag(): MealDrag {
   const scrollRef = useAnimatedRef<ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
-  const touchPoint = useSharedValue<Point | null>(null);
+  const touchPoint = useSharedValue<DragPoint | null>(null);
   const target = useSharedValue<DropTarget | null>(null);
   const coveredHeight = useBottomOffsets().floatingBar;
 

@@ -78,3 +78,11 @@ it('restores the schedule when a skipped session moves back to its day', async (
 
   expect((await readNextSession(TUESDAY)).schedule.overrides).toEqual([]);
 });
+
+it('replaces a skip with a move, so that the following training day is kept', async () => {
+  await skipNextSession(TUESDAY);
+
+  await moveNextSession(WEDNESDAY);
+
+  expect((await readNextSession(TUESDAY)).schedule.overrides).toMatchObject([{ date: TUESDAY, targetDate: WEDNESDAY }]);
+});

@@ -4,7 +4,7 @@ import type { RecordWriter } from '@/database/record-writer';
 import { scheduleOverrides } from '@/database/schema/training';
 import type { LocalDate } from '@/domain/dates';
 import type { NextSession } from '@/domain/programs/next-session';
-import { findPendingMove, getDueDate, isSkipped, listSkipDates, type Schedule } from '@/domain/programs/schedule';
+import { findPendingMove, getDueDate, listSkipDates, type Schedule } from '@/domain/programs/schedule';
 import type { Enrollment, ScheduleOverride } from '@/domain/records';
 import { listProgramSessions } from './enrollments';
 
@@ -16,8 +16,13 @@ function buildOverride(enrollment: Enrollment, date: LocalDate, targetDate: Loca
   return { id: getOverrideId(enrollment, date), enrollmentId: enrollment.id, date, targetDate };
 }
 
-function deleteOverride(writer: RecordWriter, enrollment: Enrollment, date: LocalDate): Promise<void> {
-  return writer.deleteRecords('scheduleOverride', [getOverrideId(enrollment, date)]);
+function deleteOverrides(
+  writer: RecordWriter,
+  enrollment: Enrollment,
+  overrides: Schedule['overrides']
+): Promise<void> {
+  const ids = overrides.map(({ date }) => getOverrideId(enrollment, date));
+  return writer.deleteRecords('scheduleOverride', ids);
 }
 
 export async function readSchedule(database: Database, { id, trainingWeekdays }: Enrollment): Promise<Schedule> {
@@ -33,16 +38,18 @@ export async function skipSession(writer: RecordWriter, nextSession: NextSession
   await writer.saveRecords('scheduleOverride', skips);
 }
 
-/** Moves the next session. A second move replaces the first, and a move to the original day removes it. */
+/** Replaces the next session's earlier skips and move. A move to its regular day therefore stores nothing. */
 export async function moveSession(
   writer: RecordWriter,
   enrollment: Enrollment,
   { today, targetDate }: { today: LocalDate; targetDate: LocalDate }
 ): Promise<void> {
-  const schedule = await readSchedule(writer.database, enrollment);
-  const pendingMove = findPendingMove(schedule, today);
-  if (pendingMove) await deleteOverride(writer, enrollment, pendingMove.date);
-  if (isSkipped(schedule, targetDate)) await deleteOverride(writer, enrollment, targetDate);
+  const { overrides } = await readSchedule(writer.database, enrollment);
+  const upcomingSkips = overrides.filter((override) => override.targetDate === null && override.date >= today);
+  await deleteOverrides(writer, enrollment, upcomingSkips);
+
+  const pendingMove = findPendingMove(await readSchedule(writer.database, enrollment), today);
+  if (pendingMove) await deleteOverrides(writer, enrollment, [pendingMove]);
 
   const dueDate = getDueDate(await readSchedule(writer.database, enrollment), today);
   if (dueDate !== targetDate)

@@ -1,16 +1,12 @@
-import { sortBy } from 'remeda';
 import { buildNextSession, type NextSession } from '@/domain/programs/next-session';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { useActivePrograms } from './use-active-programs';
 
-/** The next session of each active enrollment, soonest first. Returns undefined while loading. */
+/** The next session of each active enrollment, by program name. Returns undefined while loading. */
 export function useNextSessions(): NextSession[] | undefined {
   const activePrograms = useActivePrograms();
   const profile = useProfile();
   const today = useToday();
-  if (!activePrograms) return undefined;
-
-  const nextSessions = activePrograms.map((activeProgram) => buildNextSession(activeProgram, today, profile));
-  return sortBy(nextSessions, ({ dueDate }) => dueDate);
+  return activePrograms?.map((activeProgram) => buildNextSession(activeProgram, today, profile));
 }

@@ -3,6 +3,7 @@ import { reminderKindValues, type ReminderKind } from '@/api/generated/schema';
 import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
 import type { Reminder } from '@/domain/records';
+import { formatReminderTime } from './reminder-times';
 
 const EVERY_DAY = listWeekdays(0);
 
@@ -36,4 +37,8 @@ export function formatReminderDays(days: number[], weekStart: number): string {
   const firstIndex = weekdays.findIndex((day) => days.includes(day));
   const isRange = weekdays.slice(firstIndex, firstIndex + labels.length).every((day) => days.includes(day));
   return isRange && labels.length > 2 ? `${labels[0]} – ${labels.at(-1)}` : labels.join(', ');
+}
+
+export function formatReminderSchedule({ time, days }: Reminder, weekStart: number): string {
+  return `${formatReminderTime(time)} · ${formatReminderDays(days, weekStart)}`;
 }

@@ -1,19 +1,25 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Users from 'lucide-react-native/icons/users';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListRow } from '@/components/list-row';
 import { Stepper } from '@/components/stepper';
 import { Toggle } from '@/components/toggle';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/limits';
 import type { Profile } from '@/domain/records';
 
+const MIN_TITLE_WIDTH = 140;
+
 type Props = { profile: Profile; onChange: (fields: Partial<Profile>) => void };
 
+/** On a narrow phone or with large text, the stepper wraps under the title. */
 export function ServingsRow({ profile, onChange }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <ListRow
-      title="Usual servings"
-      icon={Users}
-      trailing={
+    <View style={styles.wrappingRow}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+        <ListRow title="Usual servings" icon={Users} />
+      </View>
+      <View style={styles.stepper}>
         <Stepper
           label="usual servings"
           value={profile.defaultServings}
@@ -21,8 +27,8 @@ export function ServingsRow({ profile, onChange }: Props) {
           max={MAX_SERVINGS}
           onChange={(defaultServings) => onChange({ defaultServings })}
         />
-      }
-    />
+      </View>
+    </View>
   );
 }
 
@@ -39,3 +45,8 @@ export function GymAccessRow({ profile, onChange }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  stepper: { paddingVertical: 8, paddingRight: 14 },
+});

@@ -20,7 +20,7 @@ export function ExactAlarmOffer({ onDismiss }: { onDismiss?: () => unknown }) {
     <NoticeCard
       icon={AlarmClock}
       title="Alerts can arrive late"
-      message="Allow alarms for Evenweek, and a rest ends on the second."
+      message="Allow alarms, so that reminders and rest alerts come on time."
       action={{ label: 'Allow alarms', onPress: reminderNotifier.openExactAlarmSettings }}
       onDismiss={onDismiss}
     />

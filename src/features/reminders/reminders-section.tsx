@@ -13,7 +13,7 @@ import { Toggle } from '@/components/toggle';
 import { createRecordId } from '@/database/record-id';
 import type { Reminder } from '@/domain/records';
 import { formatReminderTime } from '@/domain/reminders/reminder-times';
-import { DEFAULT_REMINDERS, formatReminderDays } from '@/domain/reminders/reminders';
+import { DEFAULT_REMINDERS, formatReminderSchedule } from '@/domain/reminders/reminders';
 import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/services/services-context';
 import { ExactAlarmOffer } from './exact-alarm-offer';
@@ -76,14 +76,13 @@ function ReminderRow({ reminder }: { reminder: Reminder }) {
   const saveReminder = useSaveReminder();
   const { weekStart } = useProfile();
   const { label, icon, area } = REMINDER_KINDS[reminder.kind];
-  const time = formatReminderTime(reminder.time);
 
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
           title={label}
-          subtitle={`${time} · ${formatReminderDays(reminder.days, weekStart)}`}
+          subtitle={formatReminderSchedule(reminder, weekStart)}
           icon={icon}
           area={area}
           trailing={false}
@@ -91,7 +90,7 @@ function ReminderRow({ reminder }: { reminder: Reminder }) {
         />
       </View>
       <Toggle
-        label={`${label} reminder at ${time}`}
+        label={`${label} reminder at ${formatReminderTime(reminder.time)}`}
         value={reminder.enabled}
         onChange={(enabled) => saveReminder({ ...reminder, enabled })}
       />

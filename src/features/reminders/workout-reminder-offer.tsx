@@ -1,8 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { NoticeCard } from '@/components/notice-card';
 import { saveLocalValue } from '@/database/local-values';
-import { formatReminderTime } from '@/domain/reminders/reminder-times';
-import { formatReminderDays } from '@/domain/reminders/reminders';
+import { formatReminderSchedule } from '@/domain/reminders/reminders';
 import { useLocalValue } from '@/hooks/use-local-value';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
@@ -26,13 +25,12 @@ export function WorkoutReminderOffer() {
   if (permission === 'granted') return <ExactAlarmOffer onDismiss={dismissOffer} />;
   if (permission !== 'unasked') return null;
 
-  const schedule = `${formatReminderDays(reminder.days, weekStart)} at ${formatReminderTime(reminder.time)}`;
   return (
     <NoticeCard
       icon={BellRing}
       area="workout"
       title="Alerts on a locked screen"
-      message={`They need a reminder to be on. The workout one is ${schedule}.`}
+      message={`They need a reminder, such as the workout one (${formatReminderSchedule(reminder, weekStart)}).`}
       action={{
         label: reminder.enabled ? 'Show on this phone' : 'Turn on reminder',
         onPress: () => saveReminder({ ...reminder, enabled: true }),

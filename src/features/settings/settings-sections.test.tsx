@@ -22,7 +22,8 @@ beforeEach(async () => {
 it('stores a longer rest', async () => {
   await renderScreen(<TrainingPreferences />, { store });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Increase rest length' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Rest timer' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Increase rest' }));
 
   await waitFor(async () => expect(await findProfile(store.database)).toMatchObject({ restDurationSec: 105 }));
 });

@@ -115,7 +115,7 @@ test.describe('a saved workout', () => {
   test('returns to the history when its deletion is undone', async ({ phone }) => {
     await phone.getButton(/^Legs/).click();
     await phone.getButton('Delete workout').click();
-    await phone.getHeading('No workouts yet').waitFor();
+    await phone.page.getByText('No workouts yet').waitFor();
 
     await phone.getButton('Undo').click();
 

@@ -1,6 +1,6 @@
 import type { WorkoutSession } from '@/domain/records';
 import { createPrescription, createWorkoutSession } from '@test/factories/training';
-import { buildExerciseGroups, searchExercises } from './exercise-search';
+import { buildExerciseGroups, findInitialGroupIndex, searchExercises } from './exercise-search';
 
 function searchNames(typedText: string, recentSessions: WorkoutSession[] = []) {
   return searchExercises(buildExerciseGroups(recentSessions), typedText).map(({ exercise }) => exercise);
@@ -26,3 +26,16 @@ it('reuses the spelling of a recent own exercise', () => {
 
   expect(searchNames('tyre flip', [session])).toEqual(['Tyre Flip']);
 });
+
+it.each([
+  { usedNames: [], replacedName: undefined, expectedLabel: 'Recent' },
+  { usedNames: ['Back squat'], replacedName: undefined, expectedLabel: 'Legs' },
+  { usedNames: ['Bench press'], replacedName: 'Bench press', expectedLabel: 'Chest' },
+])(
+  'opens on $expectedLabel with $usedNames in use and $replacedName replaced',
+  ({ usedNames, replacedName, expectedLabel }) => {
+    const groups = buildExerciseGroups([createWorkoutSession()]);
+
+    expect(groups[findInitialGroupIndex(groups, usedNames, replacedName)].label).toBe(expectedLabel);
+  }
+);

@@ -29,6 +29,15 @@ export function buildExerciseGroups(recentSessions: WorkoutSession[]): ExerciseG
   return [{ label: 'Recent', choices: uniqueBy(prescriptions, ({ exercise }) => exercise) }, ...LIBRARY_GROUPS];
 }
 
+/** Returns the library category of `replacedName`, otherwise the first group with an unused exercise. */
+export function findInitialGroupIndex(groups: ExerciseGroup[], usedNames: string[], replacedName?: string): number {
+  const categoryIndex = groups.findIndex(
+    (group) => LIBRARY_GROUPS.includes(group) && group.choices.some(({ exercise }) => exercise === replacedName)
+  );
+  if (categoryIndex >= 0) return categoryIndex;
+  return groups.findIndex((group) => group.choices.some(({ exercise }) => !usedNames.includes(exercise)));
+}
+
 /**
  * Matches each typed word, singular or plural, against the start of a word of the name, an alias or the equipment.
  * Text that is no known name comes last, as the member's own exercise.

@@ -9,6 +9,10 @@ export type SetField = MeasureField | 'effortValue';
 export type SetValues = Record<SetField, number | null> & { effortType: EffortType; isWarmup: boolean };
 
 export const EFFORT_LABELS: Record<EffortType, string> = { rpe: 'RPE', rir: 'RIR' };
+export const EFFORT_DESCRIPTIONS: Record<EffortType, string> = {
+  rpe: 'How hard the set felt, from 1 to 10',
+  rir: 'How many reps you had left, from 0 to 10',
+};
 
 export const MEASURE_TYPE_LABELS: Record<MeasureType, string> = {
   weight_reps: 'Weight and reps',

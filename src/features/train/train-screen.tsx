@@ -4,7 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
+import { NoticeCard } from '@/components/notice-card';
 import { FloatingBar } from '@/components/screens/floating-bar';
 import { TabScreen } from '@/components/screens/tab-screen';
 import { ListSkeleton } from '@/components/skeleton';
@@ -63,11 +63,7 @@ export function TrainScreen() {
         ListHeaderComponent={TrainHeader}
         ListEmptyComponent={
           sessions ? (
-            <EmptyState
-              illustration="workout"
-              title="No workouts yet"
-              message="The ones you finish appear here, ready to repeat."
-            />
+            <NoticeCard icon={Dumbbell} title="No workouts yet" message="Pick a program or start your own." />
           ) : (
             <ListSkeleton rowCount={3} />
           )

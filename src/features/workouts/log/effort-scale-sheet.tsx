@@ -1,17 +1,12 @@
-import { effortTypeValues, type EffortType } from '@/api/generated/schema';
+import { effortTypeValues } from '@/api/generated/schema';
 import { ChipSelect } from '@/components/chip-select';
 import { buildOptions } from '@/components/options';
 import { Sheet } from '@/components/sheets/sheet';
 import { Text } from '@/components/text';
 import { updateProfile } from '@/database/repositories/profiles';
-import { EFFORT_LABELS } from '@/domain/training/set-fields';
+import { EFFORT_DESCRIPTIONS, EFFORT_LABELS } from '@/domain/training/set-fields';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
-
-const EFFORT_DESCRIPTIONS: Record<EffortType, string> = {
-  rpe: 'is how hard the set felt, from 1 to 10.',
-  rir: 'is how many more reps you had in you, from 0 to 10.',
-};
 
 export function EffortScaleSheet() {
   const profile = useProfile();
@@ -30,7 +25,7 @@ export function EffortScaleSheet() {
       />
       {effortTypeValues.map((effortType) => (
         <Text key={effortType}>
-          <Text weight="bold">{EFFORT_LABELS[effortType]}</Text> {EFFORT_DESCRIPTIONS[effortType]}
+          <Text weight="bold">{EFFORT_LABELS[effortType]}:</Text> {EFFORT_DESCRIPTIONS[effortType]}
         </Text>
       ))}
     </Sheet>

@@ -91,7 +91,13 @@ function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & 
       )}
       <SetTableHeader measureType={exercise.measureType} effortType={effortType} />
       {rows.map((row) => (
-        <SetTableRow key={row.index} row={row} exercise={exercise} isNext={row === nextRow} actions={actions} />
+        <SetTableRow
+          key={row.index}
+          row={row}
+          exerciseName={exercise.exercise}
+          isNext={row === nextRow}
+          actions={actions}
+        />
       ))}
       {isPlanEditable && rows.length < MAX_SETS_PER_EXERCISE && (
         <Touchable onPress={() => actions.insertRow(rows.length, false)} style={styles.addSet}>

@@ -29,7 +29,7 @@ export function ExerciseList({ workout, firstSetNotice }: Props) {
 
   async function pickExercises(): Promise<void> {
     const choices = await openSheet<ExerciseChoice[]>((close) => (
-      <ExercisePickerSheet title="Add exercises" sessionId={session.id} isMultiple onPick={close} />
+      <ExercisePickerSheet sessionId={session.id} onPick={close} />
     ));
     if (choices) await write((writer) => addExercises(writer, session, choices));
   }

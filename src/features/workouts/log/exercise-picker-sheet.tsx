@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheets/sheet';
 import { ListSkeleton } from '@/components/skeleton';
 import { GUTTER } from '@/constants/layout';
 import { formatCount } from '@/domain/numbers';
-import { buildExerciseGroups, searchExercises } from '@/domain/training/exercise-search';
+import { buildExerciseGroups, findInitialGroupIndex, searchExercises } from '@/domain/training/exercise-search';
 import type { ExerciseChoice } from '@/domain/training/logged-exercises';
 import { useSavedSessions } from '@/features/workouts/use-saved-sessions';
 import { ExerciseChoiceRow } from './exercise-choice-row';
@@ -18,15 +18,14 @@ const RECENT_SESSION_COUNT = 100;
 const MAX_ROW_COUNT = 40;
 
 type Props = {
-  title: string;
   subtitle?: string;
   sessionId: string;
-  /** Collects several exercises instead of closing on the first. */
-  isMultiple?: boolean;
+  /** With it the sheet opens on this exercise's category and one tap picks. Without it, it collects several. */
+  replacedName?: string;
   onPick: (choices: ExerciseChoice[]) => void;
 };
 
-export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, onPick }: Props) {
+export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick }: Props) {
   const recentSessions = useSavedSessions(RECENT_SESSION_COUNT);
   const usedNames = useExerciseNames(sessionId);
   const [searchText, setSearchText] = useState('');
@@ -34,8 +33,8 @@ export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, on
   const [selection, setSelection] = useState<ExerciseChoice[]>([]);
 
   const groups = buildExerciseGroups(recentSessions ?? []);
-  const isUnused = ({ exercise }: ExerciseChoice) => !usedNames.includes(exercise);
-  const groupIndex = selectedGroupIndex ?? groups.findIndex((group) => group.choices.some(isUnused));
+  const isMultiple = replacedName === undefined;
+  const groupIndex = selectedGroupIndex ?? findInitialGroupIndex(groups, usedNames, replacedName);
   const isSearching = searchText.trim() !== '';
   const choices = isSearching ? searchExercises(groups, searchText) : (groups[groupIndex]?.choices ?? []);
 
@@ -77,7 +76,13 @@ export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, on
   );
 
   return (
-    <Sheet title={title} subtitle={subtitle} isTall header={header} footer={footer}>
+    <Sheet
+      title={isMultiple ? 'Add exercises' : 'Replace exercise'}
+      subtitle={subtitle}
+      isTall
+      header={header}
+      footer={footer}
+    >
       {recentSessions ? (
         <ListCard>
           {choices.slice(0, MAX_ROW_COUNT).map((choice) => (
@@ -86,7 +91,7 @@ export function ExercisePickerSheet({ title, subtitle, sessionId, isMultiple, on
               choice={choice}
               role={isMultiple ? 'checkbox' : 'button'}
               isSelected={selection.some(({ exercise }) => exercise === choice.exercise)}
-              isInWorkout={!isUnused(choice)}
+              isInWorkout={usedNames.includes(choice.exercise)}
               onPress={() => (isMultiple ? toggleChoice(choice) : onPick([choice]))}
             />
           ))}

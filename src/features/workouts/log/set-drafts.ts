@@ -2,6 +2,7 @@ import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useMemo } from 'react';
 import { partition } from 'remeda';
 import { useConfirm } from '@/components/sheets/use-confirm';
+import type { WorkoutSession } from '@/domain/records';
 import type { SetDraft } from '@/domain/training/set-rows';
 import { useProfile } from '@/hooks/use-profile';
 
@@ -11,7 +12,7 @@ type UpdateDrafts = (update: (drafts: Drafts) => Drafts) => void;
 const NO_DRAFTS: Drafts = [];
 const UNSAVED_SETS_QUESTION = {
   title: 'Some sets are not ticked',
-  message: 'What you typed in them is only saved when you tick them.',
+  message: 'A set is only saved once you tick it.',
   confirmLabel: 'Finish without them',
   cancelLabel: 'Back to the workout',
 };
@@ -19,14 +20,14 @@ const UNSAVED_SETS_QUESTION = {
 // Typed text lives outside the screen, so that it is still there after a visit to another tab.
 const draftsByKeyAtom = atom(new Map<string, Drafts>());
 
-/** Text that was typed in one unit system is never read in the other. */
-function useKeyPrefix(sessionId: string): string {
-  return `${sessionId}/${useProfile().units}/`;
+/** Text is read only in the unit system that it was typed in, and never carries over from the log to the editor. */
+function useKeyPrefix({ id, status }: WorkoutSession): string {
+  return `${id}/${status}/${useProfile().units}/`;
 }
 
 /** The drafts of one exercise, by row index. */
-export function useExerciseDrafts(sessionId: string, exerciseName: string): [Drafts, UpdateDrafts] {
-  const key = useKeyPrefix(sessionId) + exerciseName;
+export function useExerciseDrafts(session: WorkoutSession, exerciseName: string): [Drafts, UpdateDrafts] {
+  const key = useKeyPrefix(session) + exerciseName;
   const drafts = useAtomValue(useMemo(() => atom((get) => get(draftsByKeyAtom).get(key) ?? NO_DRAFTS), [key]));
   const setDraftsByKey = useSetAtom(draftsByKeyAtom);
   const updateDrafts: UpdateDrafts = (update) =>
@@ -35,8 +36,8 @@ export function useExerciseDrafts(sessionId: string, exerciseName: string): [Dra
 }
 
 /** Returns the function that asks before typed text is dropped, drops it, and resolves to whether to continue. */
-export function useUnsavedSetsCheck(sessionId: string): () => Promise<boolean> {
-  const keyPrefix = useKeyPrefix(sessionId);
+export function useUnsavedSetsCheck(session: WorkoutSession): () => Promise<boolean> {
+  const keyPrefix = useKeyPrefix(session);
   const atomStore = useStore();
   const confirm = useConfirm();
 

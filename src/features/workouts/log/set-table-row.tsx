@@ -8,7 +8,6 @@ import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { capitaliseName } from '@/domain/names';
-import type { LoggedExercise } from '@/domain/training/logged-exercises';
 import { formatSet, formatSetWithoutUnits } from '@/domain/training/measure-format';
 import { getFieldLabel } from '@/domain/training/set-fields';
 import { maskClockDuration } from '@/domain/training/set-input';
@@ -21,9 +20,9 @@ import type { SetRowActions } from './use-set-rows';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-type Props = { row: SetRow; exercise: LoggedExercise; isNext: boolean; actions: SetRowActions };
+type Props = { row: SetRow; exerciseName: string; isNext: boolean; actions: SetRowActions };
 
-export function SetTableRow({ row, exercise, isNext, actions }: Props) {
+export function SetTableRow({ row, exerciseName, isNext, actions }: Props) {
   const { values, lastSet } = row;
   const styles = useSetRowStyles();
   const { units } = useProfile();
@@ -51,7 +50,7 @@ export function SetTableRow({ row, exercise, isNext, actions }: Props) {
 
   async function openOptions(): Promise<void> {
     const option = await openSheet<SetOption>((close) => (
-      <SetOptionsSheet row={row} exerciseName={exercise.exercise} onChoose={close} />
+      <SetOptionsSheet row={row} exerciseName={exerciseName} onChoose={close} />
     ));
     if (option === 'warmup') await actions.toggleWarmup(row);
     if (option === 'delete') await actions.deleteRow(row);

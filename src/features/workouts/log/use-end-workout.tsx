@@ -1,3 +1,4 @@
+import { useSetAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { ListCard } from '@/components/card';
@@ -7,6 +8,7 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { discardWorkoutSession, finishWorkoutSession } from '@/database/repositories/workout-sessions';
 import type { Workout } from '@/domain/training/workout-sessions';
+import { toastAtom } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 import { useUnsavedSetsCheck } from './set-drafts';
 
@@ -15,9 +17,12 @@ type EndActions = { finishWorkout: () => Promise<void>; discardWorkout: () => vo
 export function useEndWorkout({ session, sets }: Workout): EndActions {
   const openSheet = useSheet();
   const write = useWrite();
-  const checkUnsavedSets = useUnsavedSetsCheck(session.id);
+  const checkUnsavedSets = useUnsavedSetsCheck(session);
+  const setToast = useSetAtom(toastAtom);
 
   async function saveWorkout(): Promise<void> {
+    // The Undo of an earlier edit would restore the session's copy from before it was saved.
+    setToast(null);
     await write((writer) => finishWorkoutSession(writer, session.id, Date.now()));
   }
 

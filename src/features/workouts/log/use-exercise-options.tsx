@@ -25,7 +25,7 @@ export function useExerciseOptions(
   const openSheet = useSheet();
   const write = useWrite();
   const name = exercise.exercise;
-  const [, updateDrafts] = useExerciseDrafts(session.id, name);
+  const [, updateDrafts] = useExerciseDrafts(session, name);
 
   async function writeEdit(edit: ExerciseEdit, undoMessage?: string): Promise<void> {
     const isStored = await write((writer) => editExercise(writer, session.id, name, edit), { undoMessage });
@@ -39,7 +39,7 @@ export function useExerciseOptions(
   async function pickReplacement(): Promise<void> {
     const choices = await openSheet<ExerciseChoice[]>((close) => (
       <ExercisePickerSheet
-        title="Replace exercise"
+        replacedName={name}
         subtitle={describeReplacement(exercise)}
         sessionId={session.id}
         onPick={close}

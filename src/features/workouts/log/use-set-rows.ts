@@ -16,7 +16,7 @@ import { useExerciseDrafts } from './set-drafts';
 export type SetRowActions = {
   changeText: (row: SetRow, field: SetField, text: string) => void;
   saveRow: (row: SetRow) => Promise<void>;
-  /** Deletes the row's set and leaves its values in the row. */
+  /** Deletes the row's set and leaves its values in the row as an unsaved edit. */
   reopenRow: (row: SetRow) => Promise<void>;
   toggleWarmup: (row: SetRow) => Promise<void>;
   insertRow: (rowIndex: number, isWarmup: boolean) => Promise<void>;
@@ -29,7 +29,7 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
   const profile = useProfile();
   const write = useWrite();
   const exerciseName = exercise.exercise;
-  const [drafts, updateDrafts] = useExerciseDrafts(session.id, exerciseName);
+  const [drafts, updateDrafts] = useExerciseDrafts(session, exerciseName);
   const effortType = listSavedSets(exercise).find((set) => set.effortType)?.effortType ?? profile.effortType;
   const rows = buildSetRows({ exercise, lastSets, drafts, effortType, units: profile.units });
 
@@ -66,10 +66,11 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
       });
       if (!isStored) return;
       void notificationAsync(NotificationFeedbackType.Success);
+      // The row shows these values until its saved set has been read back.
       updateDraft(row, () => ({ values: row.values }));
     },
     async reopenRow(row) {
-      updateDraft(row, () => ({ values: row.values }));
+      updateDraft(row, () => ({ values: row.values, texts: {} }));
       await writeEdit((current) => replaceSlot(current, row.index, null));
     },
     async toggleWarmup(row) {

@@ -16,7 +16,7 @@ import { WorkoutDetailsSheet } from './workout-details-sheet';
 export function WorkoutEditor({ workout, onDone }: { workout: Workout; onDone: () => void }) {
   const { session } = workout;
   const openSheet = useSheet();
-  const checkUnsavedSets = useUnsavedSetsCheck(session.id);
+  const checkUnsavedSets = useUnsavedSetsCheck(session);
 
   async function closeEditor(): Promise<void> {
     if (await checkUnsavedSets()) onDone();

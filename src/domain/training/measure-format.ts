@@ -4,7 +4,7 @@ import { convertFromKilograms, convertFromMetres, DISTANCE_UNITS, WEIGHT_UNITS }
 import type { SetMeasures } from './set-measures';
 
 /** Returns "60 kg" or "135 lb". */
-export function formatWeight(weightKg: number, units: UnitSystem): string {
+function formatWeight(weightKg: number, units: UnitSystem): string {
   return `${formatNumber(convertFromKilograms(weightKg, units))} ${WEIGHT_UNITS[units]}`;
 }
 

@@ -15,7 +15,7 @@ import type { ImportedSession } from '@/domain/workout-import/imported-sessions'
 const IMPORT_UPDATED_AT = 1;
 // Each Undo and repeated import adds 1 to `updatedAt`. A value above this one comes from a clock, and so from an edit.
 const MAX_IMPORT_UPDATED_AT = 1_000_000;
-const SESSIONS_PER_BATCH = 20;
+const SESSIONS_PER_BATCH = 50;
 
 type ProgressListener = (fraction: number) => void;
 

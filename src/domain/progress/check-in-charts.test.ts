@@ -12,13 +12,17 @@ function createPeriod(startDate: string, values: Partial<CheckInValues>[]) {
 it('averages only the days that have a value', () => {
   const periods = [createPeriod('2027-01-04', [{ sleepHours: 8 }, { sleepHours: 7 }, { mood: 3 }])];
 
-  const [sleepChart] = buildCheckInCharts({ unit: 'week', periods });
+  const [sleepChart] = buildCheckInCharts({ unit: 'week', showsYear: false, periods });
 
   expect(sleepChart.points).toMatchObject([{ text: '7.5 hours', remark: 'on average' }]);
 });
 
 it('draws a rating on its whole scale', () => {
-  const [moodChart] = buildCheckInCharts({ unit: 'day', periods: [createPeriod('2027-01-04', [{ mood: 4 }])] });
+  const [moodChart] = buildCheckInCharts({
+    unit: 'day',
+    showsYear: false,
+    periods: [createPeriod('2027-01-04', [{ mood: 4 }])],
+  });
 
   expect(moodChart.ticks.map(({ label }) => label)).toEqual(['1', '2', '3', '4', '5']);
 });
@@ -31,7 +35,7 @@ it('breaks a line at a day without a value', () => {
     createPeriod('2027-01-07', [{ mood: 4 }]),
   ];
 
-  const [moodChart] = buildCheckInCharts({ unit: 'day', periods });
+  const [moodChart] = buildCheckInCharts({ unit: 'day', showsYear: false, periods });
 
   expect(listLineSegments(moodChart)).toMatchObject([[{ value: 2 }, { value: 3 }], [{ value: 4 }]]);
 });

@@ -10,7 +10,10 @@ const RUN_DAY = {
 };
 
 function readChartTexts(day: RunDay, units: UnitSystem) {
-  const charts = buildRunningCharts({ unit: 'day', periods: [{ startDate: day.date, days: [day] }] }, units);
+  const charts = buildRunningCharts(
+    { unit: 'day', showsYear: false, periods: [{ startDate: day.date, days: [day] }] },
+    units
+  );
   return Object.fromEntries(charts.map(({ title, points }) => [title, points[0].text]));
 }
 

@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Button } from '@/components/button';
-import { ListCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { PagedListCard } from '@/components/paged-list-card';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheets/sheet';
 import { useSheet } from '@/components/sheets/use-sheet';
@@ -17,8 +17,6 @@ import { formatRelativeDate } from '@/domain/date-format';
 import { normaliseExerciseName } from '@/domain/training/exercise-library';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useToday } from '@/hooks/use-today';
-
-const PAGE_SIZE = 20;
 
 type Props = { exercises: LoggedExercise[]; value: string; onChange: (name: string) => void };
 
@@ -52,7 +50,6 @@ export function ExerciseSelect({ exercises, value, onChange }: Props) {
 function LoggedExercisesSheet({ exercises, value, onChange }: Props) {
   const today = useToday();
   const [query, setQuery] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const queryWords = normaliseExerciseName(query).split(' ');
   const matches = exercises.filter(({ name }) =>
     queryWords.every((word) => normaliseExerciseName(name).includes(word))
@@ -73,8 +70,10 @@ function LoggedExercisesSheet({ exercises, value, onChange }: Props) {
           <Button label="Show all exercises" variant="outline" onPress={() => setQuery('')} />
         </EmptyState>
       ) : (
-        <ListCard>
-          {matches.slice(0, visibleCount).map(({ name, lastDate }) => (
+        <PagedListCard
+          items={matches}
+          initialCount={20}
+          renderItem={({ name, lastDate }) => (
             <ListRow
               key={name}
               title={name}
@@ -82,15 +81,7 @@ function LoggedExercisesSheet({ exercises, value, onChange }: Props) {
               trailing={name === value && <Icon icon={Check} color="workoutAccent" />}
               onPress={() => onChange(name)}
             />
-          ))}
-        </ListCard>
-      )}
-      {matches.length > visibleCount && (
-        <Button
-          label="Show more"
-          variant="outline"
-          size="small"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          )}
         />
       )}
     </Sheet>

@@ -48,11 +48,7 @@ export function StrengthView({ isFocused }: { isFocused: boolean }) {
           message="Save a workout to see your best set and total volume for each exercise."
         >
           <Button label="Go to Train" onPress={() => router.navigate('/train')} />
-          <Button
-            label="Import workout history"
-            variant="outline"
-            onPress={() => router.navigate('/settings/import')}
-          />
+          <Button label="Import workouts" variant="outline" onPress={() => router.navigate('/settings/import')} />
         </EmptyState>
       </TabScrollView>
     );

@@ -20,16 +20,13 @@ function formatSessionDates(sessions: ImportedSession[]): string {
 }
 
 function listNotes({ sessions, newSessions, rejectedRows }: ImportPreview, exerciseNames: string[]): string[] {
-  if (sessions.length === 0) return ['No row of this file can be imported.'];
-  if (newSessions.length === 0) return ['Nothing new: every workout in this file was imported before.'];
-
   const knownCount = sessions.length - newSessions.length;
   const unmatchedCount = exerciseNames.filter((name) => !findExercise(name)).length;
   const notes = [];
-  if (knownCount > 0) notes.push(`Leaves out ${formatCount(knownCount, 'workout')} that you imported before.`);
+  if (knownCount > 0) notes.push(`Skips ${formatCount(knownCount, 'workout')} that you imported before.`);
   if (unmatchedCount === 0) notes.push('Every exercise matches one in the library.');
   else notes.push(`Keeps your own name for ${formatCount(unmatchedCount, 'exercise')} outside the library.`);
-  if (rejectedRows.length > 0) notes.push(`Cannot take ${formatCount(rejectedRows.length, 'row')}, listed below.`);
+  if (rejectedRows.length > 0) notes.push(`Leaves out ${formatCount(rejectedRows.length, 'row')}, listed below.`);
   return notes;
 }
 
@@ -47,8 +44,8 @@ export function ImportSummary({ preview }: { preview: ImportPreview }) {
         title={preview.source.fileName}
         subtitle={formatSessionDates(preview.sessions)}
       />
-      <View style={styles.body}>
-        {sets.length > 0 && (
+      {sets.length > 0 && (
+        <View style={styles.body}>
           <View style={styles.counts}>
             {Object.entries(counts).map(([label, count]) => (
               <View key={label} accessible style={styles.count}>
@@ -61,18 +58,18 @@ export function ImportSummary({ preview }: { preview: ImportPreview }) {
               </View>
             ))}
           </View>
-        )}
-        <Text variant="bodySmall" color="textSecondary">
-          {listNotes(preview, exerciseNames).join(' ')}
-        </Text>
-      </View>
+          <Text variant="bodySmall" color="textSecondary">
+            {listNotes(preview, exerciseNames).join(' ')}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { paddingTop: 4 },
-  body: { gap: 10, padding: 14, paddingTop: 4 },
+  card: { paddingVertical: 4 },
+  body: { gap: 10, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 10 },
   counts: {
     flexDirection: 'row',
     paddingVertical: 10,

@@ -1,4 +1,6 @@
 import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorMessage } from '@/components/form/error-message';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { formatCount } from '@/domain/numbers';
 import type { CsvOptions } from '@/domain/workout-import/csv-format';
@@ -30,6 +32,14 @@ export function PreviewStep({ preview, isUpdating, onChangeOptions, onChooseFile
   return (
     <StackScrollView footer={footer}>
       <ImportSummary preview={preview} />
+      {preview.sessions.length === 0 && <ErrorMessage message="No row of this file can be imported." />}
+      {isAlreadyImported && (
+        <EmptyState
+          illustration="progress"
+          title="Nothing new to add"
+          message="Every workout in this file was imported before."
+        />
+      )}
       {(needsWeightUnit || needsDistanceUnit) && !isAlreadyImported && (
         <UnitsSection preview={preview} onChange={onChangeOptions} />
       )}

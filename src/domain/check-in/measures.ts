@@ -3,7 +3,7 @@ import type { CheckIn } from '@/domain/records';
 
 export const AMOUNT_MEASURES = ['sleepHours', 'waterGlasses'] as const;
 export const RATING_MEASURES = ['mood', 'energy', 'soreness'] as const;
-export const CHECK_IN_MEASURES = [...AMOUNT_MEASURES, ...RATING_MEASURES];
+const CHECK_IN_MEASURES = [...AMOUNT_MEASURES, ...RATING_MEASURES];
 
 export type AmountMeasure = (typeof AMOUNT_MEASURES)[number];
 export type RatingMeasure = (typeof RATING_MEASURES)[number];

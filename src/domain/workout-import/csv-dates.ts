@@ -5,7 +5,7 @@ import { normaliseName } from '@/domain/names';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** `date` and `minuteOfDay` are as written, in any time zone. `timestamp` reads them in the phone's. */
-export type CsvDateTime = { date: LocalDate; minuteOfDay: number; timestamp: number };
+type CsvDateTime = { date: LocalDate; minuteOfDay: number; timestamp: number };
 
 // Hevy writes month names in the member's language.
 const MONTH_PATTERNS = [

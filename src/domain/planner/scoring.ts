@@ -17,7 +17,7 @@ const POINTS = {
   dinnerLastWeek: -8,
   minuteBeyondLongPrep: -0.1,
   maxSeededBonus: 2.5,
-  // These two are multiplied by the square of their count, so a second such meal is common and a third is rare.
+  // These two are multiplied by the cube of their count, so a second such meal is common and a third is rare.
   sameCuisine: -1,
   sameFirstIngredient: -0.75,
 };
@@ -59,5 +59,5 @@ export function calculateScore(candidate: Candidate, neededNames: Set<string>, s
 function calculateVarietyScore({ cuisine, ingredients }: Recipe, slotRecipes: Recipe[]): number {
   const cuisineCount = slotRecipes.filter((other) => other.cuisine === cuisine).length;
   const ingredientCount = slotRecipes.filter((other) => other.ingredients[0]?.name === ingredients[0]?.name).length;
-  return cuisineCount ** 2 * POINTS.sameCuisine + ingredientCount ** 2 * POINTS.sameFirstIngredient;
+  return cuisineCount ** 3 * POINTS.sameCuisine + ingredientCount ** 3 * POINTS.sameFirstIngredient;
 }

@@ -40,6 +40,8 @@ it.each([
   ['brocoli', ['Chicken stir-fry']],
   ['chiken', ['Chicken stir-fry', 'Caesar salad']],
   ['fritatta', ['Frittata']],
+  ['tcaos', ['Beef tacos']],
+  ['stirfry', ['Chicken stir-fry']],
   ['cury', ['Chickpea curry']],
 ])('tolerates the typo in "%s"', (query, expectedNames) => {
   expect(searchNames(query)).toEqual(expectedNames);
@@ -51,6 +53,10 @@ it('does not treat a known word as a typo', () => {
 
 it('requires every word, in any order', () => {
   expect(searchNames('tomato egg')).toEqual(['Shakshuka']);
+});
+
+it('ignores joining words', () => {
+  expect(searchNames('curry with rice')).toEqual(['Chickpea curry']);
 });
 
 it('ignores case and accents', () => {

@@ -1,16 +1,17 @@
 import Fuse from 'fuse.js';
-import { sortBy, unique } from 'remeda';
+import { range, sortBy, unique } from 'remeda';
 import type { Recipe } from '@/api/generated/schema';
 import { findIngredient, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { normaliseName } from '@/domain/names';
 
 // A shorter term occurs inside, or is one typo away from, too many unrelated words.
 const MIN_INEXACT_TERM_LENGTH = 4;
-// Fuse scores run from 0 (identical) to 1. This threshold allows two errors in five letters.
-const FUZZY_THRESHOLD = 0.4;
+// Fuse scores run from 0 (identical) to 1. This threshold allows one error in four letters, and two in seven.
+const FUZZY_THRESHOLD = 0.3;
 const MAX_SCORE_ABOVE_BEST = 0.1;
+const STOP_WORDS = ['and', 'with'];
 
-/** The details of a recipe are its cuisine and each ingredient. */
+/** The details of a recipe are its ingredients, cuisine, diet tags and meal slots. */
 type IndexedRecipe = { recipe: Recipe; nameWords: string[]; wordsPerDetail: string[][] };
 
 /** Fuse sees each distinct word once, and that vocabulary grows far more slowly than the catalog. */
@@ -18,30 +19,38 @@ type RecipeIndex = { indexedRecipes: IndexedRecipe[]; words: string[]; fuse: Fus
 
 function splitWords(text: string): string[] {
   return normaliseName(text)
-    .split(/[\s,.;:!?&()/"'’-]+/)
+    .split(/[\s,.;:!?&()/"'’_-]+/)
     .filter((word) => word !== '');
+}
+
+function listDetails({ ingredients, cuisine, dietTags, mealSlots }: Recipe): string[] {
+  return [...ingredients.map(({ name }) => name), cuisine, ...dietTags, ...mealSlots];
 }
 
 /** An ingredient is also indexed under its aliases in `ingredientTable`, so "zucchini" finds courgette. */
 export function buildRecipeIndex(recipes: Recipe[], ingredientTable: IngredientTable): RecipeIndex {
-  const wordsByIngredientName = new Map<string, string[]>();
-
-  function listIngredientWords(name: string): string[] {
-    const words =
-      wordsByIngredientName.get(name) ??
-      unique([name, ...(findIngredient(ingredientTable, name)?.aliases ?? [])].flatMap(splitWords));
-    wordsByIngredientName.set(name, words);
-    return words;
-  }
-
+  const wordsByDetail = new Map(
+    [...new Set(recipes.flatMap(listDetails))].map((detail) => {
+      const aliases = findIngredient(ingredientTable, detail)?.aliases ?? [];
+      return [detail, unique([detail, ...aliases].flatMap(splitWords))];
+    })
+  );
   const indexedRecipes = recipes.map((recipe) => ({
     recipe,
-    nameWords: splitWords(recipe.name),
-    wordsPerDetail: [recipe.cuisine.split('_'), ...recipe.ingredients.map(({ name }) => listIngredientWords(name))],
+    // "Stir-fry" is typed both as two words and as one.
+    nameWords: [...new Set(splitWords(`${recipe.name} ${recipe.name.replaceAll('-', '')}`))],
+    wordsPerDetail: listDetails(recipe).map((detail) => wordsByDetail.get(detail) ?? []),
   }));
-  const wordLists = new Set(indexedRecipes.flatMap(({ nameWords, wordsPerDetail }) => [nameWords, ...wordsPerDetail]));
-  const words = [...new Set([...wordLists].flat())];
+
+  const wordLists = [...indexedRecipes.map(({ nameWords }) => nameWords), ...wordsByDetail.values()];
+  const words = [...new Set(wordLists.flat())];
   return { indexedRecipes, words, fuse: new Fuse(words, { threshold: FUZZY_THRESHOLD, includeScore: true }) };
+}
+
+function listTranspositions(term: string): string[] {
+  return range(1, term.length).map(
+    (index) => term.slice(0, index - 1) + term.charAt(index) + term.charAt(index - 1) + term.slice(index + 1)
+  );
 }
 
 /** Treats `term` as a typo only when no word contains it, so that "beef" does not find beetroot. */
@@ -53,7 +62,12 @@ function findMatchingWords({ words, fuse }: RecipeIndex, term: string): string[]
 
   const results = fuse.search(term);
   const maxScore = (results[0]?.score ?? 0) + MAX_SCORE_ABOVE_BEST;
-  return results.filter(({ score = 0 }) => score <= maxScore).map(({ item }) => item);
+  // Fuse counts two swapped letters as two errors, which is too many for a short word.
+  const transpositions = listTranspositions(term);
+  return [
+    ...results.filter(({ score = 0 }) => score <= maxScore).map(({ item }) => item),
+    ...words.filter((word) => transpositions.includes(word)),
+  ];
 }
 
 function containsAnyWord(words: string[], searchedWords: Set<string>): boolean {
@@ -62,7 +76,8 @@ function containsAnyWord(words: string[], searchedWords: Set<string>): boolean {
 
 /** Returns the recipes that match every word of `query`. Matches in the name rank above the others. */
 export function searchRecipes(index: RecipeIndex, query: string): Recipe[] {
-  const wordsPerTerm = splitWords(query).map((term) => new Set(findMatchingWords(index, term)));
+  const terms = splitWords(query).filter((term) => !STOP_WORDS.includes(term));
+  const wordsPerTerm = terms.map((term) => new Set(findMatchingWords(index, term)));
 
   const matches = index.indexedRecipes.flatMap(({ recipe, nameWords, wordsPerDetail }) => {
     const termsOutsideName = wordsPerTerm.filter((termWords) => !containsAnyWord(nameWords, termWords));

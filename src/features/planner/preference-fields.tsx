@@ -7,7 +7,7 @@ import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
 import { MEAL_SLOT_LABELS } from '@/domain/labels';
 import { BUSY_DAY_MAX_MINUTES } from '@/domain/planner/plan-request';
-import { ChipScrollView } from '@/features/recipes/chip-scroll-view';
+import { ChipScrollView } from '@/components/chip-scroll-view';
 import { useProfile } from '@/hooks/use-profile';
 import type { PlannerPreferences } from './planner-preferences';
 

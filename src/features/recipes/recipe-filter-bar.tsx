@@ -7,7 +7,7 @@ import { buildOptions } from '@/components/options';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { CUISINE_LABELS, DIET_TAG_LABELS } from '@/domain/labels';
 import type { RecipeFilters } from '@/domain/recipes/filters';
-import { ChipScrollView } from './chip-scroll-view';
+import { ChipScrollView } from '@/components/chip-scroll-view';
 import { DietFilterSheet } from './diet-filter-sheet';
 import { ActiveFilterChip, FilterChip } from './filter-chip';
 

@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider, timeoutManager } from '@tanstack/react-query';
-import { configure, render } from '@testing-library/react-native';
+import { notifyManager, QueryClient, QueryClientProvider, timeoutManager } from '@tanstack/react-query';
+import { act, configure, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { Provider as AtomProvider } from 'jotai';
 import type { ReactElement } from 'react';
@@ -22,6 +22,8 @@ import { createFakeServices } from './fakes/fake-services';
 import { createStore } from './sqlite';
 
 configure({ asyncUtilTimeout: 15_000 });
+// A query can settle between two steps of a test, and React warns about an update outside `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
 // Query garbage collection runs on five-minute timers, which would keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -8,12 +8,12 @@ import { useProfile } from '@/hooks/use-profile';
 
 export function NoFittingRecipes() {
   const { dietTags } = useProfile();
-  const { recipes, isCatalogOffline, refetchCatalog } = useRecipes();
+  const { hasCatalog, refetchCatalog } = useRecipes();
   const editorButton = (
     <Button label="Write my own recipe" variant="outline" onPress={() => router.navigate('/recipe-editor')} />
   );
 
-  if (isCatalogOffline && !recipes?.some(({ ownerId }) => ownerId === null)) {
+  if (!hasCatalog) {
     return (
       <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="Recipes download once you are online.">
         <Button label="Retry" onPress={refetchCatalog} />

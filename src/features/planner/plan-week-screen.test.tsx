@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPlanEntry, createRecipe } from '@test/factories/meals';
 import { renderScreen } from '@test/render-screen';
@@ -38,6 +39,18 @@ it('offers a next step when the diet matches nothing', async () => {
   await renderScreen(<PlanWeekScreen />, { catalog, profile: { dietTags: ['vegan'] } });
 
   expect(await screen.findByRole('button', { name: 'Change my diet' })).toBeOnTheScreen();
+});
+
+it('offers Retry when the catalog was never downloaded', async () => {
+  const emptyCache = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+
+  await renderScreen(
+    <QueryClientProvider client={emptyCache}>
+      <PlanWeekScreen />
+    </QueryClientProvider>
+  );
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('offers the next week when this one is full', async () => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { mealSlotValues } from '@/api/generated/schema';
+import { ChipScrollView } from '@/components/chip-scroll-view';
 import { ChipMultiSelect } from '@/components/chip-select';
 import { buildOptions } from '@/components/options';
 import { Text } from '@/components/text';
@@ -7,7 +8,6 @@ import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
 import { MEAL_SLOT_LABELS } from '@/domain/labels';
 import { BUSY_DAY_MAX_MINUTES } from '@/domain/planner/plan-request';
-import { ChipScrollView } from '@/components/chip-scroll-view';
 import { useProfile } from '@/hooks/use-profile';
 import type { PlannerPreferences } from './planner-preferences';
 

@@ -3,11 +3,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Heart from 'lucide-react-native/icons/heart';
 import { cuisineValues } from '@/api/generated/schema';
 import { Chip } from '@/components/chip';
+import { ChipScrollView } from '@/components/chip-scroll-view';
 import { buildOptions } from '@/components/options';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { CUISINE_LABELS, DIET_TAG_LABELS } from '@/domain/labels';
 import type { RecipeFilters } from '@/domain/recipes/filters';
-import { ChipScrollView } from '@/components/chip-scroll-view';
 import { DietFilterSheet } from './diet-filter-sheet';
 import { ActiveFilterChip, FilterChip } from './filter-chip';
 

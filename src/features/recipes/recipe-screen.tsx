@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
-import { useCatalogRecipes } from '@/api/catalog';
 import { OFFLINE_MESSAGE } from '@/api/errors';
 import { mealSlotValues } from '@/api/generated/schema';
 import { Button } from '@/components/button';
@@ -20,11 +19,11 @@ export function RecipeScreen() {
   const recipe = recipes?.find(({ id }) => id === params.id);
 
   if (recipe) return <RecipeDetail key={recipe.id} recipe={recipe} initialCell={cellSchema.safeParse(params).data} />;
-  return <MissingRecipeScreen isLoading={!recipes} />;
+  return <MissingRecipeScreen />;
 }
 
 /** Stands in for a recipe that is loading, not downloaded or deleted. */
-export function MissingRecipeScreen({ isLoading }: { isLoading: boolean }) {
+export function MissingRecipeScreen() {
   return (
     <StackScreen title="Recipe">
       <StackScrollView>
@@ -35,9 +34,9 @@ export function MissingRecipeScreen({ isLoading }: { isLoading: boolean }) {
 }
 
 function RecipePlaceholder({ isLoading }: { isLoading: boolean }) {
-  const catalog = useCatalogRecipes();
+  const { recipes, hasCatalog, isCatalogPending, refetchCatalog } = useRecipes();
 
-  if (isLoading || catalog.isPending) {
+  if (!recipes || isCatalogPending) {
     return (
       <>
         <SkeletonBlock height={200} />
@@ -45,10 +44,10 @@ function RecipePlaceholder({ isLoading }: { isLoading: boolean }) {
       </>
     );
   }
-  if (!catalog.data) {
+  if (!hasCatalog) {
     return (
       <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="This recipe is not on your phone yet.">
-        <Button label="Retry" onPress={() => catalog.refetch()} />
+        <Button label="Retry" onPress={refetchCatalog} />
       </EmptyState>
     );
   }

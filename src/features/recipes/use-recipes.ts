@@ -7,7 +7,8 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 type RecipesResult = {
   /** Own recipes, then the cached catalog. Undefined while there is nothing to show yet. */
   recipes: Recipe[] | undefined;
-  /** True during the first download, when `recipes` holds own recipes only. */
+  hasCatalog: boolean;
+  /** True until the first download succeeds or fails. A retry does not make it true again. */
   isCatalogPending: boolean;
   isCatalogOffline: boolean;
   refetchCatalog: () => Promise<unknown>;
@@ -15,12 +16,18 @@ type RecipesResult = {
 
 export function useRecipes(): RecipesResult {
   const ownRecipes = useStoreQuery({ key: ['ownRecipes'], topics: ['ownRecipe'], read: listOwnRecipes });
-  const { data: catalogRecipes, isPending, isError, refetch } = useCatalogRecipes();
+  const { data: catalogRecipes, isFetched, isSuccess, refetch } = useCatalogRecipes();
 
   const recipes = useMemo(() => {
-    if (!ownRecipes || (isPending && ownRecipes.length === 0)) return undefined;
+    if (!ownRecipes || (!isFetched && ownRecipes.length === 0)) return undefined;
     return [...ownRecipes, ...(catalogRecipes ?? [])];
-  }, [ownRecipes, catalogRecipes, isPending]);
+  }, [ownRecipes, catalogRecipes, isFetched]);
 
-  return { recipes, isCatalogPending: isPending, isCatalogOffline: isError, refetchCatalog: refetch };
+  return {
+    recipes,
+    hasCatalog: catalogRecipes !== undefined,
+    isCatalogPending: !isFetched,
+    isCatalogOffline: isFetched && !isSuccess,
+    refetchCatalog: refetch,
+  };
 }

@@ -23,7 +23,7 @@ export function RecipeEditorScreen() {
   if (sourceId && !source) {
     const storedRecipe = recipes?.find((recipe) => recipe.id === sourceId);
     if (storedRecipe) setSource(storedRecipe);
-    return <MissingRecipeScreen isLoading={!recipes} />;
+    return <MissingRecipeScreen />;
   }
 
   const editedId = source?.ownerId ? id : undefined;

@@ -27,13 +27,13 @@ export function MissingRecipeScreen() {
   return (
     <StackScreen title="Recipe">
       <StackScrollView>
-        <RecipePlaceholder isLoading={isLoading} />
+        <RecipePlaceholder />
       </StackScrollView>
     </StackScreen>
   );
 }
 
-function RecipePlaceholder({ isLoading }: { isLoading: boolean }) {
+function RecipePlaceholder() {
   const { recipes, hasCatalog, isCatalogPending, refetchCatalog } = useRecipes();
 
   if (!recipes || isCatalogPending) {

@@ -2,7 +2,10 @@
 
 import asyncio
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import asyncpg
 from alembic import command
@@ -48,3 +51,14 @@ def prepare_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     database_name = make_url(database_url).database
     asyncio.run(execute_maintenance_statement(f'DROP DATABASE IF EXISTS "{database_name}" WITH (FORCE)'))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database, and drop it afterwards."""
+    database_url = get_database_url(f"evenweek_test_{uuid4().hex}")
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

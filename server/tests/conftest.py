@@ -3,23 +3,31 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.databases import drop_database, get_database_url, prepare_database
+from dev.databases import create_temporary_database
 from dev.job_queue import InProcessJobQueue
+from evenweek.auth import passwords
 from evenweek.main import create_app
 from evenweek.services import Services
 from evenweek.settings import Settings
 from tests.editors import EDITOR_TOKEN, Editor
 from tests.fakes import RecordingMailer
-from tests.members import insert_member
+from tests.members import FAST_PASSWORD_HASHER, insert_member
 from tests.transactions import execute_sql
+
+
+@pytest.fixture(scope="session", autouse=True)
+def fast_password_hashing():
+    """Argon2 at its production cost would take a third of the suite's time."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(passwords, "password_hasher", FAST_PASSWORD_HASHER)
+        monkeypatch.setattr(passwords, "DUMMY_HASH", FAST_PASSWORD_HASHER.hash(uuid4().hex))
+        yield
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = get_database_url(f"evenweek_test_{uuid4().hex}")
-    prepare_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

@@ -51,6 +51,10 @@ def create_recipe_fields(**overrides):
     } | overrides
 
 
+def create_recipe_change(record_id="record-1", updated_at=1, **overrides):
+    return create_change("ownRecipe", create_recipe_fields(ownerId="owner-1", **overrides), record_id, updated_at)
+
+
 def create_plan_entry_change(record_id="record-1", updated_at=1, **overrides):
     content = {
         "date": "2027-01-11",

@@ -2,14 +2,16 @@ from dataclasses import dataclass, replace
 from uuid import uuid4
 
 from fastapi.testclient import TestClient
+from pwdlib import PasswordHash
+from pwdlib.hashers.argon2 import Argon2Hasher
 
 from evenweek.accounts.service import create_account
-from evenweek.auth.passwords import password_hasher
 from evenweek.auth.tokens import issue_token
 from tests.transactions import run_in_transaction
 
 PASSWORD = "a long test password"
-PASSWORD_HASH = password_hasher.hash(PASSWORD)
+FAST_PASSWORD_HASHER = PasswordHash([Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1)])
+PASSWORD_HASH = FAST_PASSWORD_HASHER.hash(PASSWORD)
 
 
 @dataclass
@@ -54,8 +56,8 @@ def post_login(client, email, password=PASSWORD):
     return client.post("/auth/login", json={"email": email, "password": password})
 
 
-def post_signup(client, email):
-    return client.post("/auth/signup", json={"email": email, "password": PASSWORD})
+def post_signup(client, email, **fields):
+    return client.post("/auth/signup", json={"email": email, "password": PASSWORD} | fields)
 
 
 def create_member(client):
@@ -64,10 +66,10 @@ def create_member(client):
 
 
 def insert_member(client):
-    """Create the same rows as a sign-up without hashing the password again, which takes most of a test's time."""
+    """Create the same rows as a sign-up without counting towards its rate limit."""
 
     async def insert_account(session):
-        return issue_token(session, await create_account(session, create_email(), PASSWORD_HASH))
+        return issue_token(session, await create_account(session, uuid4(), create_email(), PASSWORD_HASH))
 
     response = run_in_transaction(client, insert_account)
     return Member(client, str(response.account_id), response.email, response.token)

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from evenweek.accounts.deletion_log import log_deletion
 from evenweek.accounts.locking import lock_account
 from evenweek.accounts.models import Account, PendingDeletion
-from evenweek.auth.tokens import revoke_tokens
+from evenweek.auth.tokens import list_token_hashes, revoke_tokens
 from evenweek.database import SessionFactory
 from evenweek.media.cleanup import remove_account_media
 from evenweek.settings import Settings
@@ -20,11 +20,12 @@ logger = logging.getLogger(__name__)
 async def start_deletion(session_factory: SessionFactory, settings: Settings, account_id: UUID) -> None:
     async with session_factory.begin() as session:
         await lock_account(session, account_id)
+        token_hashes = await list_token_hashes(session, account_id)
         await delete_account_rows(session, account_id)
         # The account's other phones then sync, receive account_deleted and wipe themselves.
         await publish_change(session, account_id)
     # Only after the commit: an entry for a deletion that failed would make a restore delete an account in use.
-    await to_thread.run_sync(log_deletion, settings.deletion_log_directory, account_id)
+    await to_thread.run_sync(log_deletion, settings.deletion_log_directory, account_id, token_hashes)
 
 
 async def delete_account_rows(session: AsyncSession, account_id: UUID) -> None:

@@ -2,27 +2,32 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from evenweek.accounts.service import create_account
+from evenweek.accounts.service import choose_account_id, create_account
 from evenweek.auth.dependencies import BearerToken, DetachedAccount
 from evenweek.auth.passwords import hash_password
-from evenweek.auth.schemas import AuthResponse, Credentials, PasswordChange
+from evenweek.auth.schemas import AuthResponse, Credentials, PasswordChange, SignUpRequest
 from evenweek.auth.service import change_account_password, log_in_with_password
 from evenweek.auth.tokens import delete_token, issue_token
 from evenweek.database import SessionDependency, SessionFactoryDependency
 from evenweek.rate_limits.dependencies import RateLimiterDependency
 from evenweek.rate_limits.limits import SIGN_UP_LIMIT
+from evenweek.settings import SettingsDependency
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/signup", status_code=HTTPStatus.CREATED)
 async def sign_up(
-    credentials: Credentials, session: SessionDependency, rate_limiter: RateLimiterDependency
+    request: SignUpRequest,
+    session: SessionDependency,
+    rate_limiter: RateLimiterDependency,
+    settings: SettingsDependency,
 ) -> AuthResponse:
     await rate_limiter.count_attempt(SIGN_UP_LIMIT)
     # The session takes its connection at its first statement, which follows the hashing.
-    account = await create_account(session, credentials.email, await hash_password(credentials.password))
-    return issue_token(session, account)
+    password_hash = await hash_password(request.password)
+    account_id = await choose_account_id(session, settings.deletion_log_directory, request.previous_account_id)
+    return issue_token(session, await create_account(session, account_id, request.email, password_hash))
 
 
 @router.post("/login")

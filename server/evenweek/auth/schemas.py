@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from evenweek.schemas import ApiModel
 
@@ -20,6 +20,13 @@ Password = Annotated[str, StringConstraints(min_length=8, max_length=128)]
 class Credentials(ApiModel):
     email: Email
     password: Password
+
+
+class SignUpRequest(Credentials):
+    previous_account_id: UUID | None = Field(
+        default=None,
+        description="The account whose records the phone still holds. If a restore lost it, the new one takes its id.",
+    )
 
 
 class PasswordChange(ApiModel):

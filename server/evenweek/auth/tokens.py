@@ -12,6 +12,7 @@ from evenweek.auth.models import AuthToken
 from evenweek.auth.schemas import AuthResponse
 from evenweek.digests import calculate_sha256
 from evenweek.errors import ApiError
+from evenweek.sync.notifications import publish_change
 
 TOKEN_IDLE_TIMEOUT = timedelta(days=180)
 LAST_USED_RESOLUTION = timedelta(days=1)
@@ -24,7 +25,15 @@ def issue_token(session: AsyncSession, account: Account) -> AuthResponse:
 
 
 async def delete_token(session: AsyncSession, token: str) -> None:
-    await session.exec(delete(AuthToken).where(col(AuthToken.token_hash) == calculate_sha256(token)))
+    statement = delete(AuthToken).where(col(AuthToken.token_hash) == calculate_sha256(token))
+    account_id = await session.scalar(statement.returning(col(AuthToken.user_id)))
+    if account_id is not None:
+        # Closes the token's WebSocket.
+        await publish_change(session, account_id)
+
+
+async def list_token_hashes(session: AsyncSession, account_id: UUID) -> list[str]:
+    return list(await session.exec(select(AuthToken.token_hash).where(AuthToken.user_id == account_id)))
 
 
 async def revoke_tokens(session: AsyncSession, account_id: UUID, excluded_token: str | None = None) -> None:

@@ -17,10 +17,11 @@ from evenweek.media.models import Photo
 
 MAX_PHOTO_COUNT = 500
 PHOTO_URL_PREFIX = "/media/photos/"
+PHOTOS_DIRECTORY_NAME = "photos"
 
 
 def get_photo_directory(media_directory: Path, account_id: UUID) -> Path:
-    return media_directory / "photos" / str(account_id)
+    return media_directory / PHOTOS_DIRECTORY_NAME / str(account_id)
 
 
 async def store_photo(session: AsyncSession, media_directory: Path, account: Account, webp_bytes: bytes) -> str:

@@ -10,6 +10,10 @@ from sqlmodel.sql.expression import Select
 from evenweek.sync.registry import RECORD_TYPES
 from evenweek.sync.serialisation import build_change_json
 
+# 1,000 plan entries are several MB, which a phone on a slow connection would have to receive without an interruption.
+MAX_PAGE_CHARACTERS = 500_000
+ROWS_PER_FETCH = 100
+
 
 @dataclass(frozen=True)
 class PulledPage:
@@ -20,7 +24,7 @@ class PulledPage:
 async def pull_changes(
     session: AsyncSession, user_id: UUID, *, after_version: int, until_version: int, limit: int
 ) -> PulledPage:
-    """Return up to `limit` changes in version order.
+    """Return changes in version order, until there are `limit` of them or they reach MAX_PAGE_CHARACTERS.
 
     `until_version` is the account's counter, read before this call. A row that is written meanwhile gets a higher
     version and is left for the next pull.
@@ -29,9 +33,17 @@ async def pull_changes(
         return PulledPage([], until_version)
 
     parameters = {"user_id": user_id, "after_version": after_version, "until_version": until_version, "limit": limit}
-    rows = (await session.exec(build_pull_query(), params=parameters)).all()
-    last_version = rows[-1][0] if len(rows) == limit else until_version
-    return PulledPage([change_json for _, change_json in rows], last_version)
+    changes_json: list[str] = []
+    character_count = 0
+    # The end of the transaction closes the result.
+    result = await session.stream(build_pull_query(), parameters, execution_options={"yield_per": ROWS_PER_FETCH})
+    async for rows in result.partitions():
+        for sync_version, change_json in rows:
+            changes_json.append(change_json)
+            character_count += len(change_json)
+            if len(changes_json) == limit or character_count >= MAX_PAGE_CHARACTERS:
+                return PulledPage(changes_json, sync_version)
+    return PulledPage(changes_json, until_version)
 
 
 @cache

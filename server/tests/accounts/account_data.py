@@ -5,7 +5,7 @@ from tests.factories import (
     create_change,
     create_pantry_change,
     create_plan_entry_change,
-    create_recipe_fields,
+    create_recipe_change,
     create_set_change,
 )
 from tests.images import upload_photo
@@ -53,7 +53,7 @@ WORKOUT_SESSION = {
 CHECK_IN = {"date": "2027-01-11", "sleepHours": 7.5, "waterGlasses": None, "mood": 4, "energy": None, "soreness": None}
 
 CHANGES = [
-    create_change("ownRecipe", create_recipe_fields(ownerId="owner-1")),
+    create_recipe_change(),
     create_change("favourite", {"createdAt": 1_800_000_000_000}),
     create_plan_entry_change(),
     create_change(
@@ -84,7 +84,11 @@ def populate_account(member):
     post_reset_request(member.client, member.email)
 
 
-def count_rows_by_table(member):
-    """Count the member's rows in every table of the database that has a user_id."""
+def list_member_tables(client):
+    """Return the name of every table of the database that has a user_id."""
     statement = "SELECT table_name FROM information_schema.columns WHERE column_name = 'user_id'"
-    return {name: count_rows(member, name) for name in execute_sql(member.client, statement).scalars()}
+    return execute_sql(client, statement).scalars().all()
+
+
+def count_rows_by_table(member):
+    return {name: count_rows(member, name) for name in list_member_tables(member.client)}

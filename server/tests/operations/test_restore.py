@@ -3,13 +3,17 @@ from uuid import uuid4
 
 import pytest
 
+from dev.databases import create_temporary_database
 from evenweek.accounts.deletion_log import log_deletion, read_deleted_account_ids
-from evenweek.finish_restore import finish_restore
+from evenweek.finish_restore import EmptyDatabaseError, finish_restore
 from evenweek.media.photos import get_photo_directory
 from tests.commands import build_environment, run_command
 from tests.factories import create_pantry_change
 from tests.images import upload_photo
+from tests.members import create_email, post_signup
 from tests.responses import get_error
+from tests.rows import count_rows
+from tests.transactions import execute_sql
 
 
 @pytest.fixture
@@ -17,6 +21,11 @@ def restored_member(settings, other_member):
     """An account that is in the deletion log and in the database, as after restoring an older backup."""
     log_deletion(settings.deletion_log_directory, other_member.account_id)
     return other_member
+
+
+def sign_up_again(client, previous_account_id):
+    """Return the id of the new account."""
+    return post_signup(client, create_email(), previousAccountId=previous_account_id).json()["accountId"]
 
 
 def test_command_deletes_a_restored_account_again(settings, tmp_path, restored_member):
@@ -48,6 +57,61 @@ def test_earlier_cursor_expires(settings, member):
     asyncio.run(finish_restore(settings))
 
     assert get_error(member.post_sync(cursor=cursor)) == (409, "cursor_expired")
+
+
+def test_token_that_is_newer_than_the_backup_learns_of_the_deletion(client, settings, member, other_member):
+    member.delete_account()
+    execute_sql(client, "DELETE FROM auth_tokens WHERE user_id IS NULL")
+
+    asyncio.run(finish_restore(settings))
+
+    assert get_error(member.post_sync()) == (401, "account_deleted")
+
+
+def test_photo_that_is_newer_than_the_backup_gets_its_row(client, settings, member):
+    upload_photo(member)
+    execute_sql(client, "DELETE FROM photos WHERE user_id = :id", id=member.account_id)
+
+    asyncio.run(finish_restore(settings))
+
+    assert count_rows(member, "photos") == 1
+
+
+def test_photos_of_an_account_that_is_newer_than_the_backup_are_removed(client, settings, member, other_member):
+    upload_photo(member)
+    execute_sql(client, "DELETE FROM accounts WHERE id = :id", id=member.account_id)
+
+    asyncio.run(finish_restore(settings))
+
+    assert not get_photo_directory(settings.media_directory, member.account_id).exists()
+
+
+def test_database_without_accounts_is_refused(settings):
+    with create_temporary_database() as database_url, pytest.raises(EmptyDatabaseError):
+        asyncio.run(finish_restore(settings.model_copy(update={"database_url": database_url})))
+
+
+def test_signup_takes_the_id_of_an_account_that_the_restore_lost(client):
+    lost_id = str(uuid4())
+
+    assert sign_up_again(client, lost_id) == lost_id
+
+
+def test_signup_does_not_take_the_id_of_an_existing_account(client, member):
+    assert sign_up_again(client, member.account_id) != member.account_id
+
+
+def test_signup_does_not_take_the_id_of_a_deleted_account(client, member):
+    member.delete_account()
+
+    assert sign_up_again(client, member.account_id) != member.account_id
+
+
+def test_signup_does_not_take_the_id_of_a_deletion_that_is_not_logged_yet(client):
+    deleted_id = str(uuid4())
+    execute_sql(client, "INSERT INTO pending_deletions VALUES (:id)", id=deleted_id)
+
+    assert sign_up_again(client, deleted_id) != deleted_id
 
 
 def test_unrelated_file_in_the_log_directory_is_ignored(tmp_path):

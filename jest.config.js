@@ -29,7 +29,9 @@ module.exports = {
   // The first test of a file also pays for cold Babel transforms.
   testTimeout: 60_000,
   projects: [
-    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios' },
+    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios', testPathIgnorePatterns: ['<rootDir>/test/sync/'] },
     { ...sharedConfig, displayName: 'android', preset: 'jest-expo/android', roots: ['<rootDir>/src/services/native'] },
+    // These run against the real server and render nothing, so they skip the React Native set-up.
+    { displayName: 'sync', roots: ['<rootDir>/test/sync'], moduleNameMapper: sharedConfig.moduleNameMapper },
   ],
 };

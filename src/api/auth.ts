@@ -6,10 +6,11 @@ import type {
   PasswordResetConfirmation,
   PasswordResetRequest,
   PasswordResetResponse,
+  SignUpRequest,
 } from './generated/schema';
 
-export async function signUp(client: ApiClient, credentials: Credentials): Promise<AuthResponse> {
-  return (await client.post<AuthResponse>('/auth/signup', credentials)).data;
+export async function signUp(client: ApiClient, request: SignUpRequest): Promise<AuthResponse> {
+  return (await client.post<AuthResponse>('/auth/signup', request)).data;
 }
 
 export async function logIn(client: ApiClient, credentials: Credentials): Promise<AuthResponse> {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '@/services/services-context';
 import { getErrorCode } from './errors';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 export type ApiClient = AxiosInstance;
 

@@ -21,6 +21,14 @@ export async function uploadPhoto(client: ApiClient, form: FormData): Promise<Up
   }
 }
 
+export async function isPhotoStored(client: ApiClient, url: string): Promise<boolean> {
+  const { status } = await client.get(url, {
+    headers: { Range: 'bytes=0-0', 'Cache-Control': 'no-cache' },
+    validateStatus: (httpStatus) => httpStatus < 300 || httpStatus === 404,
+  });
+  return status !== 404;
+}
+
 /** A member's photo is served only with their token. A catalog cover is public. */
 export function isPrivateMedia(path: string): boolean {
   return path.startsWith('/media/photos/');

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { getTableColumns, inArray } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'remeda';
 import type { RecordOf, RecordType } from '@/domain/records';
@@ -25,6 +25,13 @@ const RECORD_TABLES = {
   reminder: reminders,
   deviceRegistration: deviceRegistrations,
 } satisfies { [T in RecordType]: RecordTable & { $inferSelect: RecordOf<T> } };
+
+/** Every field that this version of the app stores, as `type.field`. */
+export const RECORD_FIELD_PATHS: ReadonlySet<string> = new Set(
+  Object.entries(RECORD_TABLES).flatMap(([type, table]) =>
+    Object.keys(getTableColumns(table)).map((field) => `${type}.${field}`)
+  )
+);
 
 export async function findRecords<T extends RecordType>(
   database: Database,

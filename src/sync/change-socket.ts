@@ -1,5 +1,7 @@
 import { calculateBackoffMs } from './backoff';
 
+const INVALID_TOKEN_CLOSE_CODE = 1008;
+
 type ChangeSocket = { reconnect: () => void; close: () => void };
 
 /** Calls `onChange` once connected, and whenever the account changes on the server. */
@@ -23,7 +25,9 @@ export function openChangeSocket(apiUrl: string, token: string, onChange: () => 
       failureCount = 0;
       onChange();
     };
-    nextSocket.onclose = () => {
+    nextSocket.onclose = ({ code }) => {
+      // Only the response to a sync tells whether the token was revoked or the account deleted.
+      if (code === INVALID_TOKEN_CLOSE_CODE) onChange();
       failureCount += 1;
       reconnectTimer = setTimeout(reconnect, calculateBackoffMs(failureCount));
     };

@@ -1,4 +1,5 @@
 import { range } from 'remeda';
+import { readLocalValue, saveLocalValue } from '@/database/local-values';
 import { listVersions } from '@/database/record-versions';
 import { writeRecords } from '@/database/record-writer';
 import { listPantryItems } from '@/database/repositories/pantry-items';
@@ -7,6 +8,7 @@ import { createPantryItem, createPlanEntry, createRecipe } from '@test/factories
 import { createApiError, createSyncResponse } from '@test/factories/sync';
 import { createStore, saveRecords } from '@test/sqlite';
 import { syncRecords } from './sync-records';
+import { SKIPPED_FIELD_PATHS } from './sync-values';
 
 const { id, ...content } = createPantryItem({ qty: 1 });
 const key = { type: 'pantryItem', id, updatedAt: 1000 } as const;
@@ -104,4 +106,55 @@ it('pushes and pulls everything again when the cursor has expired', async () => 
   await syncRecords(store, sendRequest);
 
   expect(sendRequest).toHaveBeenLastCalledWith({ cursor: null, changes: [{ ...key, content }] });
+});
+
+describe('records from a newer version of the app', () => {
+  const changes = [
+    { type: 'bodyWeight', id: 'weight', updatedAt: 2000, content: { weightKg: 70 } },
+    { ...key, updatedAt: 2000, content: { ...content, qty: 7, expiryDate: '2027-02-01' } },
+  ];
+
+  async function syncAfterSkipping(fieldPath: string) {
+    await syncRecords(store, sendRequest);
+    await store.runTransaction((transaction) => saveLocalValue(transaction, SKIPPED_FIELD_PATHS, [fieldPath]));
+    sendRequest.mockClear();
+    await syncRecords(store, sendRequest);
+    await syncRecords(store, sendRequest);
+  }
+
+  function listSentCursors() {
+    return sendRequest.mock.calls.map(([request]) => request.cursor);
+  }
+
+  it('stores the known fields of a page that also has an unknown type', async () => {
+    sendRequest.mockResolvedValue(createSyncResponse({ changes }));
+
+    await syncRecords(store, sendRequest);
+
+    expect(await listPantryItems(store.database)).toEqual([{ id, ...content, qty: 7 }]);
+  });
+
+  it('notes the fields that it skipped', async () => {
+    sendRequest.mockResolvedValue(createSyncResponse({ changes }));
+
+    await syncRecords(store, sendRequest);
+
+    expect(await readLocalValue(store.database, SKIPPED_FIELD_PATHS)).toEqual([
+      'bodyWeight.id',
+      'bodyWeight.weightKg',
+      'pantryItem.expiryDate',
+    ]);
+  });
+
+  it('keeps its cursor while the skipped fields are unknown', async () => {
+    await syncAfterSkipping('bodyWeight.id');
+
+    expect(listSentCursors()).toEqual(['epoch.1', 'epoch.1']);
+  });
+
+  it('pulls everything once when a skipped field has become known', async () => {
+    await syncAfterSkipping('pantryItem.aisle');
+
+    expect(listSentCursors()).toEqual([null, 'epoch.1']);
+  });
 });

@@ -91,9 +91,9 @@ export function createSessionManager(services: Services, onStateChange: (state: 
   /** The records stay, and upload when the same account signs in again. */
   async function expireSession(): Promise<void> {
     if (!resources) return;
-    const { accountId, token } = resources.account;
+    const { accountId, token, email } = resources.account;
     await runCleanupSteps([
-      () => writeStoredSession(tokenStorage, { status: 'expired', accountId, token }),
+      () => writeStoredSession(tokenStorage, { status: 'expired', accountId, token, email }),
       () => onStateChange({ account: null, endReason: 'expired' }),
       releaseResources,
       () => services.reminderNotifier.cancelAll(),

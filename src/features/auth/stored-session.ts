@@ -4,7 +4,7 @@ import type { TokenStorage } from '@/services/services';
 const storedSessionSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('active'), accountId: z.string(), token: z.string(), email: z.string() }),
   // The server refused the token. It is kept to learn whether the account has been deleted since.
-  z.object({ status: z.literal('expired'), accountId: z.string(), token: z.string() }),
+  z.object({ status: z.literal('expired'), accountId: z.string(), token: z.string(), email: z.string() }),
   // A wipe has begun and not finished.
   z.object({ status: z.literal('wiping'), accountId: z.string() }),
 ]);
@@ -14,6 +14,12 @@ type StoredSession = z.infer<typeof storedSessionSchema>;
 export async function readStoredSession(tokenStorage: TokenStorage): Promise<StoredSession | null> {
   const storedValue = await tokenStorage.readValue();
   return storedValue === null ? null : storedSessionSchema.parse(JSON.parse(storedValue));
+}
+
+/** Returns the account whose records this phone still holds for `email`, although its token was refused. */
+export async function findExpiredAccountId(tokenStorage: TokenStorage, email: string): Promise<string | undefined> {
+  const session = await readStoredSession(tokenStorage);
+  return session?.status === 'expired' && session.email === email.trim().toLowerCase() ? session.accountId : undefined;
 }
 
 export function writeStoredSession(tokenStorage: TokenStorage, session: StoredSession): Promise<void> {

@@ -9,6 +9,7 @@ import type { Files } from '@/services/services';
 import { createTaskQueue } from '@/services/task-queue';
 import { calculateBackoffMs } from '@/sync/backoff';
 import type { SyncEngine } from '@/sync/sync-engine';
+import { uploadLostPhotos } from './lost-photos';
 import { listCurrentPhotos, LOCAL_PHOTOS } from './pending-photos';
 
 type QueuedPhoto = Extract<LocalPhoto, { status: 'queued' }>;
@@ -49,6 +50,7 @@ export async function uploadQueuedPhotos(options: UploadOptions): Promise<boolea
   for (const photo of await listCurrentPhotos(options.store.database)) {
     if (photo.status === 'queued') outcomes.push(await uploadQueuedPhoto(options, photo).catch(() => false));
   }
+  outcomes.push(await uploadLostPhotos(options.store, options.apiClient, options.files));
   return outcomes.every(Boolean);
 }
 

@@ -2,8 +2,9 @@ import { expect, type BrowserContext, type Page, type WebSocketRoute } from '@pl
 import { API_URL } from './environment';
 import { PASSWORD, type Member } from './member';
 
-/** Every phone's clock starts on this Tuesday morning and runs from there. */
-export const START_TIME = new Date('2027-01-12T09:00:00Z');
+/** Every phone's clock starts on the morning of this Tuesday and runs from there. */
+export const START_DATE = '2027-01-12';
+export const START_TIME = new Date(`${START_DATE}T09:00:00Z`);
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 
 /** One simulated phone: a browser context with its own storage, clock and connection to the API. */

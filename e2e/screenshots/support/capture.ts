@@ -1,0 +1,62 @@
+import path from 'node:path';
+import { expect, type Page } from '@playwright/test';
+import type { Phone } from '../../support/phone';
+import { auditPage } from './audit';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+const DEFAULT_SIZE = { width: 390, height: 844 };
+const SIZES = [{ width: 320, height: 568 }, { width: 430, height: 932 }, DEFAULT_SIZE];
+const LARGE_TEXT_SCALE = 1.3;
+// Reanimated drives its animations from JavaScript, so Playwright cannot wait for them.
+const ANIMATION_DURATION_MS = 450;
+const THEME_CHANGE_DURATION_MS = 100;
+
+type CaptureOptions = {
+  /** Matches the faults that the scene accepts. Give the reason in a comment. */
+  allowedFaults?: RegExp;
+};
+
+function saveScreenshot(page: Page, fileName: string) {
+  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
+}
+
+/** Stands in for large system text. Unlike a phone, it ignores `maxFontSizeMultiplier` and leaves `fontScale` at 1. */
+async function captureLargeText(page: Page, name: string) {
+  const rules = await page.evaluate((scale) => {
+    return [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')].map((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.textIndex = String(index);
+      return `[data-text-index="${index}"] {
+        font-size: calc(${fontSize} * ${scale}) !important;
+        line-height: calc(${lineHeight} * ${scale}) !important;
+      }`;
+    });
+  }, LARGE_TEXT_SCALE);
+  const styleElement = await page.addStyleTag({ content: `/* Large text */ ${rules.join('\n')}` });
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await saveScreenshot(page, `${name}.large-text`);
+  await styleElement.evaluate((element: Element) => element.remove());
+}
+
+/**
+ * Saves the current state as `screenshots/<name>.<width>-<theme>.png` and `<name>.large-text.png`. Audit faults fail
+ * the scene when it ends. The phone is left at its default size, in the light theme.
+ */
+export async function captureState({ page }: Phone, name: string, { allowedFaults }: CaptureOptions = {}) {
+  const faults = new Set<string>();
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
+      await saveScreenshot(page, `${name}.${size.width}-${colorScheme}`);
+      for (const fault of await page.evaluate(auditPage)) faults.add(fault);
+    }
+  }
+  await captureLargeText(page, name);
+
+  const unexpectedFaults = [...faults].filter((fault) => !allowedFaults?.test(fault));
+  expect.soft(unexpectedFaults, `audit of ${name}`).toEqual([]);
+}

@@ -4,3 +4,8 @@ textarea,
 [role='dialog'] {
   outline: none;
 }
+
+/* Chromium starts to scroll before a drag without an activation delay can lock it. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}

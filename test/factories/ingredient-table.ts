@@ -1,4 +1,4 @@
-import type { Ingredient } from '@/api/generated/schema';
+import type { Ingredient, NutrientMatch } from '@/api/generated/schema';
 
 export function createTableIngredient(overrides: Partial<Ingredient> = {}): Ingredient {
   return {
@@ -14,6 +14,19 @@ export function createTableIngredient(overrides: Partial<Ingredient> = {}): Ingr
     protein: 1,
     carbs: 9,
     fat: 0,
+    ...overrides,
+  };
+}
+
+export function createNutrientMatch(overrides: Partial<NutrientMatch> = {}): NutrientMatch {
+  return {
+    ndbNumber: '01003',
+    name: 'Butter oil',
+    gramsPerUnit: 1,
+    kcal: 876,
+    protein: 0,
+    carbs: 0,
+    fat: 99,
     ...overrides,
   };
 }

@@ -60,7 +60,7 @@ export function calculateServingMacros(
 }
 
 export function describeCountedIngredients(table: IngredientTable, ingredients: RecipeIngredient[]): string {
-  if (ingredients.length === 0) return 'These fill in as you add ingredients, or you can type them.';
+  if (ingredients.length === 0) return 'Add ingredients to fill these in, or type them.';
   const countedCount = ingredients.filter((ingredient) => findNutrientMatch(table, ingredient)).length;
   if (countedCount === ingredients.length) return 'Every ingredient is counted.';
   const summary =

@@ -22,10 +22,8 @@ export function splitLines(text: string): string[] {
 }
 
 /** Skips headings such as "For the sauce:". */
-function parseIngredientLines(text: string): IngredientLine[] {
-  return splitLines(text)
-    .filter((line) => !/^for the \D+$|:$/i.test(line))
-    .map(parseIngredientLine);
+function splitIngredientLines(text: string): string[] {
+  return splitLines(text).filter((line) => !/^for the \D+$|:$/i.test(line));
 }
 
 export function buildRecipeIngredient(table: IngredientTable, { qty, unit, name }: IngredientLine): RecipeIngredient {
@@ -34,11 +32,15 @@ export function buildRecipeIngredient(table: IngredientTable, { qty, unit, name 
 }
 
 /** Takes the longest name that the table knows, so "chopped tomatoes" stays and "chopped onions" becomes "onion". */
+function resolveLine(table: IngredientTable, text: string): IngredientLine {
+  // The parser would read a name such as "gram flour" as an amount.
+  if (findIngredient(table, text)) return { qty: 0, unit: 'piece', name: text };
+  const line = parseIngredientLine(text);
+  return { ...line, name: listNameVariants(line.name).find((variant) => findIngredient(table, variant)) ?? line.name };
+}
+
 export function readIngredients(table: IngredientTable, text: string): RecipeIngredient[] {
-  return parseIngredientLines(text).map((line) => {
-    const name = listNameVariants(line.name).find((variant) => findIngredient(table, variant)) ?? line.name;
-    return buildRecipeIngredient(table, { ...line, name });
-  });
+  return splitIngredientLines(text).map((line) => buildRecipeIngredient(table, resolveLine(table, line)));
 }
 
 /** A new name makes a new ingredient. A new amount keeps the food that was looked up. */
@@ -59,7 +61,7 @@ export function editIngredient(
 /** Returns why `text` cannot be added to `rowCount` ingredients, in the member's words. */
 export function findIngredientTextError(text: string, rowCount: number): string | undefined {
   if (splitLines(text).some((line) => line.length > MAX_LINE_LENGTH)) return 'Put each ingredient on its own line';
-  const lines = parseIngredientLines(text);
+  const lines = splitIngredientLines(text).map(parseIngredientLine);
   if (rowCount + lines.length > MAX_INGREDIENT_COUNT) return `A recipe holds up to ${MAX_INGREDIENT_COUNT} ingredients`;
   if (lines.some(({ name }) => name.length > MAX_NAME_LENGTH)) return `Keep each name to ${MAX_NAME_LENGTH} characters`;
   if (lines.some(({ qty }) => qty > MAX_QUANTITY)) return `Keep each quantity to ${formatNumber(MAX_QUANTITY)} or less`;

@@ -9,7 +9,7 @@ import { Select } from '@/components/form/select';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
 import { selectInputUnit, toShownAmount } from '@/domain/ingredients/amount-format';
-import { findIngredient, resolveIngredientName } from '@/domain/ingredients/ingredient-table';
+import { findIngredient, resolveIngredientName, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { nameSchema, optionalQuantitySchema } from '@/domain/input-schemas';
 import { capitaliseName } from '@/domain/names';
 import { formatInputNumber } from '@/domain/numbers';
@@ -32,19 +32,22 @@ type Props = {
   onClose: () => void;
 };
 
-function buildFormValues(fields: Props['initialFields'], unitSystem: UnitSystem) {
+function selectDefaultUnit(table: IngredientTable, name: string, unitSystem: UnitSystem): Unit {
+  return selectInputUnit(findIngredient(table, name)?.defaultUnit ?? 'piece', unitSystem);
+}
+
+function buildFormValues(table: IngredientTable, fields: Props['initialFields'], unitSystem: UnitSystem) {
   const name = capitaliseName(fields?.name ?? '');
-  const unit = fields?.unit ?? 'piece';
-  if (!fields || fields.qty === null) return { name, qty: '', unit };
-  const shownAmount = toShownAmount({ qty: fields.qty, unit }, unitSystem);
-  return { name, qty: formatInputNumber(shownAmount.qty), unit: shownAmount.unit };
+  if (!fields || fields.qty === null) return { name, qty: '', unit: selectDefaultUnit(table, name, unitSystem) };
+  const { qty, unit } = toShownAmount({ qty: fields.qty, unit: fields.unit ?? 'piece' }, unitSystem);
+  return { name, qty: formatInputNumber(qty), unit };
 }
 
 /** Takes a name, resolved through the ingredient table, and an optional amount. */
 export function IngredientSheet({ title, subtitle, initialFields, onSave, onDelete, onClose }: Props) {
   const table = useIngredientTable();
   const { units } = useProfile();
-  const defaultValues = buildFormValues(initialFields, units);
+  const defaultValues = buildFormValues(table, initialFields, units);
   const form = useAppForm({
     ...FORM_BEHAVIOUR,
     defaultValues,
@@ -62,8 +65,7 @@ export function IngredientSheet({ title, subtitle, initialFields, onSave, onDele
   function proposeUnit(name: string): void {
     const isUnitChosen = form.getFieldMeta('unit')?.isDirty || initialFields?.unit;
     if (isUnitChosen) return;
-    const defaultUnit = findIngredient(table, name)?.defaultUnit ?? 'piece';
-    form.setFieldValue('unit', selectInputUnit(defaultUnit, units), { dontUpdateMeta: true, dontValidate: true });
+    form.setFieldValue('unit', selectDefaultUnit(table, name, units), { dontUpdateMeta: true, dontValidate: true });
   }
 
   async function deleteAndClose(): Promise<void> {

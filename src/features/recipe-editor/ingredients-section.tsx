@@ -99,8 +99,7 @@ export function IngredientsSection({ form, scrollRef }: { form: RecipeForm; scro
         {(field) => (
           <LineField
             itemName="ingredient"
-            placeholder="Add one, like “200 g oats”"
-            hint="Type one a line, or paste a whole list."
+            placeholder="Type one, like “200 g oats”, or paste a whole list"
             findError={findError}
             onAdd={(text) => addIngredients(readIngredients(table, text))}
           >
@@ -112,6 +111,7 @@ export function IngredientsSection({ form, scrollRef }: { form: RecipeForm; scro
   );
 }
 
+/** A component, so that text which `LineField` reports as too long is never parsed. */
 function LineSuggestions({ text, onSelect }: { text: string; onSelect: (name: string) => void }) {
   return <IngredientSuggestions typedText={parseIngredientLine(text).name} onSelect={({ name }) => onSelect(name)} />;
 }

@@ -6,19 +6,17 @@ import { ErrorMessage } from '@/components/form/error-message';
 import { useFieldInputRef } from '@/components/form/field-focus';
 import { useFieldContext } from '@/components/form/form-contexts';
 import { Input } from '@/components/form/input';
-import { Text } from '@/components/text';
 
 type Props = PropsWithChildren<{
   /** What one line becomes, such as "step". */
   itemName: string;
   placeholder: string;
-  hint: string;
   findError: (text: string) => string | undefined;
   onAdd: (text: string) => void;
 }>;
 
 /** A form field that turns its text into rows at a line break, typed or pasted. Invalid text stays in the field. */
-export function LineField({ itemName, placeholder, hint, findError, onAdd, children }: Props) {
+export function LineField({ itemName, placeholder, findError, onAdd, children }: Props) {
   const field = useFieldContext<string>();
   const inputRef = useFieldInputRef(field);
   const text = field.state.value;
@@ -65,11 +63,6 @@ export function LineField({ itemName, placeholder, hint, findError, onAdd, child
       </View>
       <ErrorMessage message={errorMessage} />
       {!errorMessage && children}
-      {text === '' && (
-        <Text variant="bodySmall" color="textSecondary">
-          {hint}
-        </Text>
-      )}
     </View>
   );
 }
@@ -77,5 +70,5 @@ export function LineField({ itemName, placeholder, hint, findError, onAdd, child
 const styles = StyleSheet.create({
   field: { gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  input: { flex: 1, minHeight: 48, maxHeight: 160, paddingVertical: 12 },
+  input: { flex: 1, minHeight: 66, maxHeight: 160, paddingVertical: 12 },
 });

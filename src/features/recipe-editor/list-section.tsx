@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Section } from '@/components/section';
@@ -33,7 +33,10 @@ export function ListSection<Item>({ title, icon, renderRow, children, ...listPro
 
   return (
     <Section title={title} icon={icon} trailing={modeToggle}>
-      {isReordering && <ReorderList {...listProps} />}
+      {/* Always mounted, because auto-scroll learns the scroll offset only from scroll events. */}
+      <View style={!isReordering && styles.hidden}>
+        <ReorderList {...listProps} rows={isReordering ? rows : []} />
+      </View>
       {!isReordering && rows.length > 0 && (
         <ListCard>
           {rows.map((row, index) => (
@@ -47,6 +50,7 @@ export function ListSection<Item>({ title, icon, renderRow, children, ...listPro
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   // The heading keeps its height when the toggle appears.
   modeToggle: { marginVertical: -6 },
 });

@@ -39,7 +39,7 @@ export function NutrientSheet({ ingredient, onMatch }: Props) {
   return (
     <Sheet
       title="Look up nutrients"
-      subtitle="Pick the closest food. Values are per 100 g."
+      subtitle="Values are per 100 g."
       isTall
       header={<SearchField label="Search foods" value={query} onChange={setQuery} />}
     >

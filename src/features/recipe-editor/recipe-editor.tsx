@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useSetAtom } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { KeyboardController, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -9,7 +10,7 @@ import { navigateBack } from '@/components/screens/navigate-back';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import type { OwnRecipe } from '@/domain/records';
-import { useToast } from '@/hooks/use-toast';
+import { toastAtom } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 import { BasicFields } from './basic-fields';
 import { IngredientsSection } from './ingredients-section';
@@ -23,11 +24,12 @@ type Outcome = 'created' | 'updated' | 'deleted';
 
 export function RecipeEditor({ recipe, isNew }: { recipe: OwnRecipe; isNew: boolean }) {
   const write = useWrite();
-  const showToast = useToast();
+  const setToast = useSetAtom(toastAtom);
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const [outcome, setOutcome] = useState<Outcome>();
   const { form, isEdited } = useRecipeForm(recipe, () => {
-    showToast({ message: 'Recipe saved' });
+    // A removed row's Undo cannot outlive the form.
+    setToast(null);
     setOutcome(isNew ? 'created' : 'updated');
   });
 

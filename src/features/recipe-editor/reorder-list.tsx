@@ -60,6 +60,8 @@ export function ReorderList<Item>({ rows, scrollRef, getLabel, onReorder }: Reor
       rowGap={6}
       customHandle
       dragActivationDelay={0}
+      // Activation takes a frame, in which a quick finger would exceed the default offset.
+      dragActivationFailOffset={Infinity}
       overDrag="vertical"
       activeItemScale={1.03}
       activeItemShadowOpacity={0}

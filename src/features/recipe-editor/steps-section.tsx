@@ -57,8 +57,7 @@ export function StepsSection({ form, scrollRef }: { form: RecipeForm; scrollRef:
         {() => (
           <LineField
             itemName="step"
-            placeholder={rows.length === 0 ? 'What comes first?' : 'What comes next?'}
-            hint="Type one a line, or paste the whole method."
+            placeholder="Type the next step, or paste the whole method"
             findError={findError}
             onAdd={addSteps}
           />

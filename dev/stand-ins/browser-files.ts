@@ -1,9 +1,12 @@
 import type { Files } from '@/services/services';
 
-const CACHE_NAME = 'preview.photos';
+/** `path` is an account id, or the name of a photo, which starts with one. */
+function getCacheName(path: string): string {
+  return `preview.photos.${path.split('/')[0]}`;
+}
 
 async function readPhoto(name: string): Promise<Blob> {
-  const response = await caches.match(`/${name}`, { cacheName: CACHE_NAME });
+  const response = await caches.match(`/${name}`, { cacheName: getCacheName(name) });
   if (!response) throw new Error(`photo ${name} is not stored`);
   return response.blob();
 }
@@ -11,7 +14,7 @@ async function readPhoto(name: string): Promise<Blob> {
 /** The Cache API stands in for the document directory. */
 export const browserFiles: Files = {
   async savePhoto(name, sourceUri) {
-    const cache = await caches.open(CACHE_NAME);
+    const cache = await caches.open(getCacheName(name));
     await cache.put(`/${name}`, await fetch(sourceUri));
   },
   getPhotoUri: async (name) => URL.createObjectURL(await readPhoto(name)),
@@ -21,13 +24,13 @@ export const browserFiles: Files = {
     return form;
   },
   async deletePhoto(name) {
-    const cache = await caches.open(CACHE_NAME);
+    const cache = await caches.open(getCacheName(name));
     await cache.delete(`/${name}`);
   },
   // The preview leaves images to the browser's HTTP cache.
   cacheImage: () => Promise.resolve(false),
   readText: async (uri) => (await fetch(uri)).text(),
-  async deleteAllFiles() {
-    await caches.delete(CACHE_NAME);
+  async deleteAccountFiles(accountId) {
+    await caches.delete(getCacheName(accountId));
   },
 };

@@ -51,6 +51,7 @@ export function ChipMultiSelect<Value>({ label, options, value, onChange, isSing
 }
 
 const styles = StyleSheet.create({
-  singleRow: { flexDirection: 'row', marginHorizontal: -2 },
+  // On a narrow phone, seven full touch targets extend into the gutter on both sides.
+  singleRow: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -2 },
   wrappingRows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  stretchedTarget: { flex: 1, minWidth: 0, paddingHorizontal: 2 },
+  stretchedTarget: { flex: 1, paddingHorizontal: 2 },
   stretchedPill: { paddingHorizontal: 0 },
   selected: { borderColor: colors.primaryBorder, backgroundColor: colors.primary },
   label: { flexShrink: 1 },

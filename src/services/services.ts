@@ -20,6 +20,7 @@ export type TokenStorage = {
   deleteValue: () => Promise<void>;
 };
 
+/** A photo's `name` is `<account id>/<file name>`, because a phone can hold the photos of several accounts. */
 export type Files = {
   /** Copies a JPEG out of the purgeable cache, under a name that stays valid across app updates. */
   savePhoto: (name: string, sourceUri: string) => Promise<void>;
@@ -30,8 +31,8 @@ export type Files = {
   /** Downloads a public image into the disk cache, unless it is there already. Resolves to whether it is cached. */
   cacheImage: (url: string) => Promise<boolean>;
   readText: (uri: string) => Promise<string>;
-  /** Deletes photos, exports and the pickers' copies. */
-  deleteAllFiles: () => Promise<void>;
+  /** Deletes the photos of `accountId`, and every export, picker copy and cached image. */
+  deleteAccountFiles: (accountId: string) => Promise<void>;
 };
 
 export type SharedFile = { name: string; mimeType: string; content: string };

@@ -31,7 +31,7 @@ export function createFakeServices() {
       deletePhoto: jest.fn(),
       cacheImage: jest.fn(),
       readText: jest.fn(),
-      deleteAllFiles: jest.fn(),
+      deleteAccountFiles: jest.fn(),
     },
     sharing: { shareText: jest.fn(), shareFile: jest.fn() },
   } satisfies Services;

@@ -3,12 +3,22 @@ import type { DateRange, LocalDate } from '@/domain/dates';
 import { listCells } from './cells';
 import type { PlanCell } from './meals';
 
-// Counted from the start of the member's day, so that they move with a shift worker's.
-const SLOT_END_HOURS: Record<MealSlot, number> = { breakfast: 11, lunch: 15, dinner: 22, snack: 24 };
+// A day that starts by this hour only extends the evening before. A later start is when the member gets up.
+const MORNING_HOUR = 6;
 
-/** Returns the cells of `range` that are still ahead, `elapsedHours` after the start of `today`. */
-export function listUpcomingCells(range: DateRange, today: LocalDate, elapsedHours: number): PlanCell[] {
+type MemberTime = { today: LocalDate; clockHour: number; dayStartHour: number };
+
+/** Counts from the start of the day. Breakfast ends at 11:00 and lunch at 15:00, unless the member gets up later. */
+function getSlotEndHours(dayStartHour: number): Record<MealSlot, number> {
+  const hoursUntilMorning = Math.max(0, MORNING_HOUR - dayStartHour);
+  return { breakfast: hoursUntilMorning + 5, lunch: hoursUntilMorning + 9, dinner: 22, snack: 24 };
+}
+
+/** Returns the cells of `range` that are still ahead. */
+export function listUpcomingCells(range: DateRange, { today, clockHour, dayStartHour }: MemberTime): PlanCell[] {
+  const elapsedHours = (clockHour - dayStartHour + 24) % 24;
+  const slotEndHours = getSlotEndHours(dayStartHour);
   return listCells(range).filter(
-    ({ date, slot }) => date > today || (date === today && elapsedHours < SLOT_END_HOURS[slot])
+    ({ date, slot }) => date > today || (date === today && elapsedHours < slotEndHours[slot])
   );
 }

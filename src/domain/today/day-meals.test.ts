@@ -6,8 +6,8 @@ const TODAY = '2027-01-12';
 const breakfast = createMeal({ slot: 'breakfast' });
 const dinner = createMeal({ slot: 'dinner' });
 
-function listCellsAhead(hour: number) {
-  return listUpcomingCells({ startDate: TODAY, endDate: TODAY }, TODAY, hour);
+function listCellsAhead(clockHour: number) {
+  return listUpcomingCells({ startDate: TODAY, endDate: TODAY }, { today: TODAY, clockHour, dayStartHour: 0 });
 }
 
 it.each([

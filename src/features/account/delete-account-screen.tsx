@@ -10,7 +10,7 @@ import { ListRow } from '@/components/list-row';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { Text } from '@/components/text';
-import { useSession } from '@/features/auth/session-provider';
+import { useSession } from '@/features/auth/session/session-provider';
 import { useAuthRequest } from '@/features/auth/use-auth-request';
 import { useAccount } from '@/hooks/use-account';
 import { ExportRow } from './export-row';

@@ -5,7 +5,7 @@ import { usePublicClient } from '@/api/client';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { ResetCodeForm } from './reset-code-form';
 import { ResetEmailForm } from './reset-email-form';
-import { useSession } from './session-provider';
+import { useSession } from './session/session-provider';
 
 export function ResetPasswordScreen() {
   const params = useLocalSearchParams<{ email?: string }>();

@@ -3,7 +3,7 @@ import { logIn } from '@/api/auth';
 import { usePublicClient } from '@/api/client';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { CredentialsForm } from './credentials-form';
-import { useSession } from './session-provider';
+import { useSession } from './session/session-provider';
 
 export function SignInScreen() {
   const client = usePublicClient();

@@ -5,8 +5,8 @@ import type { Credentials } from '@/api/generated/schema';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { useServices } from '@/services/services-context';
 import { CredentialsForm } from './credentials-form';
-import { useSession } from './session-provider';
-import { findExpiredAccountId } from './stored-session';
+import { useSession } from './session/session-provider';
+import { findExpiredAccountId } from './session/stored-session';
 
 export function SignUpScreen() {
   const client = usePublicClient();

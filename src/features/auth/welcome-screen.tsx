@@ -13,7 +13,7 @@ import { Text } from '@/components/text';
 import { GUTTER, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { authenticateWithPasskey } from './passkey-ceremonies';
-import { useSession } from './session-provider';
+import { useSession } from './session/session-provider';
 import { useAuthRequest } from './use-auth-request';
 import { WelcomeMosaic } from './welcome-mosaic';
 

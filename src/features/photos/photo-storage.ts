@@ -33,7 +33,7 @@ export async function saveRecipeWithPhoto(
   await writer.saveRecord('ownRecipe', { ...recipe, imageUrl: change.action === 'keep' ? imageUrl : null });
   if (change.action === 'keep') return;
 
-  const fileName = `${createRecordId()}.jpg`;
+  const fileName = `${recipe.ownerId}/${createRecordId()}.jpg`;
   if (change.action === 'replace') {
     await files.savePhoto(fileName, change.uri);
     const photo: LocalPhoto = { recipeId: recipe.id, fileName, status: 'queued', replacedUrl: imageUrl };

@@ -8,6 +8,6 @@ import { useToday } from '@/hooks/use-today';
 export function useUpcomingCells(range: DateRange): PlanCell[] {
   const today = useToday();
   const { dayStartHour } = useProfile();
-  const elapsedHours = useClock((now) => (now.getHours() - dayStartHour + 24) % 24);
-  return listUpcomingCells(range, today, elapsedHours);
+  const clockHour = useClock((now) => now.getHours());
+  return listUpcomingCells(range, { today, clockHour, dayStartHour });
 }

@@ -1,7 +1,7 @@
 import { logOut } from '@/api/auth';
 import { usePublicClient } from '@/api/client';
 import { useConfirm } from '@/components/sheets/use-confirm';
-import { useSession } from '@/features/auth/session-provider';
+import { useSession } from '@/features/auth/session/session-provider';
 import { flushFeedbackQueue } from '@/features/feedback/feedback-queue';
 import { useAccount } from '@/hooks/use-account';
 import { describeUnsentWork } from './unsent-work';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SheetHost } from '@/components/sheets/sheet-host';
 import { ToastHost } from '@/components/toast-host';
 import { findProfile } from '@/database/repositories/profiles';
-import { useSession } from '@/features/auth/session-provider';
+import { useSession } from '@/features/auth/session/session-provider';
 import { SetupScreen } from '@/features/profile/setup-screen';
 import { IS_SETUP_PENDING } from '@/features/profile/setup-status';
 import { RunGuidance } from '@/features/runs/run-guidance';

@@ -8,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ServerCacheProvider } from '@/api/server-cache-provider';
 import { ThemeProvider } from '@/components/theme-provider';
 import { FONT_FAMILIES } from '@/constants/typography';
-import { SessionProvider, useSession } from '@/features/auth/session-provider';
+import { SessionProvider, useSession } from '@/features/auth/session/session-provider';
 import blackFont from '@assets/fonts/Figtree-Black.ttf';
 import boldFont from '@assets/fonts/Figtree-Bold.ttf';
 import mediumFont from '@assets/fonts/Figtree-Medium.ttf';

@@ -15,21 +15,23 @@ function deleteIfPresent(entry: File | Directory): void {
 
 export const nativeFiles: Files = {
   async savePhoto(name, sourceUri) {
-    photoDirectory.create({ idempotent: true });
-    await new File(sourceUri).copy(new File(photoDirectory, name));
+    const file = new File(photoDirectory, name);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).copy(file);
   },
   getPhotoUri: (name) => Promise.resolve(new File(photoDirectory, name).uri),
   createPhotoForm(name) {
+    const file = new File(photoDirectory, name);
     const form = new FormData();
-    form.append('file', { uri: new File(photoDirectory, name).uri, name, type: 'image/jpeg' });
+    form.append('file', { uri: file.uri, name: file.name, type: 'image/jpeg' });
     return Promise.resolve(form);
   },
   deletePhoto: (name) => Promise.resolve(deleteIfPresent(new File(photoDirectory, name))),
   // A prefetch also decodes an image that is already on disk.
   cacheImage: async (url) => (await Image.getCachePathAsync(url)) !== null || Image.prefetch(url, 'disk'),
   readText: (uri) => new File(uri).text(),
-  async deleteAllFiles() {
-    [photoDirectory, exportDirectory, ...pickerDirectories].forEach(deleteIfPresent);
+  async deleteAccountFiles(accountId) {
+    [new Directory(photoDirectory, accountId), exportDirectory, ...pickerDirectories].forEach(deleteIfPresent);
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

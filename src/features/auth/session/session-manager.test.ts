@@ -56,6 +56,15 @@ it('leaves no records after a wipe', async () => {
   expect(await listPantryItems(account.store.database)).toEqual([]);
 });
 
+it('deletes the files of the signed-in account alone in a wipe', async () => {
+  await manager.suspendSession();
+  await manager.startSession({ ...AUTH, accountId: 'second' });
+
+  await manager.wipeSession('signedOut');
+
+  expect(services.files.deleteAccountFiles.mock.calls).toEqual([['second']]);
+});
+
 it('cancels every reminder in a wipe', async () => {
   await services.reminderNotifier.schedule({ id: 'meal', triggerAt: Date.now() + 1000, repeat: 'daily' });
 
@@ -72,7 +81,7 @@ describe('a wipe that is interrupted', () => {
   beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 
   it('deletes the database although deleting the files throws', async () => {
-    services.files.deleteAllFiles.mockRejectedValue(new Error('directory is busy'));
+    services.files.deleteAccountFiles.mockRejectedValue(new Error('directory is busy'));
 
     await manager.wipeSession('deleted');
 
@@ -81,7 +90,7 @@ describe('a wipe that is interrupted', () => {
 
   it('has replaced the token with a marker before it deletes anything', async () => {
     let storedValue;
-    services.files.deleteAllFiles.mockImplementation(
+    services.files.deleteAccountFiles.mockImplementation(
       async () => (storedValue = await services.tokenStorage.readValue())
     );
 

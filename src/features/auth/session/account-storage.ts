@@ -14,7 +14,7 @@ export async function openAccountStore({ databases }: Services, accountId: strin
 export async function wipeAccountStorage(services: Services, accountId: string): Promise<void> {
   const isComplete = await runCleanupSteps([
     () => services.reminderNotifier.cancelAll(),
-    () => services.files.deleteAllFiles(),
+    () => services.files.deleteAccountFiles(accountId),
     () => services.databases.deleteDatabase(getDatabaseName(accountId)),
   ]);
   if (isComplete) await services.tokenStorage.deleteValue();

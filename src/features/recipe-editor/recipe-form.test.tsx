@@ -1,6 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, useAnimatedRef } from 'react-native-reanimated';
 import type { Recipe } from '@/api/generated/schema';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { listOwnRecipes } from '@/database/repositories/own-recipes';
@@ -14,6 +14,9 @@ import { IngredientsSection } from './ingredients-section';
 import { MacrosSection } from './macros-section';
 import { TagsSection } from './tags-section';
 import { useRecipeForm } from './use-recipe-form';
+
+// Jest's ScrollView has no native view tag, which auto-scroll warns about on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const catalog = {
   ingredients: [

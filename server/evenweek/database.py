@@ -14,6 +14,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 JSON_COLUMN = JSONB(none_as_null=True)
 DATETIME_COLUMN = DateTime(timezone=True)
 
+POOL_SIZE = 15
 CONNECT_TIMEOUT_SECONDS = 5
 # The app gives up on a request after this long.
 POOL_TIMEOUT_SECONDS = 10
@@ -45,6 +46,9 @@ def create_engine(database_url: str) -> AsyncEngine:
         async_creator=partial(open_connection, database_url),
         # Replaces the connections that a restart of PostgreSQL has closed, before a request uses them.
         pool_pre_ping=True,
+        # An overflow connection is closed after each use, so a burst would pay for a new backend per request.
+        pool_size=POOL_SIZE,
+        max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters hold emails and health data, which must not reach the logs.
         hide_parameters=True,

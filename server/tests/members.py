@@ -1,7 +1,7 @@
 from dataclasses import dataclass, replace
 from uuid import uuid4
 
-from fastapi.testclient import TestClient
+from httpx2 import Client
 from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
 
@@ -18,7 +18,7 @@ PASSWORD_HASH = FAST_PASSWORD_HASHER.hash(PASSWORD)
 class Member:
     """A signed-in account that calls the API as a phone does."""
 
-    client: TestClient
+    client: Client
     account_id: str
     email: str
     token: str

@@ -44,7 +44,9 @@ def start_server(settings, output_directory, **variables):
     log_path = output_directory / "server.log"
     with (
         start_command("evenweek.serve", environment, log_path) as process,
-        httpx2.Client(base_url=f"http://127.0.0.1:{port}", headers={"Connection": "close"}, trust_env=False) as client,
+        httpx2.Client(
+            base_url=f"http://127.0.0.1:{port}", headers={"Connection": "close"}, timeout=30, trust_env=False
+        ) as client,
     ):
         server = Server(process, client, log_path)
         wait_until(server.is_healthy)

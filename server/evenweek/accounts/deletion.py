@@ -12,7 +12,6 @@ from evenweek.auth.tokens import list_token_hashes, revoke_tokens
 from evenweek.database import SessionFactory
 from evenweek.media.cleanup import remove_account_media
 from evenweek.settings import Settings
-from evenweek.sync.notifications import publish_change
 
 logger = logging.getLogger(__name__)
 
@@ -22,14 +21,13 @@ async def start_deletion(session_factory: SessionFactory, settings: Settings, ac
         await lock_account(session, account_id)
         token_hashes = await list_token_hashes(session, account_id)
         await delete_account_rows(session, account_id)
-        # The account's other phones then sync, receive account_deleted and wipe themselves.
-        await publish_change(session, account_id)
     # Only after the commit: an entry for a deletion that failed would make a restore delete an account in use.
     await to_thread.run_sync(log_deletion, settings.deletion_log_directory, account_id, token_hashes)
 
 
 async def delete_account_rows(session: AsyncSession, account_id: UUID) -> None:
     """Foreign keys cascade to every row of the account. Of its tokens only the hashes remain."""
+    # This notifies the account's other phones, which sync, receive account_deleted and wipe themselves.
     await revoke_tokens(session, account_id)
     await session.exec(delete(Account).where(col(Account.id) == account_id))
     await session.merge(PendingDeletion(user_id=account_id))

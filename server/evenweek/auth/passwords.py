@@ -2,9 +2,10 @@ import secrets
 
 from anyio import CapacityLimiter, to_thread
 from pwdlib import PasswordHash
+from pwdlib.hashers.argon2 import Argon2Hasher
 
-password_hasher = PasswordHash.recommended()
-# Argon2 is slow by design: it runs off the event loop, and on few threads so that other requests keep a core.
+# Argon2 is slow by design: it runs off the event loop, and on one thread so that other requests keep a core.
+password_hasher = PasswordHash([Argon2Hasher(parallelism=1)])
 hashing_limiter = CapacityLimiter(1)
 DUMMY_HASH = password_hasher.hash(secrets.token_urlsafe())
 

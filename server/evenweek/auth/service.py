@@ -16,7 +16,6 @@ from evenweek.errors import ApiError
 from evenweek.password_resets.models import PasswordReset
 from evenweek.rate_limits.limits import FAILED_LOGIN_LIMIT
 from evenweek.rate_limits.service import RateLimiter
-from evenweek.sync.notifications import publish_change
 
 
 class InvalidCredentialsError(ApiError):
@@ -53,7 +52,6 @@ async def replace_password(
     account.password_hash = password_hash
     await revoke_tokens(session, account.id, excluded_token=current_token)
     await session.exec(delete(PasswordReset).where(col(PasswordReset.user_id) == account.id))
-    await publish_change(session, account.id)
 
 
 async def verify_credentials(

@@ -12,7 +12,7 @@ from evenweek.auth.models import AuthToken
 from evenweek.auth.schemas import AuthResponse
 from evenweek.digests import calculate_sha256
 from evenweek.errors import ApiError
-from evenweek.sync.notifications import publish_change
+from evenweek.sync.notifications import publish_revocation
 
 TOKEN_IDLE_TIMEOUT = timedelta(days=180)
 LAST_USED_RESOLUTION = timedelta(days=1)
@@ -28,8 +28,7 @@ async def delete_token(session: AsyncSession, token: str) -> None:
     statement = delete(AuthToken).where(col(AuthToken.token_hash) == calculate_sha256(token))
     account_id = await session.scalar(statement.returning(col(AuthToken.user_id)))
     if account_id is not None:
-        # Closes the token's WebSocket.
-        await publish_change(session, account_id)
+        await publish_revocation(session, account_id)
 
 
 async def list_token_hashes(session: AsyncSession, account_id: UUID) -> list[str]:
@@ -41,6 +40,7 @@ async def revoke_tokens(session: AsyncSession, account_id: UUID, excluded_token:
     if excluded_token is not None:
         statement = statement.where(col(AuthToken.token_hash) != calculate_sha256(excluded_token))
     await session.exec(statement)
+    await publish_revocation(session, account_id)
 
 
 async def expire_idle_tokens(session: AsyncSession) -> None:

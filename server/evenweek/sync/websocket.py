@@ -40,16 +40,17 @@ async def send_notifications(
     The first notification goes out at once, to cover changes made while the phone was not connected.
     """
     account = await get_detached_account(session_factory, token)
-    with relay.subscribe(account.id) as change_event:
+    with relay.subscribe(account.id) as subscription:
         # The phone sends nothing after its token, so the next message is the disconnect.
         disconnect_task = asyncio.create_task(websocket.receive())
-        disconnect_task.add_done_callback(lambda _task: change_event.set())
+        disconnect_task.add_done_callback(lambda _task: subscription.event.set())
         try:
             while not disconnect_task.done():
                 await websocket.send_json({"type": "changed"})
-                # Every revocation publishes a change, so checking after each one is enough.
-                await get_detached_account(session_factory, token)
-                await change_event.wait()
-                change_event.clear()
+                if subscription.needs_token_check:
+                    subscription.needs_token_check = False
+                    await get_detached_account(session_factory, token)
+                await subscription.event.wait()
+                subscription.event.clear()
         finally:
             disconnect_task.cancel()

@@ -77,8 +77,11 @@ def test_second_member_cannot_change_the_owners_data(client, settings, owner, ot
 
 def test_second_member_is_not_notified_of_the_owners_push(client, member, other_member):
     relay = client.app_state["change_relay"]
-    with relay.subscribe(other_member.account_id) as other_event, relay.subscribe(member.account_id) as own_event:
+    with (
+        relay.subscribe(other_member.account_id) as other_subscription,
+        relay.subscribe(member.account_id) as subscription,
+    ):
         member.sync_changes([create_pantry_change()])
-        wait_until(own_event.is_set)
+        wait_until(subscription.event.is_set)
 
-        assert not other_event.is_set()
+        assert not other_subscription.event.is_set()

@@ -23,7 +23,10 @@ test('acceptance 12: a deleted account cannot sign in and leaves no local data',
   await openPantry(phone);
   await addPantryItem(phone, 'quince paste');
   await enableMealReminder(phone);
-  await phone.page.evaluate(async () => (await caches.open('preview.photos')).put('/photo.jpg', new Response('JPEG')));
+  await phone.page.evaluate(
+    async (cacheName) => (await caches.open(cacheName)).put('/photo.jpg', new Response('JPEG')),
+    `preview.photos.${member.auth.accountId}`
+  );
   await expect(async () => expect(await findStoredValues(phone, personalValues)).toEqual(personalValues)).toPass();
 
   await deleteAccountInSettings(phone);

@@ -2,26 +2,9 @@ import { expect, test } from './support/fixtures';
 import { waitForResetCode } from './support/mail';
 import { PASSWORD } from './support/member';
 import type { Phone } from './support/phone';
-import { openSetting } from './support/settings';
+import { addPasskey, openSetting } from './support/settings';
 
 const NEW_PASSWORD = 'another long password';
-
-async function addPasskey(phone: Phone) {
-  const session = await phone.page.context().newCDPSession(phone.page);
-  await session.send('WebAuthn.enable');
-  await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-  await openSetting(phone, 'Passkeys');
-  await phone.getButton('Add a passkey').click();
-  await expect(phone.page.getByText('Not used yet')).toBeVisible();
-}
 
 async function leavePasskeysAndSignOut(phone: Phone) {
   await phone.getButton('Back').click();

@@ -17,3 +17,21 @@ export async function enableMealReminder(phone: Phone) {
   await getReminderSwitch(phone, 'Meal').click();
   await phone.page.waitForFunction(() => 'preview.reminder.reminder-18:00' in localStorage);
 }
+
+/** Adds a passkey to Chromium's virtual authenticator, and stays on the list of passkeys. */
+export async function addPasskey(phone: Phone) {
+  const session = await phone.page.context().newCDPSession(phone.page);
+  await session.send('WebAuthn.enable');
+  await session.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+  await openSetting(phone, 'Passkeys');
+  await phone.getButton('Add a passkey').click();
+  await phone.page.getByText('Not used yet').waitFor();
+}

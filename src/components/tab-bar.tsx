@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
-import { createThemedStyles } from '@/hooks/use-colors';
+import { createThemedStyles, useColors } from '@/hooks/use-colors';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -19,33 +20,56 @@ export function TabBar({ tabs, selectedIndex, onSelect }: Props) {
   const pillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${pillIndex.get() * 100}%` }] }));
 
   return (
-    <View style={[styles.capsule, { bottom: offsets.tabBar }]}>
-      <View role="tablist" style={styles.tabs}>
-        <Animated.View style={[styles.pill, { width: `${100 / tabs.length}%` }, pillStyle]} />
-        {tabs.map((tab, index) => {
-          const isSelected = index === selectedIndex;
-          const color = isSelected ? 'onPrimary' : 'onTabBar';
-          return (
-            <Touchable
-              key={tab.name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onSelect(tab.name)}
-              style={styles.tab}
-            >
-              <Icon icon={tab.icon} size={22} color={color} />
-              <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.15}>
-                {tab.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+    <>
+      <BottomFade height={offsets.accessory} />
+      <View style={[styles.capsule, { bottom: offsets.tabBar }]}>
+        <View role="tablist" style={styles.tabs}>
+          <Animated.View style={[styles.pill, { width: `${100 / tabs.length}%` }, pillStyle]} />
+          {tabs.map((tab, index) => {
+            const isSelected = index === selectedIndex;
+            const color = isSelected ? 'onPrimary' : 'onTabBar';
+            return (
+              <Touchable
+                key={tab.name}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onSelect(tab.name)}
+                style={styles.tab}
+              >
+                <Icon icon={tab.icon} size={22} color={color} />
+                <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.15}>
+                  {tab.label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
+    </>
+  );
+}
+
+/** Keeps the content that scrolls beneath the capsule from competing with it and with the home indicator. */
+function BottomFade({ height }: { height: number }) {
+  const styles = useStyles();
+  const { background } = useColors();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="bottom-fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.45} stopColor={background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#bottom-fade)" />
+      </Svg>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   capsule: {
     position: 'absolute',
     left: 16,

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { uploadDemoRecords } from '../../../dev/demo/upload-demo-records';
 import { API_URL } from '../../support/environment';
 import type { Member } from '../../support/member';
@@ -27,4 +28,9 @@ export async function restartWithoutCatalog(phone: Phone) {
     for (const key of catalogKeys) localStorage.removeItem(key);
   });
   await phone.restartApp();
+}
+
+/** Scrolls `locator` to the top of its list, to capture the next part of a long screen. */
+export function scrollToElement(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
 }

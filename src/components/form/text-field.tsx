@@ -39,6 +39,7 @@ export function TextField({ hint, fallbackText, isPassword, style, ...props }: P
           onChangeText={field.handleChange}
           onBlur={field.handleBlur}
           onSubmitEditing={handleReturnKey}
+          submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
           isInvalid={issues.length > 0}
           {...(isPassword && {
             secureTextEntry: !isPasswordShown,

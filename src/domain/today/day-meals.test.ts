@@ -23,13 +23,17 @@ it('keeps a finished meal above the next one', () => {
 
   expect(arrangeDayMeals(meals, listCellsAhead(8))).toEqual({
     nextMeal: dinner,
-    currentMeals: meals,
-    earlierMeals: [],
+    leadingMeals: meals,
+    otherMeals: [],
   });
 });
 
+it('sets aside the meals after the next one', () => {
+  expect(arrangeDayMeals([breakfast, dinner], listCellsAhead(8)).otherMeals).toEqual([dinner]);
+});
+
 it('sets aside a planned meal whose time has passed', () => {
-  expect(arrangeDayMeals([breakfast, dinner], listCellsAhead(18)).earlierMeals).toEqual([breakfast]);
+  expect(arrangeDayMeals([breakfast, dinner], listCellsAhead(18)).otherMeals).toEqual([breakfast]);
 });
 
 it('does not enlarge breakfast after dinner is done', () => {

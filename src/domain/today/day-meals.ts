@@ -5,10 +5,10 @@ import type { Meal, PlanCell } from '@/domain/meal-plan/meals';
 type DayMeals = {
   /** The planned meal to show large: the first that is still ahead, or else the last meal of the day. */
   nextMeal: Meal | undefined;
-  /** Other planned meals whose time has passed. They wait below the other cards, without comment. */
-  earlierMeals: Meal[];
-  /** All other meals, `nextMeal` included. They keep their order, so that a card collapses where it is. */
-  currentMeals: Meal[];
+  /** `nextMeal` and the finished meals before it, so that the large card collapses where it is. */
+  leadingMeals: Meal[];
+  /** Later meals, and planned ones whose time has passed. They follow the workout and the check-in. */
+  otherMeals: Meal[];
 };
 
 /** `meals` are those of one day, in slot order. */
@@ -17,10 +17,11 @@ export function arrangeDayMeals(meals: Meal[], upcomingCells: PlanCell[]): DayMe
   const plannedMeals = meals.filter(({ status }) => status === 'planned');
   const lastMeal = meals.at(-1);
   const nextMeal = plannedMeals.find(isUpcoming) ?? plannedMeals.find((meal) => meal === lastMeal);
+  const nextMealIndex = nextMeal ? meals.indexOf(nextMeal) : meals.length;
 
-  const [earlierMeals, currentMeals] = partition(
+  const [leadingMeals, otherMeals] = partition(
     meals,
-    (meal) => meal.status === 'planned' && meal !== nextMeal && !isUpcoming(meal)
+    (meal, index) => meal === nextMeal || (index < nextMealIndex && meal.status !== 'planned')
   );
-  return { nextMeal, earlierMeals, currentMeals };
+  return { nextMeal, leadingMeals, otherMeals };
 }

@@ -9,10 +9,10 @@ import type { Profile } from '@/domain/records';
 
 const MIN_TITLE_WIDTH = 140;
 
-type Props = { profile: Profile; onChange: (fields: Partial<Profile>) => void };
+export type ProfileRowProps = { profile: Profile; onChange: (fields: Partial<Profile>) => void };
 
 /** On a narrow phone or with large text, the stepper wraps under the title. */
-export function ServingsRow({ profile, onChange }: Props) {
+export function ServingsRow({ profile, onChange }: ProfileRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.wrappingRow}>
@@ -32,7 +32,7 @@ export function ServingsRow({ profile, onChange }: Props) {
   );
 }
 
-export function GymAccessRow({ profile, onChange }: Props) {
+export function GymAccessRow({ profile, onChange }: ProfileRowProps) {
   return (
     <ListRow
       title="Gym access"

@@ -15,6 +15,7 @@ import { updateProfile } from '@/database/repositories/profiles';
 import type { Profile } from '@/domain/records';
 import { useProfile } from '@/hooks/use-profile';
 import { useWrite } from '@/hooks/use-write';
+import { DayStartRow } from './day-start-row';
 import { MedicalNote } from './medical-note';
 import { DIET_TAG_OPTIONS, UNIT_SYSTEM_OPTIONS, WEEK_START_OPTIONS } from './profile-options';
 import { GymAccessRow, ServingsRow } from './profile-rows';
@@ -81,6 +82,7 @@ export function SetupScreen() {
         <ListCard>
           <ServingsRow profile={profile} onChange={updateAnswers} />
           <GymAccessRow profile={profile} onChange={updateAnswers} />
+          <DayStartRow profile={profile} onChange={updateAnswers} />
         </ListCard>
       </StackScrollView>
     </View>

@@ -1,15 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { UnitSystem } from '@/api/generated/schema';
 import { ListCard } from '@/components/card';
-import { HourSelect } from '@/components/hour-select';
-import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
-import { Sheet } from '@/components/sheets/sheet';
-import { useSheet } from '@/components/sheets/use-sheet';
-import { formatClockTime, formatWeekday } from '@/domain/date-format';
+import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
+import { DayStartRow } from '@/features/profile/day-start-row';
 import { useProfile } from '@/hooks/use-profile';
 import { ChoiceRow, type Choice } from './choice-row';
 import { useUpdatePreferences } from './use-update-preferences';
@@ -26,26 +22,7 @@ const WEEKDAY_CHOICES = listWeekdays(1).map((weekday) => ({
 
 export function UnitAndTimePreferences() {
   const profile = useProfile();
-  const openSheet = useSheet();
   const updatePreferences = useUpdatePreferences();
-
-  function openDayStartSheet(): void {
-    void openSheet((close) => (
-      <Sheet
-        title="Day starts at"
-        subtitle="For late nights and shifts. Until this hour, Today stays on the day before."
-      >
-        <HourSelect
-          label="Day starts at"
-          value={profile.dayStartHour}
-          onChange={(dayStartHour) => {
-            updatePreferences({ dayStartHour });
-            close();
-          }}
-        />
-      </Sheet>
-    ));
-  }
 
   return (
     <Section title="Units and time">
@@ -68,13 +45,7 @@ export function UnitAndTimePreferences() {
           value={profile.weekStart}
           onChange={(weekStart) => updatePreferences({ weekStart })}
         />
-        <ListRow
-          title="Day starts at"
-          subtitle={profile.dayStartHour === 0 ? 'Midnight' : formatClockTime(profile.dayStartHour, 0)}
-          icon={Sunrise}
-          area="checkIn"
-          onPress={openDayStartSheet}
-        />
+        <DayStartRow profile={profile} onChange={updatePreferences} />
       </ListCard>
     </Section>
   );

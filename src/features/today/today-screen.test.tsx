@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import type { PlanEntry } from '@/domain/records';
+import type { Enrollment, PlanEntry } from '@/domain/records';
 import { createPantryItem, createPlanEntry, createRecipe } from '@test/factories/meals';
+import { createEnrollment } from '@test/factories/programs';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { TodayScreen } from './today-screen';
@@ -9,9 +10,10 @@ const recipe = createRecipe({ name: 'Onion soup', prepMinutes: 20, kcal: 400 });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 9), advanceTimers: true }));
 
-async function renderToday(entries: PlanEntry[]) {
+async function renderToday(entries: PlanEntry[], enrollments: Enrollment[] = []) {
   const store = await createStore();
   await saveRecords(store, 'planEntry', entries);
+  await saveRecords(store, 'enrollment', enrollments);
   await saveRecords(store, 'pantryItem', [createPantryItem({ name: 'onion', qty: 1 })]);
   await renderScreen(<TodayScreen />, { store });
 }
@@ -30,6 +32,19 @@ it('shows an ordinary open day after three weeks away', async () => {
   await renderToday([createPlanEntry({ recipe, date: '2026-12-22' })]);
 
   expect(await screen.findByText('Today is open')).toBeOnTheScreen();
+});
+
+it.each([
+  ['today', [2], ['Breakfast bowl', 'Strength basics', 'Check-in', 'Onion soup']],
+  ['tomorrow', [3], ['Breakfast bowl', 'Check-in', 'Onion soup', 'Strength basics']],
+])('orders the cards with a session due %s', async (_dueDate, trainingWeekdays, expectedNames) => {
+  const breakfast = createPlanEntry({ slot: 'breakfast', recipe: createRecipe({ name: 'Breakfast bowl' }) });
+  await renderToday([breakfast, createPlanEntry({ recipe })], [createEnrollment({ trainingWeekdays })]);
+  await screen.findByLabelText('Check-in');
+
+  const cards = screen.getAllByLabelText(new RegExp(`^(${expectedNames.join('|')})$`));
+
+  expect(cards.map((card) => card.props['aria-label'])).toEqual(expectedNames);
 });
 
 it('says when the pantry holds everything for a meal', async () => {

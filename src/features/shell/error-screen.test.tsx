@@ -1,0 +1,65 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Text } from 'react-native';
+import * as rootLayout from '@/app/_layout';
+import { listPantryItems } from '@/database/repositories/pantry-items';
+import { openAccountStore } from '@/features/auth/session/account-storage';
+import { createSessionManager } from '@/features/auth/session/session-manager';
+import { ServicesContext } from '@/services/services-context';
+import { createPantryItem } from '@test/factories/meals';
+import { createFakeServices } from '@test/fakes/fake-services';
+import { saveRecords } from '@test/sqlite';
+
+const pantryItem = createPantryItem();
+const MemberScreen = jest.fn();
+
+let services: ReturnType<typeof createFakeServices>;
+
+async function retryWithWorkingScreen() {
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  MemberScreen.mockImplementation(() => <Text>Signed in</Text>);
+  fireEvent.press(retryButton);
+}
+
+beforeEach(async () => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+  globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
+  services = createFakeServices();
+  const manager = createSessionManager(services, jest.fn());
+  await manager.startSession({ token: 'token', accountId: 'account', email: 'member@example.com' });
+  await manager.suspendSession();
+  await saveRecords(await openAccountStore(services, 'account'), 'pantryItem', [pantryItem]);
+
+  MemberScreen.mockImplementation(() => {
+    throw new Error('render error');
+  });
+  renderRouter(
+    {
+      _layout: rootLayout,
+      '(app)/_layout': MemberScreen,
+      '(app)/index': () => null,
+      '(auth)/_layout': () => null,
+      '(auth)/welcome': () => null,
+    },
+    { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> }
+  );
+});
+
+it('replaces a screen that throws with a message', async () => {
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('resumes the session on Try again', async () => {
+  await retryWithWorkingScreen();
+
+  expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+});
+
+it('keeps unsynced records through an error and a retry', async () => {
+  await retryWithWorkingScreen();
+  await screen.findByText('Signed in');
+
+  const { database } = await openAccountStore(services, 'account');
+
+  expect(await listPantryItems(database)).toEqual([pantryItem]);
+});

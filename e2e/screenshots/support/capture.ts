@@ -17,7 +17,12 @@ type CaptureOptions = {
 };
 
 function saveScreenshot(page: Page, fileName: string) {
-  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
+  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`), animations: 'disabled' });
+}
+
+/** A click on a sheet that is still sliding in makes Playwright scroll the sheet's container, which displaces it. */
+function resetSheetOffsets() {
+  for (const element of document.querySelectorAll('[role=dialog], :has([role=dialog])')) element.scrollTop = 0;
 }
 
 /** Stands in for large system text. Unlike a phone, it ignores `maxFontSizeMultiplier` and leaves `fontScale` at 1. */
@@ -45,6 +50,7 @@ async function captureLargeText(page: Page, name: string) {
 export async function captureState({ page }: Phone, name: string, { allowedFaults }: CaptureOptions = {}) {
   const faults = new Set<string>();
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.evaluate(resetSheetOffsets);
   for (const size of SIZES) {
     await page.setViewportSize(size);
     await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -1,7 +1,7 @@
 import { test } from '../support/fixtures';
 import { addPasskey, getReminderSwitch, openSetting } from '../support/settings';
 import { captureState } from './support/capture';
-import { scrollToElement } from './support/states';
+import { scrollToElement, suspendRequests } from './support/states';
 
 const ROW_TITLES_BY_SHEET = { diet: 'Diet', units: 'Units', 'week-start': 'Week starts', 'day-start': 'Day starts' };
 
@@ -68,9 +68,12 @@ test('passkeys', async ({ phone }) => {
   await captureState(phone, 'account/passkeys-empty');
 });
 
-test('passkeys offline', async ({ phone }) => {
-  await phone.goOffline();
+test('passkeys when requests time out', async ({ phone }) => {
+  await suspendRequests(phone);
   await openSetting(phone, 'Passkeys');
+  await captureState(phone, 'account/passkeys-loading');
+
+  await phone.getHeading('Offline – try again later').waitFor();
   await captureState(phone, 'account/passkeys-offline');
 });
 

@@ -3,7 +3,8 @@ import type { Passkey } from '@/api/generated/schema';
 import { removePasskey, usePasskeys } from '@/api/passkeys';
 import { Button } from '@/components/button';
 import { ErrorMessage } from '@/components/form/error-message';
-import { OfflineNotice } from '@/components/offline-notice';
+import { EmptyState } from '@/components/empty-state';
+import { OFFLINE_MESSAGE } from '@/api/errors';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { useConfirm } from '@/components/sheets/use-confirm';
@@ -16,7 +17,7 @@ import { PasskeyList } from './passkey-list';
 export function PasskeysScreen() {
   const { apiClient } = useAccount();
   const confirm = useConfirm();
-  const { data: passkeys, isPending, isError, refetch } = usePasskeys(apiClient);
+  const { data: passkeys, isPending, isError, isSuccess, refetch } = usePasskeys(apiClient);
   const { errorMessage, runRequest } = useAuthRequest();
 
   async function changePasskeys(request: () => Promise<void>): Promise<void> {
@@ -46,8 +47,12 @@ export function PasskeysScreen() {
         }
       >
         {isPending && <ListSkeleton rowCount={1} />}
-        {isError && <OfflineNotice onRetry={() => refetch()} />}
-        {passkeys && <PasskeyList passkeys={passkeys} onRemove={confirmRemoval} />}
+        {isError && (
+          <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="Managing passkeys needs a connection.">
+            <Button label="Retry" variant="outline" onPress={() => refetch()} />
+          </EmptyState>
+        )}
+        {isSuccess && <PasskeyList passkeys={passkeys} onRemove={confirmRemoval} />}
       </StackScrollView>
     </StackScreen>
   );

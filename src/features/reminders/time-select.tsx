@@ -45,6 +45,6 @@ export function TimeSelect({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 6 },
+  container: { gap: 8 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,15 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { hideAsync } from 'expo-splash-screen';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ThemeProvider } from '@/components/theme-provider';
 import { createThemedStyles } from '@/hooks/use-colors';
+import { useAppFonts } from './use-app-fonts';
 
 /** Retrying mounts the app again from what is stored. It clears nothing. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
-  useEffect(() => void hideAsync(), []);
+  const areFontsReady = useAppFonts();
+  if (!areFontsReady) return null;
   return (
     <ThemeProvider>
       <ErrorContent onRetry={retry} />

@@ -67,7 +67,7 @@ export function MealCard({ meal, isLarge = false }: { meal: Meal; isLarge?: bool
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2.6, borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 },
+  cover: { aspectRatio: 3, borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 },
   thumbnail: { width: 52, height: 52 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
   text: { flex: 1 },

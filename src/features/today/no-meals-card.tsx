@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/use-today';
 import chickpeaCurry from '@assets/images/welcome/chickpea-curry.webp';
 import greekSalad from '@assets/images/welcome/greek-salad.webp';
 import shakshuka from '@assets/images/welcome/shakshuka.webp';
-import { MealCardSkeleton } from './meal-card-skeleton';
+import { MealCardSkeleton } from './today-skeleton';
 
 const FIRST_STEPS_TEXT = {
   overline: 'Start here',

@@ -9,8 +9,8 @@ import { useNextSessions } from '@/features/programs/use-next-sessions';
 import { ReminderBanner } from '@/features/reminders/reminder-banner';
 import { useToday } from '@/hooks/use-today';
 import { MakeItEasierChip } from './make-it-easier-chip';
-import { MealCardSkeleton } from './meal-card-skeleton';
 import { TodayCards } from './today-cards';
+import { TodaySkeleton } from './today-skeleton';
 import { useAdaptToday } from './use-adapt-today';
 
 const MIN_FULL_DATE_WIDTH = 360;
@@ -35,7 +35,7 @@ export function TodayScreen() {
         {meals && nextSessions ? (
           <TodayCards meals={meals} nextSessions={nextSessions} onAdaptDay={adaptToday} />
         ) : (
-          <MealCardSkeleton />
+          <TodaySkeleton />
         )}
       </TabScrollView>
     </TabScreen>

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import type { Phone } from '../../support/phone';
 import { auditPage } from './audit';
+import type { Phone } from '../../support/phone';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 const DEFAULT_SIZE = { width: 390, height: 844 };

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { OFFLINE_MESSAGE } from '@/api/errors';
 import type { Passkey } from '@/api/generated/schema';
 import { removePasskey, usePasskeys } from '@/api/passkeys';
 import { Button } from '@/components/button';
-import { ErrorMessage } from '@/components/form/error-message';
 import { EmptyState } from '@/components/empty-state';
-import { OFFLINE_MESSAGE } from '@/api/errors';
+import { ErrorMessage } from '@/components/form/error-message';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { useConfirm } from '@/components/sheets/use-confirm';

@@ -10,7 +10,7 @@ export type Write = RecordKey & { isDeletion: boolean };
 /** What happens to one request of a sync. */
 export type RequestEvent =
   | { kind: 'delivered' | 'lostRequest' | 'lostResponse' | 'repeatedRequest' }
-  | { kind: 'writeBeforeResponse'; write: Write };
+  | { kind: 'writeBeforeResponse'; writes: Write[] };
 
 export type Step =
   | { kind: 'write'; phoneIndex: number; writes: Write[] }
@@ -26,18 +26,15 @@ const write = fc.record({
   id: fc.constantFrom('a', 'b'),
   isDeletion: fc.constantFrom(false, false, true),
 });
+const writes = fc.array(write, { minLength: 1, maxLength: 4 });
 const offsetMs = fc.constantFrom(0, 1, 1000, -3 * DAY_MS, 3 * DAY_MS);
 
 const requestEvent = fc.oneof(
   fc.record({ kind: fc.constantFrom('delivered', 'lostRequest', 'lostResponse', 'repeatedRequest') }),
-  fc.record({ kind: fc.constant('writeBeforeResponse'), write })
+  fc.record({ kind: fc.constant('writeBeforeResponse'), writes })
 );
 
-const writeStep = fc.record({
-  kind: fc.constant('write'),
-  phoneIndex,
-  writes: fc.array(write, { minLength: 1, maxLength: 4 }),
-});
+const writeStep = fc.record({ kind: fc.constant('write'), phoneIndex, writes });
 const clockStep = fc.record({ kind: fc.constant('setClock'), phoneIndex, offsetMs });
 const replayStep = fc.record({ kind: fc.constant('replayEarlierRequest'), requestIndex: fc.nat() });
 // Several phones in one step sync concurrently.

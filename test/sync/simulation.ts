@@ -72,7 +72,9 @@ export class Simulation {
     if (event?.kind === 'repeatedRequest') await this.postRequest(request, pageSize);
     const response = await this.postRequest(request, pageSize);
     if (event?.kind === 'lostResponse') throw new AxiosError('response was lost');
-    if (event?.kind === 'writeBeforeResponse') await this.writeRecord(phoneIndex, event.write);
+    if (event?.kind === 'writeBeforeResponse') {
+      for (const write of event.writes) await this.writeRecord(phoneIndex, write);
+    }
     this.oracle.recordResponse(phoneIndex, response.changes);
     return response;
   }

@@ -1,4 +1,5 @@
 from collections import defaultdict
+from itertools import combinations
 
 import pytest
 
@@ -43,6 +44,11 @@ def test_diet_has_14_dinners(recipes, diet_tag):
 @pytest.mark.parametrize("diet_tag", DietTag)
 def test_diet_has_five_dinners_of_at_most_20_minutes(recipes, diet_tag):
     assert sum(recipe.prep_minutes <= 20 for recipe in filter_dinners(recipes, diet_tag)) >= 5
+
+
+@pytest.mark.parametrize(("first_tag", "second_tag"), list(combinations(DietTag, 2)))
+def test_two_diets_share_a_week_of_dinners(recipes, first_tag, second_tag):
+    assert len(filter_dinners(filter_dinners(recipes, first_tag), second_tag)) >= 7
 
 
 def test_each_ingredient_has_one_unit_across_the_catalog(recipes):

@@ -1,0 +1,26 @@
+import { createPlanEntry } from '@test/factories/meals';
+import { test } from '../support/fixtures';
+import { captureState } from './support/capture';
+import { scrollToHeading } from './support/meals';
+
+test('cooking a meal and adapting it', async ({ phone, member }) => {
+  const recipe = await member.getCatalogRecipe('chickpea-curry');
+  await member.saveRecords('planEntry', [createPlanEntry({ recipe, servings: 4 })]);
+  await phone.openTab('Meals');
+  await phone.getButton(/, Tuesday dinner$/).click();
+  await phone.getButton('Cook').click();
+  await captureState(phone, 'cooking/ingredients');
+
+  await phone.page.getByRole('checkbox', { name: /^Step 1/ }).click();
+  await scrollToHeading(phone, 'Steps');
+  await captureState(phone, 'cooking/steps');
+
+  await phone.getButton('Swap').click();
+  await captureState(phone, 'adapt-meal/options');
+
+  await phone.getButton(/^Missing an ingredient/).click();
+  await captureState(phone, 'adapt-meal/ingredients');
+
+  await phone.sheet.getByRole('button', { name: /^Onion/ }).click();
+  await captureState(phone, 'adapt-meal/substitutes');
+});

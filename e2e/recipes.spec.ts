@@ -85,11 +85,13 @@ test.describe("an editor's recipe", () => {
     name = `Frozen ${id}`;
   });
 
-  test('appears in the app at the next launch', async ({ phone }) => {
+  test('appears when Recipes is opened with a stale catalog', async ({ phone }) => {
     await openRecipe(phone, 'Shakshuka');
+    await phone.getButton('Back').click();
+    await phone.openTab('Today');
 
     await publishRecipe();
-    await phone.restartApp();
+    await phone.page.clock.fastForward('06:00');
 
     await openRecipe(phone, name);
     await expect(phone.getHeading(name)).toBeVisible();

@@ -4,6 +4,14 @@ import { expect, test } from './support/fixtures';
 import type { Member } from './support/member';
 import { addPantryItem, openPantry } from './support/pantry';
 import type { Phone } from './support/phone';
+import { openRecipe } from './support/recipes';
+
+async function addRecipesToPlan(phone: Phone, names: string[]) {
+  for (const name of names) {
+    await openRecipe(phone, name);
+    await phone.getButton('Add to plan').click();
+  }
+}
 
 async function planRecipes(member: Member, recipeIds: string[]) {
   const recipes = await Promise.all(recipeIds.map((id) => member.getCatalogRecipe(id)));
@@ -24,10 +32,7 @@ test('acceptance 1: a new account has an empty plan and an empty list', async ({
 });
 
 test('acceptance 2: two of four servings put 100 g of oats under dry goods', async ({ phone }) => {
-  await phone.openTab('Meals');
-  await phone.openTab('Recipes');
-  await phone.page.getByRole('searchbox').fill('overnight oats');
-  await phone.getButton(/^Overnight oats,/).click();
+  await openRecipe(phone, 'Overnight oats');
   await expect(phone.page.getByText('For 2 servings')).toBeVisible();
   await phone.getButton(/^Day and meal/).click();
   await phone.sheet.getByRole('radio', { name: 'Monday breakfast' }).click();
@@ -39,16 +44,16 @@ test('acceptance 2: two of four servings put 100 g of oats under dry goods', asy
   await expect(getLine(phone, 'Dry goods', /^Oats/)).toHaveAccessibleName('Oats 100 g');
 });
 
-test('acceptance 3: two recipes with one onion each give one line of 2', async ({ phone, member }) => {
-  await planRecipes(member, ['shakshuka', 'chickpea-curry']);
+test('acceptance 3: two recipes with one onion each give one line of 2', async ({ phone }) => {
+  await addRecipesToPlan(phone, ['Shakshuka', 'Chickpea curry']);
 
   await phone.openTab('Shop');
 
   await expect(getLine(phone, 'Produce', /^Onion/)).toHaveAccessibleName('Onion 2');
 });
 
-test('acceptance 4: one of two onions in the pantry leaves 1 to buy', async ({ phone, member }) => {
-  await planRecipes(member, ['shakshuka', 'chickpea-curry']);
+test('acceptance 4: one of two onions in the pantry leaves 1 to buy', async ({ phone }) => {
+  await addRecipesToPlan(phone, ['Shakshuka', 'Chickpea curry']);
   await openPantry(phone);
   await addPantryItem(phone, 'onion', '1');
 

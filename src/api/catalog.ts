@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { usePublicClient } from './client';
 import type { Ingredient, Program, Recipe } from './generated/schema';
 import { fetchAllPages } from './pagination';
@@ -28,4 +28,11 @@ export function useCatalogIngredients(): UseQueryResult<Ingredient[]> {
 
 export function useCatalogPrograms(): UseQueryResult<Program[]> {
   return useCatalogCollection('/programs');
+}
+
+/** The returned function downloads every collection again, or with `stale` only those past their stale time. */
+export function useCatalogRefresh(): (filters?: { stale: true }) => Promise<void> {
+  const queryClient = useQueryClient();
+  return (filters) =>
+    queryClient.refetchQueries({ queryKey: [CATALOG_QUERY_KEY], ...filters }, { cancelRefetch: false });
 }

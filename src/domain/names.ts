@@ -12,3 +12,8 @@ export function normaliseName(name: string): string {
 export function capitaliseName(name: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
+
+/** Returns "Salt, olive oil, cumin". */
+export function joinNames(items: { name: string }[]): string {
+  return capitaliseName(items.map(({ name }) => name).join(', '));
+}

@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 async function moveListToPantry() {
-  const lines = await readShoppingList(store.database, WEEK);
+  const lines = await readShoppingList(store.database, WEEK, WEEK.startDate);
   await writeRecords(store, (writer) => moveLinesToPantry(writer, WEEK.startDate, lines));
   return lines;
 }
@@ -37,7 +37,7 @@ describe('a checked line for 3 onions, with 1 in the pantry', () => {
     const recipe = createRecipe({ ingredients: [createIngredient({ name: 'Onion', qty: 3 })] });
     await saveRecords(store, 'planEntry', [createPlanEntry({ recipe })]);
     await saveRecords(store, 'pantryItem', [createPantryItem({ qty: 1 })]);
-    const [line] = await readShoppingList(store.database, WEEK);
+    const [line] = await readShoppingList(store.database, WEEK, WEEK.startDate);
     await writeRecords(store, (writer) => checkLine(writer, WEEK.startDate, line));
   });
 
@@ -48,7 +48,7 @@ describe('a checked line for 3 onions, with 1 in the pantry', () => {
   });
 
   it('leaves no record when it is unchecked', async () => {
-    const [line] = await readShoppingList(store.database, WEEK);
+    const [line] = await readShoppingList(store.database, WEEK, WEEK.startDate);
 
     await writeRecords(store, (writer) => uncheckLine(writer, WEEK.startDate, line));
 
@@ -58,7 +58,9 @@ describe('a checked line for 3 onions, with 1 in the pantry', () => {
   it('loses its check and is covered after a move to the pantry', async () => {
     await moveListToPantry();
 
-    expect(await readShoppingList(store.database, WEEK)).toMatchObject([{ checked: false, coverage: 'have' }]);
+    expect(await readShoppingList(store.database, WEEK, WEEK.startDate)).toMatchObject([
+      { checked: false, coverage: 'have' },
+    ]);
   });
 
   it('adds checkedQty to the pantry once when the move is repeated', async () => {
@@ -75,7 +77,7 @@ it('removes a manual item from the list when it moves to the pantry', async () =
 
   await moveListToPantry();
 
-  expect(await readShoppingList(store.database, WEEK)).toEqual([]);
+  expect(await readShoppingList(store.database, WEEK, WEEK.startDate)).toEqual([]);
 });
 
 it('moves an item without an amount to the pantry without a quantity', async () => {
@@ -107,4 +109,23 @@ it.each([
   await writeRecords(store, (writer) => moveShoppingItemsToWeekStart(writer, weekStart));
 
   expect(await listShoppingItems(store.database, expectedStartDate)).toMatchObject([{ name: 'onion', checked: true }]);
+});
+
+describe('with 3 onions in the pantry, and 2 needed both this week and on the Sunday before', () => {
+  beforeEach(async () => {
+    const recipe = createRecipe({ ingredients: [createIngredient({ qty: 2 })] });
+    await saveRecords(store, 'planEntry', [
+      createPlanEntry({ recipe, date: '2027-01-10' }),
+      createPlanEntry({ recipe }),
+    ]);
+    await saveRecords(store, 'pantryItem', [createPantryItem({ qty: 3 })]);
+  });
+
+  it('lists 1 to buy while the Sunday meal is ahead', async () => {
+    expect(await readShoppingList(store.database, WEEK, '2027-01-10')).toMatchObject([{ shortfallQty: 1 }]);
+  });
+
+  it('reserves nothing once that Sunday has passed', async () => {
+    expect(await readShoppingList(store.database, WEEK, '2027-01-11')).toMatchObject([{ coverage: 'have' }]);
+  });
 });

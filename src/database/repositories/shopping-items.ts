@@ -7,7 +7,7 @@ import { shoppingItems } from '@/database/schema/meals';
 import { getWeekRange, shiftDate, type DateRange, type LocalDate } from '@/domain/dates';
 import type { ShoppingItem } from '@/domain/records';
 import { listCheckedStock } from '@/domain/shopping/checked-items';
-import { buildShoppingList, getLineKey, type ShoppingLine } from '@/domain/shopping/shopping-list';
+import { buildCheckId, buildShoppingList, getLineKey, type ShoppingLine } from '@/domain/shopping/shopping-list';
 import { addPantryItems, listPantryItems } from './pantry-items';
 import { listMeals } from './plan-entries';
 
@@ -20,9 +20,17 @@ export function listShoppingItems(database: Database, weekStart: LocalDate): Pro
   return database.select().from(shoppingItems).where(eq(shoppingItems.weekStart, weekStart)).orderBy(shoppingItems.id);
 }
 
-export async function readShoppingList(database: Database, week: DateRange): Promise<ShoppingLine[]> {
+export async function listUncheckedManualItems(database: Database, weekStart: LocalDate): Promise<ShoppingItem[]> {
+  return (await listShoppingItems(database, weekStart)).filter(
+    ({ source, checked }) => source === 'manual' && !checked
+  );
+}
+
+export async function readShoppingList(database: Database, week: DateRange, today: LocalDate): Promise<ShoppingLine[]> {
+  const earlierDates = { startDate: today, endDate: shiftDate(week.startDate, -1) };
   return buildShoppingList({
     meals: await listMeals(database, week),
+    earlierMeals: today < week.startDate ? await listMeals(database, earlierDates) : [],
     pantryItems: await listPantryItems(database),
     shoppingItems: await listShoppingItems(database, week.startDate),
   });
@@ -50,8 +58,7 @@ export async function checkLine(writer: RecordWriter, weekStart: LocalDate, line
   if (source === 'manual') return writer.updateRecord('shoppingItem', key, check);
 
   const [storedCheck] = await listItemsOfLines(writer.database, weekStart, [line]);
-  // Two phones that check the same line derive the same id.
-  const id = storedCheck?.id ?? `${weekStart}:${key}`;
+  const id = storedCheck?.id ?? buildCheckId(weekStart, line);
   await writer.saveRecord('shoppingItem', { id, weekStart, name, qty, unit, aisle, source, ...check });
 }
 
@@ -77,6 +84,27 @@ export async function moveLinesToPantry(
   await addPantryItems(writer, listCheckedStock(checkedItems));
   await writer.deleteRecords('shoppingItem', manualIds);
   await writer.saveRecords('shoppingItem', clearedChecks);
+}
+
+/** Stores each of `lines` in the pantry without a quantity, which covers every later need. */
+export async function keepLinesInPantry(
+  writer: RecordWriter,
+  weekStart: LocalDate,
+  lines: ShoppingLine[]
+): Promise<void> {
+  const additions = lines.map(({ name, aisle }) => ({ name, aisle, qty: null, unit: null }));
+  await addPantryItems(writer, additions);
+  for (const line of lines) await uncheckLine(writer, weekStart, line);
+}
+
+export async function moveUncheckedManualItems(
+  writer: RecordWriter,
+  sourceWeekStart: LocalDate,
+  weekStart: LocalDate
+): Promise<void> {
+  const items = await listUncheckedManualItems(writer.database, sourceWeekStart);
+  const movedItems = items.map((item) => ({ ...item, weekStart }));
+  await writer.saveRecords('shoppingItem', movedItems);
 }
 
 /**

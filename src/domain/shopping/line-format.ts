@@ -1,11 +1,24 @@
-import type { UnitSystem } from '@/api/generated/schema';
+import type { Unit, UnitSystem } from '@/api/generated/schema';
 import { formatDateRange } from '@/domain/date-format';
 import type { DateRange } from '@/domain/dates';
 import { groupByAisle } from '@/domain/ingredients/aisles';
 import { formatAmount } from '@/domain/ingredients/amount-format';
 import { AISLE_LABELS } from '@/domain/labels';
 import { capitaliseName } from '@/domain/names';
+import { formatNumber, roundToHundredths } from '@/domain/numbers';
 import { isStillToBuy, type ShoppingLine } from './shopping-list';
+
+const INDIVISIBLE_UNITS: Unit[] = ['piece', 'can', 'package', 'bunch', 'head'];
+
+function getQtyToBuy({ checked, extraQty, shortfallQty }: ShoppingLine): number {
+  return checked ? extraQty : shortfallQty;
+}
+
+/** Returns "buy 2" for 1.5 lemons, because a shop sells no halves. Otherwise returns empty text. */
+function formatWholeCount(line: ShoppingLine): string {
+  const qty = roundToHundredths(getQtyToBuy(line));
+  return INDIVISIBLE_UNITS.includes(line.unit) && !Number.isInteger(qty) ? `buy ${formatNumber(Math.ceil(qty))}` : '';
+}
 
 /** Returns the amount beside the name: what a plan line's check holds, otherwise the shortfall. */
 export function formatLineAmount(line: ShoppingLine, unitSystem: UnitSystem): string {
@@ -23,16 +36,22 @@ export function formatLineDetail(line: ShoppingLine, unitSystem: UnitSystem): st
   }
   if (line.recipeNames.length === 0) return 'No longer in the plan';
 
-  const recipeNames = line.recipeNames.join(', ');
   const coveredQty = line.qty - (line.extraQty > 0 ? line.extraQty : line.shortfallQty);
-  return coveredQty > 0 ? `Need ${formatQty(line.qty)}, have ${formatQty(coveredQty)} · ${recipeNames}` : recipeNames;
+  const parts = [
+    capitaliseName(formatWholeCount(line)),
+    coveredQty > 0 && `Need ${formatQty(line.qty)}, have ${formatQty(coveredQty)}`,
+    line.reservedQty > 0 && `Earlier meals use ${coveredQty > 0 ? 'the rest' : 'what you have'}`,
+    line.recipeNames.join(', '),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** Returns what is still to buy as plain text, by aisle. */
 export function formatShoppingList(lines: ShoppingLine[], week: DateRange, unitSystem: UnitSystem): string {
-  function formatLine({ name, unit, checked, extraQty, shortfallQty }: ShoppingLine): string {
-    const amount = formatAmount({ qty: checked ? extraQty : shortfallQty, unit }, unitSystem);
-    return `- ${capitaliseName(name)} ${amount}`.trimEnd();
+  function formatLine(line: ShoppingLine): string {
+    const amount = formatAmount({ qty: getQtyToBuy(line), unit: line.unit }, unitSystem);
+    const wholeCount = formatWholeCount(line);
+    return ['-', capitaliseName(line.name), amount, wholeCount && `(${wholeCount})`].filter(Boolean).join(' ');
   }
 
   const sections = groupByAisle(lines.filter(isStillToBuy)).map(({ aisle, items }) =>

@@ -91,6 +91,24 @@ describe('with 1 egg in the pantry and recipes for 2 and 4', () => {
   });
 });
 
+describe('the line detail', () => {
+  it('names the whole count to buy for a fraction of a piece', () => {
+    const [line] = buildShoppingList({ meals: [createMealWith({ qty: 1.25 })] });
+
+    expect(formatLineDetail(line, 'metric')).toBe('Buy 2 · Onion soup');
+  });
+
+  it('says when earlier meals use the pantry quantity', () => {
+    const [line] = buildShoppingList({
+      meals: [createMeal()],
+      earlierMeals: [createMeal()],
+      pantryItems: [createPantryItem()],
+    });
+
+    expect(formatLineDetail(line, 'metric')).toBe('Earlier meals use what you have · Onion soup');
+  });
+});
+
 describe('stored items', () => {
   it('keeps a line checked when its need grows', () => {
     const lines = buildShoppingList({

@@ -1,5 +1,6 @@
-import { partition, unique } from 'remeda';
+import { partition, unique, zipWith } from 'remeda';
 import type { Unit } from '@/api/generated/schema';
+import type { LocalDate } from '@/domain/dates';
 import { getMealName, listMealIngredients, type Meal } from '@/domain/meal-plan/meals';
 import { normaliseName } from '@/domain/names';
 import type { PantryItem, ShoppingItem } from '@/domain/records';
@@ -9,8 +10,13 @@ import { calculateCoverage, QTY_TOLERANCE, type Coverage } from './coverage';
 /** `qty` is the whole amount that the week needs. */
 type Requirement = Pick<ShoppingItem, 'name' | 'qty' | 'unit' | 'aisle'> & { recipeNames: string[] };
 
-export type ShoppingLine = Requirement &
-  Coverage &
+type CoveredRequirement = Requirement &
+  Coverage & {
+    /** The part of the shortfall that the pantry holds now, but that meals before this week will use. */
+    reservedQty: number;
+  };
+
+export type ShoppingLine = CoveredRequirement &
   Pick<ShoppingItem, 'source' | 'checked' | 'checkedQty'> & {
     /** The id of a manual item, or the merge key of a plan line. */
     key: string;
@@ -18,10 +24,21 @@ export type ShoppingLine = Requirement &
     extraQty: number;
   };
 
-type ShoppingListInput = { meals: Meal[]; pantryItems?: PantryItem[]; shoppingItems?: ShoppingItem[] };
+type ShoppingListInput = {
+  meals: Meal[];
+  /** The meals between today and a later week, which take from the pantry first. */
+  earlierMeals?: Meal[];
+  pantryItems?: PantryItem[];
+  shoppingItems?: ShoppingItem[];
+};
 
-function getMergeKey({ name, unit }: { name: string; unit: Unit }): string {
+export function getMergeKey({ name, unit }: { name: string; unit: Unit }): string {
   return `${normaliseName(name)}:${unit}`;
+}
+
+/** Two phones that check the same line derive the same id. */
+export function buildCheckId(weekStart: LocalDate, line: { name: string; unit: Unit }): string {
+  return `${weekStart}:${getMergeKey(line)}`;
 }
 
 /** Returns the `key` of the line that shows `item`. */
@@ -46,7 +63,23 @@ function mergeRequirements(meals: Meal[]): Map<string, Requirement> {
   return requirements;
 }
 
-function buildPlanLine(requirement: Requirement & Coverage, check: ShoppingItem | undefined): ShoppingLine {
+function coverRequirements(
+  requirements: Requirement[],
+  earlierMeals: Meal[],
+  pantryItems: PantryItem[]
+): CoveredRequirement[] {
+  const earlierRequirements = [...mergeRequirements(earlierMeals).values()];
+  const afterEarlierMeals = calculateCoverage([...earlierRequirements, ...requirements], pantryItems).slice(
+    earlierRequirements.length
+  );
+
+  return zipWith(afterEarlierMeals, calculateCoverage(requirements, pantryItems), (requirement, { shortfallQty }) => ({
+    ...requirement,
+    reservedQty: requirement.shortfallQty - shortfallQty,
+  }));
+}
+
+function buildPlanLine(requirement: CoveredRequirement, check: ShoppingItem | undefined): ShoppingLine {
   const extraQty = check ? requirement.shortfallQty - check.checkedQty : 0;
   return {
     ...requirement,
@@ -59,16 +92,25 @@ function buildPlanLine(requirement: Requirement & Coverage, check: ShoppingItem 
 }
 
 function buildStoredLine(item: ShoppingItem): ShoppingLine {
-  return { ...item, key: getLineKey(item), recipeNames: [], coverage: 'missing', shortfallQty: item.qty, extraQty: 0 };
+  return {
+    ...item,
+    key: getLineKey(item),
+    recipeNames: [],
+    coverage: 'missing',
+    shortfallQty: item.qty,
+    extraQty: 0,
+    reservedQty: 0,
+  };
 }
 
 /** Derives one week's lines from its meals and stored `shoppingItems`. Quantities are unrounded. */
-export function buildShoppingList({ meals, pantryItems = [], shoppingItems = [] }: ShoppingListInput): ShoppingLine[] {
+export function buildShoppingList(input: ShoppingListInput): ShoppingLine[] {
+  const { meals, earlierMeals = [], pantryItems = [], shoppingItems = [] } = input;
   const [manualItems, checks] = partition(shoppingItems, ({ source }) => source === 'manual');
   const checksByKey = new Map(checks.filter(isInStock).map((check) => [getMergeKey(check), check]));
   const requirements = mergeRequirements(meals);
 
-  const planLines = calculateCoverage([...requirements.values()], pantryItems).map((requirement) =>
+  const planLines = coverRequirements([...requirements.values()], earlierMeals, pantryItems).map((requirement) =>
     buildPlanLine(requirement, checksByKey.get(getMergeKey(requirement)))
   );
   // Food that was bought for a meal which has left the plan stays listed, so that it can still move to the pantry.

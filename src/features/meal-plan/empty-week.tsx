@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { PlanWeekButton, RepeatWeekButton } from './planner-buttons';
 
-// In a shorter window the tab bar would cover the second of two stacked buttons.
+// In a shorter window the illustration and stacked buttons would push the other actions behind the tab bar.
 const MIN_STACKED_WINDOW_HEIGHT = 700;
 
 export function EmptyWeek({ onShowGrid }: { onShowGrid: () => void }) {
@@ -15,7 +15,11 @@ export function EmptyWeek({ onShowGrid }: { onShowGrid: () => void }) {
 
   return (
     <TabScrollView>
-      <EmptyState illustration="plan" title="Nothing planned yet" message="Pick meals. The list writes itself.">
+      <EmptyState
+        illustration={isStacked ? 'plan' : undefined}
+        title="Nothing planned yet"
+        message="Pick meals. The list writes itself."
+      >
         <View style={[styles.buttons, !isStacked && styles.row]}>
           <PlanWeekButton size={size} />
           <Button

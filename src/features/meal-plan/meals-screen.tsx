@@ -1,5 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { useCallback } from 'react';
+import { useCatalogRefresh } from '@/api/catalog';
 import { TabScreen } from '@/components/screens/tab-screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { RecipesView } from '@/features/recipes/recipes-view';
@@ -12,6 +14,15 @@ const VIEW_OPTIONS = [
 
 export function MealsScreen() {
   const { view = 'plan' } = useLocalSearchParams<{ view?: string }>();
+  const refreshCatalog = useCatalogRefresh();
+
+  // A tab stays mounted, so returning to it triggers no refetch by itself.
+  useFocusEffect(
+    useCallback(() => {
+      if (view === 'recipes') void refreshCatalog({ stale: true });
+    }, [view, refreshCatalog])
+  );
+
   return (
     <TabScreen title="Meals" icon={Utensils}>
       <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={(value) => router.setParams({ view: value })} />

@@ -39,3 +39,12 @@ it('restores a deleted item on Undo', async () => {
 
   expect(await screen.findByRole('button', { name: 'Onion' })).toBeOnTheScreen();
 });
+
+it('clears the items that are used up', async () => {
+  fireEvent.changeText(screen.getByLabelText('Quantity'), '0');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear' }));
+
+  expect(await screen.findByText('Your pantry is empty')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { partition } from 'remeda';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -6,7 +7,6 @@ import { ListRow } from '@/components/list-row';
 import { FloatingBar } from '@/components/screens/floating-bar';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { ListSkeleton } from '@/components/skeleton';
-import { Text } from '@/components/text';
 import { groupByAisle } from '@/domain/ingredients/aisles';
 import { formatAmount } from '@/domain/ingredients/amount-format';
 import { capitaliseName } from '@/domain/names';
@@ -15,6 +15,7 @@ import { AisleSection } from '@/features/ingredients/aisle-section';
 import { useProfile } from '@/hooks/use-profile';
 import { usePantryItems } from './use-pantry-items';
 import { usePantrySheets } from './use-pantry-sheets';
+import { UsedUpNotice } from './used-up-notice';
 
 export function PantryView() {
   const pantryItems = usePantryItems();
@@ -43,10 +44,11 @@ export function PantryView() {
     );
   }
 
+  const [usedUpItems, stockedItems] = partition(pantryItems, ({ qty }) => qty === 0);
   return (
     <>
       <TabScrollView>
-        {groupByAisle(pantryItems).map(({ aisle, items }) => (
+        {groupByAisle(stockedItems).map(({ aisle, items }) => (
           <AisleSection key={aisle} aisle={aisle}>
             {items.map((item) => (
               <ListRow
@@ -58,6 +60,7 @@ export function PantryView() {
             ))}
           </AisleSection>
         ))}
+        {usedUpItems.length > 0 && <UsedUpNotice items={usedUpItems} />}
       </TabScrollView>
       <FloatingBar>{addButton}</FloatingBar>
     </>
@@ -67,10 +70,5 @@ export function PantryView() {
 function PantryAmount({ item: { qty, unit } }: { item: PantryItem }) {
   const { units } = useProfile();
   if (qty === null) return <Badge label="enough" tone="workout" />;
-  if (qty > 0) return <Badge label={formatAmount({ qty, unit: unit ?? 'piece' }, units)} />;
-  return (
-    <Text variant="bodySmall" color="textSecondary">
-      used up
-    </Text>
-  );
+  return <Badge label={formatAmount({ qty, unit: unit ?? 'piece' }, units)} />;
 }

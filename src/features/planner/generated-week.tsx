@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useState } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { ListRow } from '@/components/list-row';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
+import { updateProfile } from '@/database/repositories/profiles';
 import type { DateRange } from '@/domain/dates';
 import { formatCell, listFreeCells } from '@/domain/meal-plan/cells';
 import { buildPlanEntry } from '@/domain/meal-plan/meals';
@@ -15,7 +17,9 @@ import { explainProposals } from '@/domain/planner/reasons';
 import { useIngredientTable } from '@/features/ingredients/use-ingredient-table';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
+import { useWrite } from '@/hooks/use-write';
 import { AcceptButton, type AcceptEntries } from './accept-button';
+import { NextWeekOffer } from './next-week-offer';
 import { NoFittingRecipes } from './no-fitting-recipes';
 import { NoFreeCells } from './no-free-cells';
 import type { PlannerPreferences } from './planner-preferences';
@@ -29,6 +33,9 @@ type Props = { week: DateRange; data: WeekData; initialPreferences: PlannerPrefe
 export function GeneratedWeek({ week, data, initialPreferences, onAccept }: Props) {
   const today = useToday();
   const { defaultServings } = useProfile();
+  // Quick taps on the stepper arrive before the stored value is read back.
+  const [servings, setServings] = useState(defaultServings);
+  const write = useWrite();
   const ingredientTable = useIngredientTable();
   const weekProposal = useWeekProposal(week, data, initialPreferences);
   const { request, proposals, preferences } = weekProposal;
@@ -39,7 +46,19 @@ export function GeneratedWeek({ week, data, initialPreferences, onAccept }: Prop
     router.navigate({ pathname: '/recipes/[id]', params: { id: recipe.id, date, slot } });
   }
 
-  const fields = <PreferenceFields preferences={preferences} onChange={weekProposal.updatePreferences} />;
+  function changeServings(value: number): void {
+    setServings(value);
+    void write((writer) => updateProfile(writer, { defaultServings: value }));
+  }
+
+  const fields = (
+    <PreferenceFields
+      preferences={preferences}
+      onChange={weekProposal.updatePreferences}
+      servings={servings}
+      onServingsChange={changeServings}
+    />
+  );
   if (proposals.length === 0) {
     return (
       <StackScrollView>
@@ -51,7 +70,7 @@ export function GeneratedWeek({ week, data, initialPreferences, onAccept }: Prop
 
   const unfilledCells = listFreeCells(request.cells, proposals);
   const items = explainProposals(proposals, request, ingredientTable).map((proposal) => ({
-    entry: buildPlanEntry({ ...proposal, id: `${proposal.date}-${proposal.slot}`, servings: defaultServings }),
+    entry: buildPlanEntry({ ...proposal, id: `${proposal.date}-${proposal.slot}`, servings }),
     caption: proposal.reason,
     onOpen: () => openRecipe(proposal),
     onReplace: () => weekProposal.replaceProposal(proposal),
@@ -59,6 +78,7 @@ export function GeneratedWeek({ week, data, initialPreferences, onAccept }: Prop
 
   return (
     <StackScrollView footer={<AcceptButton items={items} onAccept={onAccept} />}>
+      <NextWeekOffer />
       {fields}
       {unfilledCells.length > 0 && (
         <Card>

@@ -1,6 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findProfile } from '@/database/repositories/profiles';
 import { createPlanEntry, createRecipe } from '@test/factories/meals';
+import { createProfile } from '@test/factories/profile';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { PlanWeekScreen } from './plan-week-screen';
@@ -65,4 +67,21 @@ it('offers the next week when this one is full', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Plan the next week' }));
 
   expect(await screen.findByRole('button', { name: 'Add 7 meals to plan' })).toBeOnTheScreen();
+});
+
+it('offers the next week when this one is nearly over', async () => {
+  await renderScreen(<PlanWeekScreen />, { catalog });
+
+  fireEvent.press(await screen.findByText('Plan next week instead'));
+
+  expect(await screen.findByRole('button', { name: 'Add 7 meals to plan' })).toBeOnTheScreen();
+});
+
+it('stores the chosen servings as the default', async () => {
+  const { store } = await renderScreen(<PlanWeekScreen />, { catalog });
+  await saveRecords(store, 'profile', [createProfile({ defaultServings: 2 })]);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Increase servings' }));
+
+  await waitFor(async () => expect(await findProfile(store.database)).toMatchObject({ defaultServings: 3 }));
 });

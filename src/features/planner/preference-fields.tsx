@@ -3,19 +3,26 @@ import { mealSlotValues } from '@/api/generated/schema';
 import { ChipScrollView } from '@/components/chip-scroll-view';
 import { ChipMultiSelect } from '@/components/chip-select';
 import { buildOptions } from '@/components/options';
+import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
 import { formatWeekday } from '@/domain/date-format';
 import { listWeekdays } from '@/domain/dates';
 import { MEAL_SLOT_LABELS } from '@/domain/labels';
+import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/limits';
 import { BUSY_DAY_MAX_MINUTES } from '@/domain/planner/plan-request';
 import { useProfile } from '@/hooks/use-profile';
 import type { PlannerPreferences } from './planner-preferences';
 
 const SLOT_OPTIONS = buildOptions(mealSlotValues, MEAL_SLOT_LABELS);
 
-type Props = { preferences: PlannerPreferences; onChange: (changes: Partial<PlannerPreferences>) => void };
+type Props = {
+  preferences: PlannerPreferences;
+  onChange: (changes: Partial<PlannerPreferences>) => void;
+  servings: number;
+  onServingsChange: (servings: number) => void;
+};
 
-export function PreferenceFields({ preferences, onChange }: Props) {
+export function PreferenceFields({ preferences, onChange, servings, onServingsChange }: Props) {
   const { weekStart } = useProfile();
   const weekdayOptions = listWeekdays(weekStart).map((value) => ({
     value,
@@ -47,6 +54,12 @@ export function PreferenceFields({ preferences, onChange }: Props) {
         onChange={(busyWeekdays) => onChange({ busyWeekdays })}
         isSingleRow
       />
+      <View style={styles.servingsRow}>
+        <Text variant="bodySmall" weight="bold" style={styles.servingsLabel}>
+          How many are eating?
+        </Text>
+        <Stepper label="servings" value={servings} min={MIN_SERVINGS} max={MAX_SERVINGS} onChange={onServingsChange} />
+      </View>
     </View>
   );
 }
@@ -59,4 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: 8,
   },
+  servingsRow: { flexDirection: 'row', alignItems: 'center', marginTop: 8 },
+  servingsLabel: { flex: 1 },
 });

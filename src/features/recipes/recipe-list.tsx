@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/api/generated/schema';
 import { GUTTER } from '@/constants/layout';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { CatalogRefreshControl } from './catalog-refresh-control';
 import { RecipeRow } from './recipe-row';
 
 type Props = { recipes: Recipe[]; favouriteIds: ReadonlySet<string>; ref: Ref<FlashListRef<Recipe>> };
@@ -28,6 +29,7 @@ export function RecipeList({ recipes, favouriteIds, ref }: Props) {
       )}
       // FlashList would otherwise scroll after a row that a new search has moved.
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<CatalogRefreshControl />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: offsets.content }}

@@ -12,6 +12,7 @@ import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { SearchField } from '@/components/search-field';
 import { GUTTER } from '@/constants/layout';
 import type { RecipeFilters } from '@/domain/recipes/filters';
+import { CatalogRefreshControl } from './catalog-refresh-control';
 import { RecipeFilterBar } from './recipe-filter-bar';
 import { RecipeList } from './recipe-list';
 import { RecipeRowsSkeleton } from './recipe-row';
@@ -51,7 +52,11 @@ export function RecipesView() {
       {results && favouriteIds && results.length > 0 ? (
         <RecipeList ref={listRef} recipes={results} favouriteIds={favouriteIds} />
       ) : (
-        <TabScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+        <TabScrollView
+          refreshControl={<CatalogRefreshControl />}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.placeholder}
+        >
           {results ? (
             <NoResults hasRecipes={recipes?.length !== 0} onClearFilters={clearFilters} />
           ) : (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { partition, sortBy } from 'remeda';
 import { EmptyState } from '@/components/empty-state';
@@ -14,8 +15,10 @@ import type { ShoppingActions } from './use-shopping-actions';
 // The first aisles fill the screen, and the others render after the first paint.
 const INITIAL_AISLE_COUNT = 2;
 
+type Props = { lines: ShoppingLine[]; header: ReactElement | null; actions: ShoppingActions };
+
 /** Uses FlatList, because rows that FlashList recycles cannot animate to their new position. */
-export function ShoppingLines({ lines, actions }: { lines: ShoppingLine[]; actions: ShoppingActions }) {
+export function ShoppingLines({ lines, header, actions }: Props) {
   const offsets = useBottomOffsets();
   const regroupedKeys = useRegroupedKeys(lines);
   const [coveredLines, listedLines] = partition(lines, isCoveredByPantry);
@@ -32,6 +35,7 @@ export function ShoppingLines({ lines, actions }: { lines: ShoppingLine[]; actio
           ))}
         </AisleSection>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState illustration="pantry" title="Nothing to buy" message="Your pantry covers every planned meal." />
       }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Store } from '@/database/store';
-import { getWeekRange, toLocalDate } from '@/domain/dates';
+import { getWeekRange, shiftDate, toLocalDate } from '@/domain/dates';
 import {
   createIngredient,
   createPantryItem,
@@ -54,6 +54,30 @@ it('lists an added manual item', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByRole('checkbox', { name: 'Bin bags' })).not.toBeChecked();
+});
+
+it('carries an unchecked manual item over from the week before', async () => {
+  const weekStart = getWeekRange(shiftDate(toLocalDate(new Date()), -7), 1).startDate;
+  await saveRecords(store, 'shoppingItem', [
+    createShoppingItem({ weekStart, name: 'apple', source: 'manual', checked: false, checkedQty: 0 }),
+  ]);
+
+  fireEvent.press(await screen.findByText('Carry over 1 item'));
+
+  expect(await screen.findByRole('checkbox', { name: 'Apple 1' })).toBeOnTheScreen();
+});
+
+it('moves a staple that the member already has under "Have"', async () => {
+  const ingredients = [createIngredient({ name: 'salt', unit: 'tsp', aisle: 'spices' })];
+  await saveRecords(store, 'planEntry', [
+    createPlanEntry({ recipe: createRecipe({ ingredients }), date: toLocalDate(new Date()) }),
+  ]);
+  fireEvent.press(await screen.findByText('Already have these?'));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Salt' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Add to pantry' }));
+
+  expect(await screen.findByText('Have (2)')).toBeOnTheScreen();
 });
 
 describe('the sheet of a manual item', () => {

@@ -8,6 +8,8 @@ import { FloatingBar } from '@/components/screens/floating-bar';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { ListSkeleton } from '@/components/skeleton';
 import { WeekPager } from '@/components/week-pager';
+import { listMissingStaples } from '@/domain/shopping/staples';
+import { ListSuggestions } from './list-suggestions';
 import { ShoppingLines } from './shopping-lines';
 import { useShoppingActions } from './use-shopping-actions';
 import { useShoppingList, type ShoppingList } from './use-shopping-list';
@@ -28,13 +30,19 @@ export function ShoppingListView() {
   );
 }
 
-function WeekList({ week, lines }: ShoppingList) {
+function WeekList({ week, lines, previousWeekItems }: ShoppingList) {
   const actions = useShoppingActions(week.startDate);
   const checkedLines = lines.filter(({ checked }) => checked);
+  const staples = listMissingStaples(lines);
+  const suggestions =
+    staples.length > 0 || previousWeekItems.length > 0 ? (
+      <ListSuggestions weekStart={week.startDate} staples={staples} previousWeekItems={previousWeekItems} />
+    ) : null;
 
   if (lines.length === 0) {
     return (
       <TabScrollView>
+        {suggestions}
         <EmptyState
           illustration="shopping"
           title="Your list is empty"
@@ -49,7 +57,7 @@ function WeekList({ week, lines }: ShoppingList) {
 
   return (
     <>
-      <ShoppingLines lines={lines} actions={actions} />
+      <ShoppingLines lines={lines} header={suggestions} actions={actions} />
       <FloatingBar>
         {checkedLines.length > 0 && (
           <Button

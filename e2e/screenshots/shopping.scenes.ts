@@ -44,6 +44,7 @@ test('the list and pantry of a planned week', async ({ createPhone, member }) =>
 test('a list with long names', async ({ phone, member }) => {
   await saveLongMeal(member);
   await phone.openTab('Shop');
+  await phone.getHeading('Produce').waitFor();
   await captureState(phone, 'shopping/long');
 });
 

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import checkIn from '@assets/images/empty/check-in.webp';
 import offline from '@assets/images/empty/offline.webp';
 import pantry from '@assets/images/empty/pantry.webp';
@@ -13,14 +14,21 @@ import { Text } from './text';
 
 const ILLUSTRATIONS = { checkIn, offline, pantry, plan, progress, recipes, shopping, workout };
 
-type Props = PropsWithChildren<{ illustration?: keyof typeof ILLUSTRATIONS; title: string; message: string }>;
+type Props = PropsWithChildren<{
+  illustration?: keyof typeof ILLUSTRATIONS;
+  title: string;
+  message: string;
+  /** Omits the illustration in a short window, for a screen whose other controls leave little room. */
+  isCompact?: boolean;
+}>;
 
 /** `children` are the actions that fill the screen. */
-export function EmptyState({ illustration, title, message, children }: Props) {
+export function EmptyState({ illustration, title, message, isCompact, children }: Props) {
   const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      {illustration && (
+      {illustration && !(isCompact && isShortWindow) && (
         <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height: height * 0.19 }} />
       )}
       <Text role="heading" variant="headingSmall" align="center">

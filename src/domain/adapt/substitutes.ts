@@ -3,6 +3,7 @@ import type { DietTag, Ingredient, RecipeIngredient, Substitution, Unit } from '
 import { findIngredient, resolveIngredientName, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { convertQuantity, type Amount } from '@/domain/ingredients/units';
 import { normaliseName } from '@/domain/names';
+import { collectPantryNames } from '@/domain/planner/ingredient-names';
 import { matchesDiet } from '@/domain/recipes/diet';
 import type { PantryItem } from '@/domain/records';
 
@@ -58,7 +59,7 @@ export function suggestSubstitutes(
   { table, pantryItems, dietTags }: { table: IngredientTable; pantryItems: PantryItem[]; dietTags: DietTag[] }
 ): Substitution[] {
   const requiredTags = dietTags.filter((tag) => !RECIPE_ONLY_TAGS.includes(tag));
-  const pantryNames = new Set(pantryItems.filter((item) => item.qty !== 0).map((item) => normaliseName(item.name)));
+  const pantryNames = collectPantryNames(pantryItems);
   const names = [...ingredient.substitutes, ...(findIngredient(table, ingredient.name)?.substitutes ?? [])];
   const substitutions = names
     .filter((name) => matchesDiet(findIngredient(table, name) ?? { dietTags: [] }, requiredTags))

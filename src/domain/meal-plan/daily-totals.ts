@@ -1,9 +1,7 @@
-import { isDeepEqual, sumBy } from 'remeda';
-import type { Recipe } from '@/api/generated/schema';
+import { fromKeys, isDeepEqual, sumBy } from 'remeda';
+import { MACRO_NAMES, type Macros } from '@/domain/recipes/macro-format';
 import type { PlanEntry } from '@/domain/records';
 import { isEatenAtHome } from './meals';
-
-export type Macros = Pick<Recipe, 'kcal' | 'protein' | 'carbs' | 'fat'>;
 
 type DailyTotals = {
   total: Macros;
@@ -16,9 +14,9 @@ export function isCounted(entry: PlanEntry): boolean {
 }
 
 function sumMacros(entries: PlanEntry[], getServings: (entry: PlanEntry) => number): Macros {
-  const sumMacro = (macro: keyof Macros) =>
-    sumBy(entries, (entry) => (entry.recipeSnapshot?.[macro] ?? 0) * getServings(entry));
-  return { kcal: sumMacro('kcal'), protein: sumMacro('protein'), carbs: sumMacro('carbs'), fat: sumMacro('fat') };
+  return fromKeys(MACRO_NAMES, (name) =>
+    sumBy(entries, (entry) => (entry.recipeSnapshot?.[name] ?? 0) * getServings(entry))
+  );
 }
 
 export function calculateDailyTotals(entries: PlanEntry[]): DailyTotals {

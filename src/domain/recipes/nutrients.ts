@@ -3,9 +3,7 @@ import type { Food, NutrientMatch, RecipeIngredient, Unit } from '@/api/generate
 import { findIngredient, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { convertQuantity } from '@/domain/ingredients/units';
 import { MAX_QUANTITY } from '@/domain/limits';
-import { MACRO_NAMES, type MacroName } from './macro-format';
-
-type Macros = Record<MacroName, number>;
+import { MACRO_NAMES, type Macros } from './macro-format';
 
 /** A result of the nutrient search, or a row of the ingredient table. The macros are per 100 g. */
 export type NutrientSource = Omit<Food, 'usdaDescription' | 'form'> & Partial<Food>;

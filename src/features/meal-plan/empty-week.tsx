@@ -1,26 +1,25 @@
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { PlanWeekButton, RepeatWeekButton } from './planner-buttons';
 
-// In a shorter window the illustration and stacked buttons would push the other actions behind the tab bar.
-const MIN_STACKED_WINDOW_HEIGHT = 700;
-
 export function EmptyWeek({ onShowGrid }: { onShowGrid: () => void }) {
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_WINDOW_HEIGHT;
-  const size = isStacked ? 'regular' : 'small';
+  const isShortWindow = useIsShortWindow();
+  const size = isShortWindow ? 'small' : 'regular';
 
   return (
     <TabScrollView>
       <EmptyState
-        illustration={isStacked ? 'plan' : undefined}
+        illustration="plan"
+        isCompact
         title="Nothing planned yet"
         message="Pick meals. The list writes itself."
       >
-        <View style={[styles.buttons, !isStacked && styles.row]}>
+        <View style={[styles.buttons, isShortWindow && styles.row]}>
           <PlanWeekButton size={size} />
           <Button
             label="Browse recipes"

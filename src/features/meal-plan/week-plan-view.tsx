@@ -4,8 +4,8 @@ import type { DateRange } from '@/domain/dates';
 import { useMeals } from '@/features/plan-entries/use-meals';
 import { useSelectedWeek } from '@/hooks/use-selected-week';
 import { EmptyWeek } from './empty-week';
-import { WeekGrid } from './week-grid';
-import { WeekGridSkeleton } from './week-grid-skeleton';
+import { WeekGrid } from './grid/week-grid';
+import { WeekGridSkeleton } from './grid/week-grid-skeleton';
 
 export function WeekPlanView() {
   const { week } = useSelectedWeek();

@@ -15,7 +15,12 @@ export function NoFittingRecipes() {
 
   if (!hasCatalog) {
     return (
-      <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="Recipes download once you are online.">
+      <EmptyState
+        illustration="offline"
+        isCompact
+        title={OFFLINE_MESSAGE}
+        message="Recipes download once you are online."
+      >
         <Button label="Retry" onPress={refetchCatalog} />
         {editorButton}
       </EmptyState>
@@ -28,7 +33,7 @@ export function NoFittingRecipes() {
       ? `Nothing suits both your diet (${dietNames}) and the time you have.`
       : 'Nothing suits these meals and the time you have.';
   return (
-    <EmptyState illustration="recipes" title="No recipes fit yet" message={message}>
+    <EmptyState illustration="recipes" isCompact title="No recipes fit yet" message={message}>
       {dietTags.length > 0 && <Button label="Change my diet" onPress={() => router.navigate('/settings')} />}
       {editorButton}
     </EmptyState>

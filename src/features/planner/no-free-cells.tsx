@@ -9,13 +9,23 @@ export function NoFreeCells() {
 
   if (week.endDate < today) {
     return (
-      <EmptyState illustration="plan" title="That week has passed" message="Meals are proposed from today onwards.">
+      <EmptyState
+        illustration="plan"
+        isCompact
+        title="That week has passed"
+        message="Meals are proposed from today onwards."
+      >
         <Button label="Plan this week" onPress={() => selectDate(null)} />
       </EmptyState>
     );
   }
   return (
-    <EmptyState illustration="plan" title="Nothing left to fill" message="These meals are settled for the week.">
+    <EmptyState
+      illustration="plan"
+      isCompact
+      title="Nothing left to fill"
+      message="These meals are settled for the week."
+    >
       <Button label="Plan the next week" onPress={() => shiftWeek(1)} />
     </EmptyState>
   );

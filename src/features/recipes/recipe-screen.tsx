@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
-import { RecipeDetail } from './recipe-detail';
+import { RecipeDetail } from './detail/recipe-detail';
 import { useRecipes } from './use-recipes';
 
 const cellSchema = z.object({ date: z.iso.date(), slot: z.enum(mealSlotValues) });

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -19,9 +19,6 @@ import { RecipeRowsSkeleton } from './recipe-row';
 import { useFavouriteIds } from './use-favourite-ids';
 import { useRecipeSearch } from './use-recipe-search';
 import { useRecipes } from './use-recipes';
-
-// In a shorter window the illustration would push "Clear filters" behind the search field.
-const MIN_ILLUSTRATED_HEIGHT = 640;
 
 function openEditor(): void {
   router.navigate('/recipe-editor');
@@ -73,12 +70,11 @@ export function RecipesView() {
 }
 
 function NoResults({ hasRecipes, onClearFilters }: { hasRecipes: boolean; onClearFilters: () => void }) {
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
-
   if (hasRecipes) {
     return (
       <EmptyState
-        illustration={hasRoomForIllustration ? 'recipes' : undefined}
+        illustration="recipes"
+        isCompact
         title="No recipes match"
         message="Try fewer filters or another word."
       >
@@ -87,7 +83,12 @@ function NoResults({ hasRecipes, onClearFilters }: { hasRecipes: boolean; onClea
     );
   }
   return (
-    <EmptyState illustration="offline" title="No recipes here yet" message="They download once you are online.">
+    <EmptyState
+      illustration="offline"
+      isCompact
+      title="No recipes here yet"
+      message="They download once you are online."
+    >
       <Button label="Write my own" onPress={openEditor} />
     </EmptyState>
   );

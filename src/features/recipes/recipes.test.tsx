@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createIngredient, createPantryItem, createRecipe } from '@test/factories/meals';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
-import { RecipeIngredients } from './recipe-ingredients';
+import { DietNotice } from './detail/diet-notice';
+import { RecipeIngredients } from './detail/recipe-ingredients';
 import { RecipePickerSheet } from './recipe-picker-sheet';
 import { RecipesView } from './recipes-view';
 import { useCoverDownloads } from './use-cover-downloads';
@@ -21,7 +22,21 @@ function listRowNames() {
   return screen.queryAllByText(/^(Beef stew|Porridge)$/).map((element) => element.props.children);
 }
 
+it("names the profile's diet tag that an own recipe lacks", async () => {
+  const recipe = createRecipe({ ownerId: 'account', dietTags: ['vegan'] });
+
+  await renderScreen(<DietNotice recipe={recipe} />, { profile: { dietTags: ['vegetarian', 'gluten_free'] } });
+
+  expect(screen.getByText('Not tagged gluten-free')).toBeOnTheScreen();
+});
+
 describe('RecipesView', () => {
+  it('sorts the catalog by name', async () => {
+    await renderScreen(<RecipesView />, { catalog: { recipes: [porridge, stew] } });
+
+    await waitFor(() => expect(listRowNames()).toEqual(['Beef stew', 'Porridge']));
+  });
+
   it("preselects the profile's diet", async () => {
     await renderScreen(<RecipesView />, { catalog, profile: { dietTags: ['vegetarian'] } });
 

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
+import { sortBy } from 'remeda';
 import { useCatalogRecipes } from '@/api/catalog';
 import type { Recipe } from '@/api/generated/schema';
 import { listOwnRecipes } from '@/database/repositories/own-recipes';
 import { useStoreQuery } from '@/hooks/use-store-query';
 
 type RecipesResult = {
-  /** Own recipes, then the cached catalog. Undefined while there is nothing to show yet. */
+  /** Own recipes, then the cached catalog, each by name. Undefined while there is nothing to show yet. */
   recipes: Recipe[] | undefined;
   hasCatalog: boolean;
   /** True until the first download succeeds or fails. A retry does not make it true again. */
@@ -20,7 +21,7 @@ export function useRecipes(): RecipesResult {
 
   const recipes = useMemo(() => {
     if (!ownRecipes || (!isFetched && ownRecipes.length === 0)) return undefined;
-    return [...ownRecipes, ...(catalogRecipes ?? [])];
+    return [...ownRecipes, ...sortBy(catalogRecipes ?? [], ({ name }) => name)];
   }, [ownRecipes, catalogRecipes, isFetched]);
 
   return {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { Store } from '@/database/store';
 import { getWeekRange, shiftDate, toLocalDate } from '@/domain/dates';
 import {
@@ -27,12 +27,16 @@ function planRecipeForToday() {
 }
 
 beforeEach(async () => {
+  // FlatList batches its updates on a timer, which would otherwise fire outside `act`.
+  jest.useFakeTimers();
   store = await createStore();
   await planRecipeForToday();
   await saveRecords(store, 'pantryItem', [createPantryItem({ name: 'butter', qty: 250, unit: 'g' })]);
   await renderScreen(<ShoppingListView />, { store });
   await screen.findByRole('checkbox', { name: 'Carrot 2' });
 });
+
+afterEach(() => jest.useRealTimers());
 
 it('collapses what the pantry covers', () => {
   expect(screen.getByRole('button', { name: /Have \(1\)/ })).toBeCollapsed();
@@ -74,7 +78,7 @@ it('moves a staple that the member already has under "Have"', async () => {
   ]);
   fireEvent.press(await screen.findByText('Already have these?'));
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Salt' }));
+  fireEvent.press(within(screen.getByLabelText('What you have')).getByText('Salt'));
   fireEvent.press(screen.getByRole('button', { name: 'Add to pantry' }));
 
   expect(await screen.findByText('Have (2)')).toBeOnTheScreen();

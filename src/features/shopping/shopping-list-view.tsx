@@ -45,6 +45,7 @@ function WeekList({ week, lines, previousWeekItems }: ShoppingList) {
         {suggestions}
         <EmptyState
           illustration="shopping"
+          isCompact
           title="Your list is empty"
           message="Plan a meal and its ingredients appear here."
         >

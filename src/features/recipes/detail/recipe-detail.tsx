@@ -15,6 +15,7 @@ import { createThemedStyles } from '@/hooks/use-colors';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { AddToPlanBar } from './add-to-plan-bar';
+import { DietNotice } from './diet-notice';
 import { RecipeHeader } from './recipe-header';
 import { RecipeIngredients } from './recipe-ingredients';
 import { RecipeSteps } from './recipe-steps';
@@ -53,6 +54,7 @@ export function RecipeDetail({ recipe, initialCell }: Props) {
       >
         <RecipeImage recipe={recipe} style={[styles.cover, { height: coverHeight }]} />
         <RecipeSummary recipe={recipe} />
+        <DietNotice recipe={recipe} />
         <RecipeIngredients
           recipe={recipe}
           date={cell?.date ?? today}

@@ -9,9 +9,9 @@ import { IconButton } from '@/components/icon-button';
 import { navigateBack } from '@/components/screens/navigate-back';
 import { Text } from '@/components/text';
 import { RADIUS } from '@/constants/layout';
+import { FavouriteButton } from '@/features/recipes/favourite-button';
+import { useFavouriteIds } from '@/features/recipes/use-favourite-ids';
 import { createThemedStyles } from '@/hooks/use-colors';
-import { FavouriteButton } from './favourite-button';
-import { useFavouriteIds } from './use-favourite-ids';
 
 type Props = { recipe: Recipe; isOpaque: boolean };
 

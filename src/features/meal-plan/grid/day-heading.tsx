@@ -3,9 +3,9 @@ import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
 import { formatDate } from '@/domain/date-format';
 import type { LocalDate } from '@/domain/dates';
-import { calculateDailyTotals, isCounted, type Macros } from '@/domain/meal-plan/daily-totals';
+import { calculateDailyTotals, isCounted } from '@/domain/meal-plan/daily-totals';
 import type { Meal } from '@/domain/meal-plan/meals';
-import { formatMacros } from '@/domain/recipes/macro-format';
+import { formatMacros, type Macros } from '@/domain/recipes/macro-format';
 
 export function DayHeading({ date, isToday, meals }: { date: LocalDate; isToday: boolean; meals: Meal[] }) {
   const { total, portion } = calculateDailyTotals(meals);

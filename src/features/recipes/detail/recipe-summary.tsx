@@ -5,8 +5,8 @@ import { Text } from '@/components/text';
 import { DIET_TAG_LABELS } from '@/domain/labels';
 import { omitImpliedTags } from '@/domain/recipes/diet';
 import { formatMacros } from '@/domain/recipes/macro-format';
-import { RecipeFacts } from './recipe-facts';
-import { StatStrip } from './stat-strip';
+import { RecipeFacts } from '@/features/recipes/recipe-facts';
+import { StatStrip } from '@/features/recipes/stat-strip';
 
 const LONG_NAME_LENGTH = 32;
 

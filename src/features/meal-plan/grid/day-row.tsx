@@ -4,6 +4,7 @@ import type { MealSlot } from '@/api/generated/schema';
 import { RADIUS } from '@/constants/layout';
 import type { LocalDate } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
+import { usePlanSheets } from '@/features/meal-plan/use-plan-sheets';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useToday } from '@/hooks/use-today';
 import { DayHeading } from './day-heading';
@@ -11,7 +12,6 @@ import { DraggableMeal } from './draggable-meal';
 import { EmptyTile, MealTile } from './meal-tile';
 import { COLUMN_GAP, SlotColumns } from './slot-columns';
 import { useDropRow, type MealDrag } from './use-meal-drag';
-import { usePlanSheets } from './use-plan-sheets';
 
 type Props = { date: LocalDate; meals: Meal[]; drag: MealDrag; onLayout: ViewProps['onLayout'] };
 

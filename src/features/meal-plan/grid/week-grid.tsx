@@ -7,10 +7,10 @@ import { Text } from '@/components/text';
 import { GUTTER } from '@/constants/layout';
 import { listDates, type DateRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
+import { PlanWeekButton, RepeatWeekButton } from '@/features/meal-plan/planner-buttons';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
 import { useToday } from '@/hooks/use-today';
 import { DayRow } from './day-row';
-import { PlanWeekButton, RepeatWeekButton } from './planner-buttons';
 import { COLUMN_GAP, SlotHeadings } from './slot-columns';
 import { useMealDrag } from './use-meal-drag';
 

@@ -4,7 +4,7 @@ import type { Meal, PlanCell } from '@/domain/meal-plan/meals';
 import type { PantryItem } from '@/domain/records';
 
 export const BUSY_DAY_MAX_MINUTES = 20;
-export const TRAINING_DAY_MAX_MINUTES = 30;
+const TRAINING_DAY_MAX_MINUTES = 30;
 
 export type Proposal = PlanCell & { recipe: Recipe };
 

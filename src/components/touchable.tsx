@@ -1,10 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-
-const PRESSED_SCALE = 0.97;
-const SPRING = { duration: 150, dampingRatio: 0.8 };
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -16,8 +13,8 @@ export type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPres
 
 /** The base of every tappable control. It is a button unless `role` says otherwise. */
 export function Touchable({ onPress, style, ...props }: TouchableProps) {
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
 
   function handlePress(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -29,9 +26,16 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
       role="button"
       {...props}
       onPress={handlePress}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
-      style={[style, scaleStyle]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, isPressed ? styles.pressed : styles.released, !isMotionReduced && styles.transition]}
     />
   );
 }
+
+const styles = css.create({
+  released: { transform: [{ scale: 1 }] },
+  pressed: { transform: [{ scale: 0.97 }] },
+  // An animated style would start a worklet for each of the hundreds of controls as it mounts.
+  transition: { transitionProperty: 'transform', transitionDuration: 120, transitionTimingFunction: 'ease-out' },
+});

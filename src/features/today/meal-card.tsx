@@ -11,17 +11,17 @@ import { formatMealServings, formatMealSummary } from '@/domain/today/meal-summa
 import { useAdaptMeal } from '@/features/adapt/use-adapt-meal';
 import { useAvailableItems } from '@/features/pantry/use-available-items';
 import { RecipeImage } from '@/features/photos/recipe-image';
-import { useMealStatus } from '@/features/plan-entries/use-meal-status';
 import { CollapsedMealCard } from './collapsed-meal-card';
 
-export function MealCard({ meal, isLarge = false }: { meal: Meal; isLarge?: boolean }) {
-  const setMealStatus = useMealStatus();
+type Props = { meal: Meal; isLarge: boolean; onChangeStatus: (status: Meal['status']) => void };
+
+export function MealCard({ meal, isLarge, onChangeStatus }: Props) {
   const adaptMeal = useAdaptMeal();
   const availableItems = useAvailableItems(meal.date);
   const openCookingView = () => router.navigate(`/cook/${meal.id}`);
 
   if (meal.status !== 'planned') {
-    return <CollapsedMealCard meal={meal} onOpen={openCookingView} onReopen={() => setMealStatus(meal, 'planned')} />;
+    return <CollapsedMealCard meal={meal} onOpen={openCookingView} onReopen={() => onChangeStatus('planned')} />;
   }
 
   return (
@@ -49,7 +49,7 @@ export function MealCard({ meal, isLarge = false }: { meal: Meal; isLarge?: bool
           icon={Check}
           variant={isLarge ? 'primary' : 'outline'}
           size="small"
-          onPress={() => setMealStatus(meal, 'done')}
+          onPress={() => onChangeStatus('done')}
           style={styles.action}
         />
         <Button
@@ -60,7 +60,7 @@ export function MealCard({ meal, isLarge = false }: { meal: Meal; isLarge?: bool
           onPress={() => adaptMeal(meal)}
           style={styles.action}
         />
-        <Button label="Skip" variant="plain" size="small" onPress={() => setMealStatus(meal, 'skipped')} />
+        <Button label="Skip" variant="plain" size="small" onPress={() => onChangeStatus('skipped')} />
       </View>
     </Card>
   );

@@ -6,9 +6,11 @@ import type { NextSession } from '@/domain/programs/next-session';
 import { arrangeDayMeals } from '@/domain/today/day-meals';
 import { useAdaptWorkout } from '@/features/adapt/use-adapt-workout';
 import { CheckInCard } from '@/features/check-in/check-in-card';
+import { useMealStatus } from '@/features/plan-entries/use-meal-status';
 import { NextSessionCard } from '@/features/programs/next-session-card';
 import { useUpcomingCells } from '@/features/recipes/use-upcoming-cells';
 import { TodayWorkoutCard } from '@/features/workouts/today-workout-card';
+import { useOptimisticValue } from '@/hooks/use-optimistic-value';
 import { useToday } from '@/hooks/use-today';
 import { MealCard } from './meal-card';
 import { NoMealsCard } from './no-meals-card';
@@ -19,15 +21,29 @@ type Props = { meals: Meal[]; nextSessions: NextSession[]; onAdaptDay: () => voi
 export function TodayCards({ meals, nextSessions, onAdaptDay }: Props) {
   const today = useToday();
   const adaptWorkout = useAdaptWorkout();
+  const setMealStatus = useMealStatus();
+  const [shownMeals, showMeals] = useOptimisticValue(meals);
   const upcomingCells = useUpcomingCells({ startDate: today, endDate: today });
-  const { nextMeal, leadingMeals, otherMeals } = arrangeDayMeals(meals, upcomingCells);
+  const { nextMeal, leadingMeals, otherMeals } = arrangeDayMeals(shownMeals, upcomingCells);
   const [laterSessions, sessionsToday] = partition(
     nextSessions,
     ({ status, dueDate }) => status === 'pending' && dueDate !== today
   );
 
+  function changeStatus(meal: Meal, status: Meal['status']): void {
+    const changedMeals = shownMeals.map((other) => (other.id === meal.id ? { ...meal, status } : other));
+    void showMeals(changedMeals, setMealStatus(meal, status));
+  }
+
   function renderMeal(meal: Meal) {
-    return <MealCard key={meal.id} meal={meal} isLarge={meal === nextMeal} />;
+    return (
+      <MealCard
+        key={meal.id}
+        meal={meal}
+        isLarge={meal === nextMeal}
+        onChangeStatus={(status) => changeStatus(meal, status)}
+      />
+    );
   }
 
   function renderSession(nextSession: NextSession) {

@@ -12,6 +12,7 @@ import { formatSet, formatSetWithoutUnits } from '@/domain/training/measure-form
 import { getFieldLabel } from '@/domain/training/set-fields';
 import { maskClockDuration } from '@/domain/training/set-input';
 import { formatRowName, type SetRow } from '@/domain/training/set-rows';
+import { useOptimisticValue } from '@/hooks/use-optimistic-value';
 import { useProfile } from '@/hooks/use-profile';
 import { SetOptionsSheet, type SetOption } from './set-options-sheet';
 import { CHECK_ICON_COLORS, getRowState, useSetRowStyles } from './set-row-styles';
@@ -31,21 +32,23 @@ export function SetTableRow({ row, exerciseName, isNext, actions }: Props) {
   // As in every form, errors wait for the first submit: "0" is on the way to "0.5".
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const savedAtRef = useRef(0);
+  const storedState = getRowState(row, isNext);
+  const [isSaved, showIsSaved] = useOptimisticValue(storedState === 'saved');
 
-  const state = getRowState(row, isNext);
+  const state = isSaved ? 'saved' : storedState;
   const rowName = formatRowName(row);
   const shownErrors = areErrorsShown ? row.errors : [];
   const lastTimeLabel = lastSet ? `Last time ${formatSet(lastSet, units)}` : 'No earlier set';
 
   function toggleSaved(): void {
     if (Date.now() - savedAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    if (state === 'saved') return void actions.reopenRow(row);
+    if (isSaved) return void actions.reopenRow(row);
     setAreErrorsShown(row.errors.length > 0);
     if (row.errors.length > 0) return;
 
     savedAtRef.current = Date.now();
     Keyboard.dismiss();
-    void actions.saveRow(row);
+    void showIsSaved(true, actions.saveRow(row));
   }
 
   async function openOptions(): Promise<void> {
@@ -57,7 +60,7 @@ export function SetTableRow({ row, exerciseName, isNext, actions }: Props) {
   }
 
   return (
-    <View style={[styles.row, state === 'saved' && styles.savedRow]}>
+    <View style={[styles.row, isSaved && styles.savedRow]}>
       <View style={columnStyles.row}>
         <Touchable
           aria-label={`Options for ${rowName}`}
@@ -101,7 +104,7 @@ export function SetTableRow({ row, exerciseName, isNext, actions }: Props) {
           />
         ))}
         <Touchable
-          aria-label={state === 'saved' ? `Undo ${rowName}` : `Save ${rowName}`}
+          aria-label={isSaved ? `Undo ${rowName}` : `Save ${rowName}`}
           onPress={toggleSaved}
           style={[styles.target, styles.check, styles[`${state}Check`], columnStyles.check]}
         >

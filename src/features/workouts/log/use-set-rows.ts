@@ -15,7 +15,8 @@ import { useExerciseDrafts } from './set-drafts';
 
 export type SetRowActions = {
   changeText: (row: SetRow, field: SetField, text: string) => void;
-  saveRow: (row: SetRow) => Promise<void>;
+  /** Resolves to whether the set was stored. */
+  saveRow: (row: SetRow) => Promise<boolean>;
   /** Deletes the row's set and leaves its values in the row as an unsaved edit. */
   reopenRow: (row: SetRow) => Promise<void>;
   toggleWarmup: (row: SetRow) => Promise<void>;
@@ -64,10 +65,11 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
         if (session.status !== 'in_progress' || row.savedSet) return;
         await writer.saveLocalValue(REST_TIMER, buildRestTimer(session.id, now, profile.restDurationSec));
       });
-      if (!isStored) return;
+      if (!isStored) return false;
       void notificationAsync(NotificationFeedbackType.Success);
       // The row shows these values until its saved set has been read back.
       updateDraft(row, () => ({ values: row.values }));
+      return true;
     },
     async reopenRow(row) {
       updateDraft(row, () => ({ values: row.values, texts: {} }));

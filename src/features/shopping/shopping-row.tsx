@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
+import { isDeepEqual } from 'remeda';
 import { Badge } from '@/components/badge';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
@@ -27,6 +28,7 @@ type Props = {
 };
 
 // Memoised because a check changes one line of up to a hundred, and React Compiler does not memoise list items.
+// Props are compared by value, because a line that moves to another index is read as a new object.
 export const ShoppingRow = memo(function ShoppingRow({ line, isRegrouped, actions }: Props) {
   const { units } = useProfile();
   const [isChecked, toggleChecked] = useOptimisticToggle(line.checked, (value) => actions.setChecked(line, value));
@@ -60,7 +62,7 @@ export const ShoppingRow = memo(function ShoppingRow({ line, isRegrouped, action
       <RowAction line={line} isRegrouped={isRegrouped} actions={actions} />
     </Animated.View>
   );
-});
+}, isDeepEqual);
 
 function RowAction({ line, isRegrouped, actions }: Props) {
   const { units } = useProfile();

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { isDeepEqual } from 'remeda';
 import type { MealSlot } from '@/api/generated/schema';
 import { RADIUS } from '@/constants/layout';
 import type { LocalDate } from '@/domain/dates';
@@ -15,7 +17,8 @@ import { useDropRow, type MealDrag } from './use-meal-drag';
 
 type Props = { date: LocalDate; meals: Meal[]; drag: MealDrag; onLayout: ViewProps['onLayout'] };
 
-export function DayRow({ date, meals, drag, onLayout }: Props) {
+// Each change to the plan rebuilds every day's `meals`. Comparing by value renders only the day that changed.
+export const DayRow = memo(function DayRow({ date, meals, drag, onLayout }: Props) {
   const styles = useStyles();
   const today = useToday();
   const { openAddSheet, openEntrySheet } = usePlanSheets();
@@ -47,7 +50,7 @@ export function DayRow({ date, meals, drag, onLayout }: Props) {
       </View>
     </View>
   );
-}
+}, isDeepEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: COLUMN_GAP / 2, paddingTop: 10 },

@@ -34,12 +34,12 @@ function createRecordWriter(transaction: Transaction, now: number, undoSteps: Wr
   async function replaceRecords<T extends RecordType>(type: T, ids: string[], records: RecordOf<T>[]): Promise<void> {
     if (ids.length === 0) return;
     const previousRecords = await findRecords(database, type, ids);
-    await replaceRows(database, type, ids, records);
+    const previousIds = new Set(previousRecords.map((record) => record.id));
+    await replaceRows(database, type, [...previousIds], records);
     await markRecordsDirty(database, type, ids, now);
     changedTopics.add(type).add('localWrite');
 
     undoSteps.unshift(async (writer) => {
-      const previousIds = new Set(previousRecords.map((record) => record.id));
       const createdIds = ids.filter((id) => !previousIds.has(id));
       await writer.deleteRecords(type, createdIds);
       await writer.saveRecords(type, previousRecords);

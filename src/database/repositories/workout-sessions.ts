@@ -1,31 +1,39 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import { groupBy } from 'remeda';
 import type { Database } from '@/database/database';
-import { findRecords } from '@/database/record-tables';
+import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { setEntries, workoutSessions } from '@/database/schema/training';
-import type { WorkoutSession } from '@/domain/records';
+import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { listFinishedPrescriptions } from '@/domain/training/logged-exercises';
 import { applyWorkoutDetails, type WorkoutDetails } from '@/domain/training/workout-details';
 import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
 import { advanceEnrollment, rewindEnrollment } from './enrollments';
 import { buildRunSet, type RunEnd } from './runs';
 
-async function attachSets(database: Database, sessions: WorkoutSession[]): Promise<Workout[]> {
-  if (sessions.length === 0) return [];
-  const sessionIds = sessions.map((session) => session.id);
-  const sets = await database
+function listSets(database: Database, sessionIds: string[]): Promise<SetEntry[]> {
+  return database
     .select()
     .from(setEntries)
     .where(inArray(setEntries.sessionId, sessionIds))
     .orderBy(setEntries.order, setEntries.completedAt);
+}
+
+async function attachSets(database: Database, sessions: WorkoutSession[]): Promise<Workout[]> {
+  if (sessions.length === 0) return [];
+  const sessionIds = sessions.map((session) => session.id);
+  const sets = await listSets(database, sessionIds);
   const setsBySessionId = groupBy(sets, (set) => set.sessionId);
   return sessions.map((session) => ({ session, sets: setsBySessionId[session.id] ?? [] }));
 }
 
 export async function findWorkout(database: Database, sessionId: string): Promise<Workout | null> {
-  const [workout] = await attachSets(database, await findRecords(database, 'workoutSession', [sessionId]));
-  return workout ?? null;
+  // Queued together, the second statement does not wait for every other query that a saved set refreshes.
+  const [session, sets] = await Promise.all([
+    findRecord(database, 'workoutSession', sessionId),
+    listSets(database, [sessionId]),
+  ]);
+  return session && { session, sets };
 }
 
 function selectNewestSessions(database: Database, status: WorkoutSession['status']) {

@@ -1,5 +1,6 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { subMonths } from 'date-fns/subMonths';
+import { sortedIndex, sortedLastIndex } from 'remeda';
 import {
   countDaysBetween,
   getWeekRange,
@@ -64,11 +65,13 @@ export function buildTimeline<Day extends { date: LocalDate }>(
 
   const dayCount = Math.max(MIN_DAY_COUNT, countDaysBetween(firstDay.date, endDate) + 1);
   const unit = selectPeriodUnit(dayCount);
+  const dates = days.map(({ date }) => date);
   const periods: Timeline<Day>['periods'] = [];
   let nextDate = shiftDate(endDate, 1 - dayCount);
   while (nextDate <= endDate) {
     const range = getPeriodRange(nextDate, unit, weekStart);
-    periods.push({ startDate: range.startDate, days: days.filter(({ date }) => isInRange(date, range)) });
+    const periodDays = days.slice(sortedIndex(dates, range.startDate), sortedLastIndex(dates, range.endDate));
+    periods.push({ startDate: range.startDate, days: periodDays });
     nextDate = shiftDate(range.endDate, 1);
   }
   return { unit, showsYear: isAllTime, periods };

@@ -12,7 +12,7 @@ export class Phone {
   private isOffline = false;
   private sockets: WebSocketRoute[] = [];
 
-  private constructor(readonly page: Page) {}
+  protected constructor(readonly page: Page) {}
 
   static async create(context: BrowserContext) {
     await context.clock.install({ time: START_TIME });
@@ -44,8 +44,12 @@ export class Phone {
     return this.page.getByRole('heading', { name, exact: true });
   }
 
+  getTab(name: string) {
+    return this.page.getByRole('tab', { name, exact: true });
+  }
+
   async openTab(name: string) {
-    await this.page.getByRole('tab', { name, exact: true }).click();
+    await this.getTab(name).click();
   }
 
   async submitCredentials(email: string, password = PASSWORD) {

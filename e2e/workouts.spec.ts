@@ -66,7 +66,7 @@ test('a blank workout takes an exercise with any name', async ({ phone }) => {
   await phone.getButton('Add 1 exercise').click();
 
   await saveFirstSet(phone, { rpe: '8' });
-  await phone.getButton('Undo set 1').waitFor();
+  await phone.page.getByText('1 of 3 sets').waitFor();
   await phone.getButton('Finish').click();
 
   await expect(phone.page.getByRole('region', { name: 'Exercises' })).toContainText(/Tyre flip.*60 kg × 5/);

@@ -1,9 +1,10 @@
+import type { Prescription } from '@/api/generated/schema';
 import { createDatabase } from '@/database/database';
 import { openStore, type Store } from '@/database/store';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
-import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import { createPrescription, createSetEntry, createWorkoutSession } from '@test/factories/training';
 import { connectToDatabase, createMemoryDatabase, createStore, saveRecords } from '@test/sqlite';
-import { listLastSets, listPersonalBests } from './exercise-history';
+import { listEarlierWorkouts, listLastSets, listPersonalBests, listUsedExercises } from './exercise-history';
 
 let store: Store;
 
@@ -62,6 +63,50 @@ describe('listLastSets', () => {
       'SEARCH set_entries USING INDEX set_entries_exercise (exercise=? AND completed_at<?)',
       'SEARCH workout_sessions USING INDEX sqlite_autoindex_workout_sessions_1 (id=?)',
     ]);
+  });
+});
+
+describe('listEarlierWorkouts', () => {
+  const currentSession = createWorkoutSession({ startedAt: 100 });
+
+  it('returns the latest sessions up to the limit, newest first', async () => {
+    for (const startedAt of [10, 30, 20]) await saveWorkout({ startedAt }, [{}, {}]);
+
+    const workouts = await listEarlierWorkouts(store.database, currentSession, 'Back squat', 2);
+
+    expect(workouts.map(({ session }) => session.startedAt)).toEqual([30, 20]);
+  });
+
+  it('leaves out the sets of other exercises', async () => {
+    await saveWorkout({ startedAt: 10 }, [{ exercise: 'Back squat' }, { exercise: 'Deadlift' }]);
+
+    const [workout] = await listEarlierWorkouts(store.database, currentSession, 'Back squat', 2);
+
+    expect(workout.sets).toMatchObject([{ exercise: 'Back squat' }]);
+  });
+});
+
+describe('listUsedExercises', () => {
+  function savePlan(startedAt: number, prescription: Partial<Prescription>) {
+    return saveWorkout({ startedAt, plannedExercises: [createPrescription(prescription)] }, []);
+  }
+
+  it('lists the most recent exercise first', async () => {
+    await savePlan(10, { exercise: 'Atlas stone' });
+    await savePlan(20, { exercise: 'Deadlift' });
+
+    expect(await listUsedExercises(store.database)).toMatchObject([
+      { exercise: 'Deadlift' },
+      { exercise: 'Atlas stone' },
+    ]);
+  });
+
+  it('gives an exercise its latest measure type', async () => {
+    await savePlan(10, { exercise: 'Pull-up', measureType: 'reps' });
+    await savePlan(30, { exercise: 'Pull-up', measureType: 'weight_reps' });
+    await savePlan(20, { exercise: 'Pull-up', measureType: 'reps' });
+
+    expect(await listUsedExercises(store.database)).toEqual([{ exercise: 'Pull-up', measureType: 'weight_reps' }]);
   });
 });
 

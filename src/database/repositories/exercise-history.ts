@@ -1,10 +1,13 @@
-import { and, desc, eq, inArray, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, max, ne, sql, type SQL } from 'drizzle-orm';
+import { isNonNull } from 'remeda';
+import type { MeasureType } from '@/api/generated/schema';
 import type { Database } from '@/database/database';
 import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
-import { buildLoggedExercises, listSavedSets } from '@/domain/training/logged-exercises';
+import { buildLoggedExercises, listSavedSets, type ExerciseChoice } from '@/domain/training/logged-exercises';
 import type { SetMeasures } from '@/domain/training/set-measures';
 import { compareSets, findBestSet } from '@/domain/training/set-ranking';
+import type { Workout } from '@/domain/training/workout-sessions';
 import { findWorkout } from './workout-sessions';
 
 type SessionStart = Pick<WorkoutSession, 'id' | 'startedAt'>;
@@ -36,6 +39,40 @@ export function listLastSets(database: Database, session: SessionStart, exercise
     .from(setEntries)
     .where(and(inArray(setEntries.sessionId, lastSessionId), eq(setEntries.exercise, exercise)))
     .orderBy(setEntries.order);
+}
+
+/** Returns the latest `limit` saved workouts before `session` that have `exercise`, with only its sets. */
+export async function listEarlierWorkouts(
+  database: Database,
+  session: SessionStart,
+  exercise: string,
+  limit: number
+): Promise<Workout[]> {
+  const rows = await database
+    .selectDistinct({ id: setEntries.sessionId })
+    .from(setEntries)
+    .crossJoin(workoutSessions)
+    .where(matchEarlierSets(session, exercise))
+    .orderBy(desc(setEntries.completedAt))
+    .limit(limit);
+  const workouts = await Promise.all(rows.map(({ id }) => findWorkout(database, id)));
+  return workouts
+    .filter(isNonNull)
+    .map((workout) => ({ ...workout, sets: workout.sets.filter((set) => set.exercise === exercise) }));
+}
+
+/** Returns each exercise of the saved strength sessions with its latest measure type, most recent first. */
+export function listUsedExercises(database: Database): Promise<ExerciseChoice[]> {
+  const exercise = sql<string>`prescription.value ->> 'exercise'`;
+  // Beside a single max(), SQLite takes plain columns from the row that holds the maximum.
+  const measureType = sql<MeasureType>`prescription.value ->> 'measureType'`;
+  return database
+    .select({ exercise, measureType })
+    .from(workoutSessions)
+    .crossJoin(sql`json_each(${workoutSessions.plannedExercises}) as prescription`)
+    .where(and(eq(workoutSessions.status, 'saved'), eq(workoutSessions.kind, 'strength')))
+    .groupBy(exercise)
+    .orderBy(desc(max(workoutSessions.startedAt)), sql`prescription.key`);
 }
 
 export async function findPreviousBest(

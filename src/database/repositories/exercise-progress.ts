@@ -9,7 +9,7 @@ import type { ExerciseDay, SetMetric } from '@/domain/progress/strength-charts';
 // SQLite aggregates the sets, because reading five years of one exercise into JavaScript is too slow for a chart.
 // CROSS JOIN makes it start from the exercise index instead of visiting every saved session.
 
-export type LoggedExercise = { name: string; lastDate: LocalDate };
+export type ExerciseListing = { name: string; lastDate: LocalDate };
 
 const { weightKg, reps, distanceM, durationSec } = setEntries;
 
@@ -23,7 +23,7 @@ function matchWorkingSets(exerciseCondition: SQL): SQL | undefined {
 }
 
 /** Returns the exercises that have a working set in a saved session, most recent first. */
-export async function listLoggedExercises(database: Database): Promise<LoggedExercise[]> {
+export async function listLoggedExercises(database: Database): Promise<ExerciseListing[]> {
   const names = database
     .selectDistinct({ name: sql<string>`${setEntries.exercise}`.as('logged_name') })
     .from(setEntries)

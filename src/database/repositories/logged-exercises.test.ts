@@ -1,7 +1,7 @@
 import { writeRecords } from '@/database/record-writer';
 import type { Store } from '@/database/store';
 import { moveExercise, removeSlot, replaceExercise, type ExerciseEdit } from '@/domain/training/exercise-edits';
-import { createPrescription, createWorkoutSession } from '@test/factories/training';
+import { createPrescription, createSetEntry, createWorkoutSession } from '@test/factories/training';
 import { createStore, saveRecords } from '@test/sqlite';
 import { addExercises, editExercise, editExercises, saveSet } from './logged-exercises';
 import { findWorkout } from './workout-sessions';
@@ -112,4 +112,26 @@ it('adds only the exercises that are not in the session', async () => {
   await writeRecords(store, (writer) => addExercises(writer, session, [createPrescription(), LEG_PRESS]));
 
   expect(await readPlan()).toEqual(['2 Back squat', '3 Bench press', '3 Leg press']);
+});
+
+it('adds a bodyweight exercise with a weight column when it had weight last time', async () => {
+  const lastSession = createWorkoutSession({ startedAt: 10 });
+  await saveRecords(store, 'workoutSession', [lastSession]);
+  await saveRecords(store, 'setEntry', [
+    createSetEntry({ sessionId: lastSession.id, exercise: 'Pull-up', weightKg: 10, completedAt: 10 }),
+  ]);
+
+  await writeRecords(store, (writer) => addExercises(writer, session, [{ exercise: 'Pull-up', measureType: 'reps' }]));
+
+  const workout = await findWorkout(store.database, session.id);
+  expect(workout?.session.plannedExercises.at(-1)).toMatchObject({ exercise: 'Pull-up', measureType: 'weight_reps' });
+});
+
+it('dates a set that is added to an imported session without an end time at its start', async () => {
+  const importedSession = { ...session, status: 'saved', startedAt: 10 } as const;
+  const submission = { session: importedSession, exerciseName: 'Back squat', rowIndex: 0, values: VALUES };
+
+  await writeRecords(store, (writer) => saveSet(writer, submission, 999));
+
+  expect(await readSets()).toMatchObject([{ completedAt: 10 }]);
 });

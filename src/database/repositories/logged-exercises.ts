@@ -11,7 +11,7 @@ import {
   type ExerciseChoice,
   type LoggedExercise,
 } from '@/domain/training/logged-exercises';
-import type { SetValues } from '@/domain/training/set-fields';
+import { canShowSets, inferMeasureType, type SetValues } from '@/domain/training/set-fields';
 import { MAX_EXERCISES_PER_SESSION } from '@/domain/training/set-limits';
 import { listLastSets } from './exercise-history';
 import { findWorkout } from './workout-sessions';
@@ -45,7 +45,7 @@ export function editExercise(writer: RecordWriter, sessionId: string, name: stri
   );
 }
 
-/** Each exercise starts with as many rows as it had sets last time. One that is already in the session is skipped. */
+/** Each exercise starts with the rows and columns that it had last time. One that is already in the session is skipped. */
 export async function addExercises(
   writer: RecordWriter,
   session: WorkoutSession,
@@ -54,8 +54,9 @@ export async function addExercises(
   const newExercises: LoggedExercise[] = [];
   for (const choice of choices) {
     const lastSets = await listLastSets(writer.database, session, choice.exercise);
-    const defaultRowCount = choice.measureType === 'distance_duration' ? 1 : DEFAULT_SET_COUNT;
-    newExercises.push(buildEmptyExercise(choice, lastSets.length || defaultRowCount));
+    const measureType = canShowSets(choice.measureType, lastSets) ? choice.measureType : inferMeasureType(lastSets);
+    const defaultRowCount = measureType === 'distance_duration' ? 1 : DEFAULT_SET_COUNT;
+    newExercises.push(buildEmptyExercise({ ...choice, measureType }, lastSets.length || defaultRowCount));
   }
   await editExercises(writer, session.id, (exercises) =>
     uniqueBy([...exercises, ...newExercises], ({ exercise }) => exercise).slice(0, MAX_EXERCISES_PER_SESSION)
@@ -67,6 +68,8 @@ type SetSubmission = { session: WorkoutSession; exerciseName: string; rowIndex: 
 /** Saving a row again updates its set, so a double tap stores one. */
 export function saveSet(writer: RecordWriter, submission: SetSubmission, now: number): Promise<void> {
   const { session, exerciseName, rowIndex, values } = submission;
+  // An imported session can lack `endedAt`. With `now`, its sets would become the latest of their exercise.
+  const completedAt = session.status === 'saved' ? (session.endedAt ?? session.startedAt) : now;
   return editExercise(writer, session.id, exerciseName, (exercise) => {
     const storedSet = exercise.slots[rowIndex];
     return replaceSlot(exercise, rowIndex, {
@@ -76,7 +79,7 @@ export function saveSet(writer: RecordWriter, submission: SetSubmission, now: nu
       exercise: exerciseName,
       order: rowIndex,
       effortType: values.effortValue === null ? null : values.effortType,
-      completedAt: storedSet?.completedAt ?? session.endedAt ?? now,
+      completedAt: storedSet?.completedAt ?? completedAt,
     });
   });
 }

@@ -1,7 +1,7 @@
 import type { Profile } from '@/domain/records';
 import { createProfile } from '@test/factories/profile';
 import { createEnrollment } from '@test/factories/programs';
-import { buildNextSession, buildWorkoutTemplate, type ActiveProgram } from './next-session';
+import { buildNextSession, buildWorkoutTemplate, findPlannedDay, type ActiveProgram } from './next-session';
 
 const TODAY = '2027-01-12';
 
@@ -52,4 +52,17 @@ it.each([
   const schedule = { trainingWeekdays: [2], overrides: [], savedDates: [TODAY] };
 
   expect(buildNextSession(createActiveProgram({ schedule }), today, createProfile()).status).toBe(expectedStatus);
+});
+
+it.each([
+  ['2027-01-09', undefined],
+  ['2027-01-12', 'Full body A'],
+  ['2027-01-13', undefined],
+  ['2027-01-14', 'Full body B'],
+  ['2027-01-19', 'Full body B'],
+  ['2027-01-21', undefined],
+])('with four days left on Tuesdays, Thursdays and Saturdays, plans for %s: %s', (date, expectedName) => {
+  const nextSession = buildNextSession(createActiveProgram(), TODAY, createProfile());
+
+  expect(findPlannedDay(nextSession, date, TODAY)?.name).toBe(expectedName);
 });

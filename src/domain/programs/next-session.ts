@@ -2,8 +2,8 @@ import type { ProgramDay, ProgramDayRef } from '@/api/generated/schema';
 import type { LocalDate } from '@/domain/dates';
 import type { Enrollment } from '@/domain/records';
 import type { WorkoutTemplate } from '@/domain/training/workout-sessions';
-import { getCurrentDay, isSameDayRef } from './enrollments';
-import { getDueDate, isSkipped, type Schedule } from './schedule';
+import { countCompletedDays, getCurrentDay, isSameDayRef } from './enrollments';
+import { getDueDate, isSkipped, listUpcomingDates, type Schedule } from './schedule';
 import {
   buildWorkoutVersion,
   getDefaultAdaptation,
@@ -55,6 +55,17 @@ export function buildNextSession(
     dueDate: getDueDate(schedule, today),
     status: getStatus(activeProgram, today),
   };
+}
+
+/** Returns the program day that falls on `date`, if every earlier one is done when it is due. */
+export function findPlannedDay(
+  { enrollment, schedule }: NextSession,
+  date: LocalDate,
+  today: LocalDate
+): ProgramDay | undefined {
+  const remainingDays = enrollment.programSnapshot.days.slice(countCompletedDays(enrollment));
+  const dates = listUpcomingDates(schedule, { endDate: date, today, remainingDayCount: remainingDays.length });
+  return remainingDays[dates.indexOf(date)];
 }
 
 export function buildWorkoutTemplate({ enrollment, programDay, version }: NextSession): WorkoutTemplate {

@@ -55,15 +55,27 @@ export function listMoveDates(schedule: Schedule, today: LocalDate, weekStart: n
   return remainingDates.filter((date) => date !== dueDate && !schedule.savedDates.includes(date));
 }
 
-type Projection = { range: DateRange; today: LocalDate; remainingDayCount: number };
+type Projection = { today: LocalDate; remainingDayCount: number };
 
-/** Returns the dates of `range` that have a saved session, or will have one if each remaining day is done when due. */
-export function listTrainingDates(schedule: Schedule, { range, today, remainingDayCount }: Projection): LocalDate[] {
+/** Returns the date of each remaining program day up to `endDate`, if every one is done when it is due. */
+export function listUpcomingDates(
+  schedule: Schedule,
+  { endDate, today, remainingDayCount }: Projection & { endDate: LocalDate }
+): LocalDate[] {
   const upcomingDates: LocalDate[] = [];
   let nextDate = getDueDate(schedule, today);
-  while (nextDate <= range.endDate && upcomingDates.length < remainingDayCount) {
+  while (nextDate <= endDate && upcomingDates.length < remainingDayCount) {
     upcomingDates.push(nextDate);
     nextDate = findOpenTrainingDate(schedule, shiftDate(nextDate, 1));
   }
+  return upcomingDates;
+}
+
+/** Returns the dates of `range` that have a saved or an upcoming session. */
+export function listTrainingDates(
+  schedule: Schedule,
+  { range, ...projection }: Projection & { range: DateRange }
+): LocalDate[] {
+  const upcomingDates = listUpcomingDates(schedule, { ...projection, endDate: range.endDate });
   return listDates(range).filter((date) => schedule.savedDates.includes(date) || upcomingDates.includes(date));
 }

@@ -28,6 +28,8 @@ it.each([
   ['Squat (Barbell)', 'Back squat'],
   ['Flat Barbell Bench Press', 'Bench press'],
   ['Push Up', 'Push-up'],
+  ['Chin Ups', 'Chin-up'],
+  ['Iso-Lateral Row (Machine)', 'Iso-lateral row'],
   [' DEADLIFT ', 'Deadlift'],
 ])('resolves %j to %j', (name, expectedName) => {
   expect(findExercise(name)?.name).toBe(expectedName);

@@ -27,13 +27,18 @@ export function normaliseExerciseName(name: string): string {
   return normaliseName(name.replace(/[-()]/g, ' '));
 }
 
+/** Drops a final "s", so that "Chin Ups" is "Chin-up". */
+function buildLookupKey(name: string): string {
+  return normaliseExerciseName(name).replace(/s$/, '');
+}
+
 const exercisesByName = new Map(
   EXERCISES.flatMap((exercise) =>
-    [exercise.name, ...(exercise.aliases ?? [])].map((name) => [normaliseExerciseName(name), exercise] as const)
+    [exercise.name, ...(exercise.aliases ?? [])].map((name) => [buildLookupKey(name), exercise] as const)
   )
 );
 
 /** Finds an exercise of the library by its name or an alias. */
 export function findExercise(name: string): Exercise | undefined {
-  return exercisesByName.get(normaliseExerciseName(name));
+  return exercisesByName.get(buildLookupKey(name));
 }

@@ -1,9 +1,8 @@
-import type { WorkoutSession } from '@/domain/records';
-import { createPrescription, createWorkoutSession } from '@test/factories/training';
 import { buildExerciseGroups, findInitialGroupIndex, searchExercises } from './exercise-search';
+import type { ExerciseChoice } from './logged-exercises';
 
-function searchNames(typedText: string, recentSessions: WorkoutSession[] = []) {
-  return searchExercises(buildExerciseGroups(recentSessions), typedText).map(({ exercise }) => exercise);
+function searchNames(typedText: string, recentChoices: ExerciseChoice[] = []) {
+  return searchExercises(buildExerciseGroups(recentChoices), typedText).map(({ exercise }) => exercise);
 }
 
 it.each([
@@ -22,9 +21,7 @@ it('offers an unknown name as an own exercise', () => {
 });
 
 it('reuses the spelling of a recent own exercise', () => {
-  const session = createWorkoutSession({ plannedExercises: [createPrescription({ exercise: 'Tyre Flip' })] });
-
-  expect(searchNames('tyre flip', [session])).toEqual(['Tyre Flip']);
+  expect(searchNames('tyre flip', [{ exercise: 'Tyre Flip', measureType: 'reps' }])).toEqual(['Tyre Flip']);
 });
 
 it.each([
@@ -34,7 +31,7 @@ it.each([
 ])(
   'opens on $expectedLabel with $usedNames in use and $replacedName replaced',
   ({ usedNames, replacedName, expectedLabel }) => {
-    const groups = buildExerciseGroups([createWorkoutSession()]);
+    const groups = buildExerciseGroups([{ exercise: 'Back squat', measureType: 'weight_reps' }]);
 
     expect(groups[findInitialGroupIndex(groups, usedNames, replacedName)].label).toBe(expectedLabel);
   }

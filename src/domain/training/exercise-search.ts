@@ -1,6 +1,5 @@
 import { sortBy, uniqueBy } from 'remeda';
 import { capitaliseName } from '@/domain/names';
-import type { WorkoutSession } from '@/domain/records';
 import { EXERCISE_CATEGORIES, EXERCISES, findExercise, normaliseExerciseName } from './exercise-library';
 import { EQUIPMENT_LABELS } from './exercises/exercise';
 import type { ExerciseChoice } from './logged-exercises';
@@ -21,12 +20,8 @@ const searchTextsByName = new Map(
 );
 
 /** The member's recent exercises, if there are any, and then the library's categories. */
-export function buildExerciseGroups(recentSessions: WorkoutSession[]): ExerciseGroup[] {
-  const prescriptions = recentSessions.flatMap(({ kind, plannedExercises }) =>
-    kind === 'strength' ? plannedExercises : []
-  );
-  if (prescriptions.length === 0) return LIBRARY_GROUPS;
-  return [{ label: 'Recent', choices: uniqueBy(prescriptions, ({ exercise }) => exercise) }, ...LIBRARY_GROUPS];
+export function buildExerciseGroups(recentChoices: ExerciseChoice[]): ExerciseGroup[] {
+  return recentChoices.length > 0 ? [{ label: 'Recent', choices: recentChoices }, ...LIBRARY_GROUPS] : LIBRARY_GROUPS;
 }
 
 /** Returns the library category of `replacedName`, otherwise the first group with an unused exercise. */

@@ -29,7 +29,6 @@ export const MEASURE_FIELDS: Record<MeasureType, MeasureField[]> = {
 };
 
 const ALL_MEASURE_FIELDS: MeasureField[] = ['weightKg', 'reps', 'distanceM', 'durationSec'];
-const MEASURE_TYPES_BY_FIELD_COUNT: MeasureType[] = ['reps', 'duration', 'weight_reps', 'distance_duration'];
 
 export function listSetFields(measureType: MeasureType): SetField[] {
   return [...MEASURE_FIELDS[measureType], 'effortValue'];
@@ -58,5 +57,7 @@ export function canShowSets(measureType: MeasureType, sets: SetMeasures[]): bool
 }
 
 export function inferMeasureType(sets: SetMeasures[]): MeasureType {
-  return MEASURE_TYPES_BY_FIELD_COUNT.find((measureType) => canShowSets(measureType, sets)) ?? 'weight_reps';
+  if (sets.some((set) => set.weightKg && set.reps)) return 'weight_reps';
+  if (sets.some((set) => set.reps)) return 'reps';
+  return sets.some((set) => set.distanceM) ? 'distance_duration' : 'duration';
 }

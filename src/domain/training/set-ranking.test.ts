@@ -23,6 +23,14 @@ it('ranks holds by duration', () => {
   expect(findBestSet(sets)?.durationSec).toBe(45);
 });
 
+it('ranks the fastest of equal distances first', () => {
+  const sets = [null, 1680, 1920].map((durationSec) =>
+    createSetEntry({ weightKg: null, reps: null, distanceM: 5000, durationSec })
+  );
+
+  expect(findBestSet(sets)?.durationSec).toBe(1680);
+});
+
 it('never takes a warm-up as the best set', () => {
   expect(findBestSet([createSetEntry({ isWarmup: true })])).toBeUndefined();
 });

@@ -9,14 +9,20 @@ export function calculateOneRepMax({ weightKg, reps }: Pick<SetMeasures, 'weight
   return weightKg && reps ? weightKg * (1 + reps / 30) : 0;
 }
 
-/** Is positive when `first` ranks above `second`: by estimated 1RM, then reps, then distance, then duration. */
+/** A hold ranks by its length and a distance by its speed, which is 0 without a time. */
+function calculateTimeScore({ distanceM, durationSec }: SetMeasures): number {
+  if (!durationSec) return 0;
+  return distanceM ? distanceM / durationSec : durationSec;
+}
+
+/** Is positive when `first` ranks above `second`: by estimated 1RM, then reps, then distance, then time. */
 export function compareSets(first: SetMeasures, second: SetMeasures): number {
   return (
     // Rounding keeps floating-point error from separating equal estimates.
     roundToHundredths(calculateOneRepMax(first) - calculateOneRepMax(second)) ||
     (first.reps ?? 0) - (second.reps ?? 0) ||
     (first.distanceM ?? 0) - (second.distanceM ?? 0) ||
-    (first.durationSec ?? 0) - (second.durationSec ?? 0)
+    calculateTimeScore(first) - calculateTimeScore(second)
   );
 }
 

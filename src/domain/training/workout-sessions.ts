@@ -1,7 +1,9 @@
+import { uniqueBy } from 'remeda';
 import type { LocalDate } from '@/domain/dates';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 
 const IDLE_TIMEOUT_MS = 2 * 60 * 60_000;
+const MAX_REPEATABLE_SESSION_COUNT = 8;
 
 /** A session with its saved sets. */
 export type Workout = { session: WorkoutSession; sets: SetEntry[] };
@@ -24,6 +26,20 @@ export const BLANK_WORKOUT: WorkoutTemplate = {
 /** A repeat is outside any program, so saving it advances none. */
 export function buildRepeatTemplate({ name, kind, plannedExercises }: WorkoutSession): WorkoutTemplate {
   return { ...BLANK_WORKOUT, name, kind, plannedExercises };
+}
+
+/**
+ * Returns the latest of each distinct workout in `sessions`, which are newest first. Program days are left out,
+ * because repeating one looks like following the program but does not advance it.
+ */
+export function listRepeatableSessions(sessions: WorkoutSession[]): WorkoutSession[] {
+  const ownSessions = sessions.filter(
+    (session) => session.enrollmentId === null && session.plannedExercises.length > 0
+  );
+  const distinctSessions = uniqueBy(ownSessions, ({ name, plannedExercises }) =>
+    [name, ...plannedExercises.map(({ exercise }) => exercise).sort()].join()
+  );
+  return distinctSessions.slice(0, MAX_REPEATABLE_SESSION_COUNT);
 }
 
 export function buildWorkoutSession(

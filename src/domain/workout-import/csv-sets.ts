@@ -18,7 +18,7 @@ import { parseCsvDuration, parseCsvNumber } from './csv-numbers';
 import { findFilledColumn, readCell, type CsvRow } from './csv-table';
 import { CsvRowError } from './import-errors';
 
-export type SetValues = SetMeasures & Pick<SetEntry, 'effortType' | 'effortValue' | 'isWarmup'>;
+type CsvSetValues = SetMeasures & Pick<SetEntry, 'effortType' | 'effortValue' | 'isWarmup'>;
 
 /** `factor` converts to kilograms or metres. */
 const UNITS = {
@@ -91,7 +91,7 @@ function readValue(row: CsvRow, field: keyof typeof VALUE_RULES, format: CsvForm
 }
 
 /** Throws a `CsvRowError` if the row is not a set that the app can store. */
-export function readSetValues(row: CsvRow, format: CsvFormat): SetValues {
+export function readSetValues(row: CsvRow, format: CsvFormat): CsvSetValues {
   if (row.cells.length > row.header.cellCount) throw new CsvRowError('More values than the header has columns');
 
   const weightKg = readValue(row, 'weight', format);

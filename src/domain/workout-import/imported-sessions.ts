@@ -1,14 +1,9 @@
 import { sumBy, unique } from 'remeda';
-import type { MeasureType, Prescription } from '@/api/generated/schema';
+import type { Prescription } from '@/api/generated/schema';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
+import { inferMeasureType } from '@/domain/training/set-fields';
 
 export type ImportedSession = WorkoutSession & { sets: SetEntry[] };
-
-function inferMeasureType(sets: SetEntry[]): MeasureType {
-  if (sets.some((set) => set.weightKg && set.reps)) return 'weight_reps';
-  if (sets.some((set) => set.reps)) return 'reps';
-  return sets.some((set) => set.distanceM) ? 'distance_duration' : 'duration';
-}
 
 export function listExerciseNames(sets: SetEntry[]): string[] {
   return unique(sets.map((set) => set.exercise));

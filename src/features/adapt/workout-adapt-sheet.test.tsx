@@ -7,6 +7,7 @@ import { createEnrollment, createProgram, createRunDay, createStrengthDay } from
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { useAdaptWorkout } from './use-adapt-workout';
+import { WorkoutMarkers } from './workout-markers';
 
 function AdaptableCard() {
   const [nextSession] = useNextSessions() ?? [];
@@ -116,4 +117,27 @@ it('leaves the session until the next training day on the last day of the week',
   pressButton('Leave it until Thursday');
 
   expect(await screen.findByText('Next: Full body A, Thursday')).toBeOnTheScreen();
+});
+
+describe('a marker in the week plan', () => {
+  beforeEach(async () => {
+    const store = await createStore();
+    await saveRecords(store, 'enrollment', [createEnrollment()]);
+    const markers = ['2027-01-12', '2027-01-13', '2027-01-14'].map((date) => <WorkoutMarkers key={date} date={date} />);
+    await renderScreen(<>{markers}</>, { store });
+    await screen.findByText('Full body A');
+  });
+
+  it('follows the next session to the day that is chosen in its Adapt sheet', async () => {
+    pressButton('Full body A, workout on Tuesday');
+    pressButton('Move to Wednesday');
+
+    expect(await screen.findByRole('button', { name: 'Full body A, workout on Wednesday' })).toBeOnTheScreen();
+  });
+
+  it('previews a later session', () => {
+    pressButton('Full body B, workout on Thursday');
+
+    expect(screen.getByText('Sessions go in order. Your next is today.')).toBeOnTheScreen();
+  });
 });

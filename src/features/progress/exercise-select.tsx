@@ -12,13 +12,13 @@ import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
-import type { LoggedExercise } from '@/database/repositories/exercise-progress';
+import type { ExerciseListing } from '@/database/repositories/exercise-progress';
 import { formatRelativeDate } from '@/domain/date-format';
 import { normaliseExerciseName } from '@/domain/training/exercise-library';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useToday } from '@/hooks/use-today';
 
-type Props = { exercises: LoggedExercise[]; value: string; onChange: (name: string) => void };
+type Props = { exercises: ExerciseListing[]; value: string; onChange: (name: string) => void };
 
 export function ExerciseSelect({ exercises, value, onChange }: Props) {
   const styles = useStyles();

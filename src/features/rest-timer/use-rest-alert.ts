@@ -2,14 +2,10 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '@/services/services-context';
-import { createTaskQueue } from '@/services/task-queue';
 import { useRestTimer } from './stored-rest-timer';
 
 const REST_ALERT_ID = 'rest-timer';
 const MAX_SIGNAL_DELAY_MS = 2000;
-
-// Scheduling takes several native calls, and must not overtake a later cancellation.
-const enqueueTask = createTaskQueue();
 
 function signalRestEnd(endsAt: number): void {
   // A timeout that came due in the background fires on the return to the app, after the notification.
@@ -25,11 +21,10 @@ export function useRestAlert(): void {
 
   useEffect(() => {
     if (timer === undefined) return;
-    enqueueTask(() =>
-      timer
-        ? reminderNotifier.schedule({ id: REST_ALERT_ID, triggerAt: timer.endsAt, repeat: 'none' })
-        : reminderNotifier.cancel(REST_ALERT_ID)
-    ).catch((error: unknown) => console.error('rest alert was not updated', error));
+    const request = timer
+      ? reminderNotifier.schedule({ id: REST_ALERT_ID, triggerAt: timer.endsAt, repeat: 'none' })
+      : reminderNotifier.cancel(REST_ALERT_ID);
+    request.catch((error: unknown) => console.error('Rest alert was not updated', error));
   }, [timer, reminderNotifier]);
 
   useEffect(() => {

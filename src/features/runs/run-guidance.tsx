@@ -14,6 +14,8 @@ import { IS_VOICE_ENABLED } from './voice-setting';
 
 // Timers run only in the foreground. There each alert is withdrawn this early, because the spoken cue replaces it.
 const ALERT_LEAD_SEC = 2;
+// On iOS the app's own audio session stops the member's music. The system's session ducks it for the cue instead.
+const SPEECH_OPTIONS = { language: 'en-GB', useApplicationAudioSession: false };
 
 /** Gives the cues and schedules the alerts of a run, on whichever screen the member is. */
 export function RunGuidance() {
@@ -55,7 +57,7 @@ function useRunCues({ intervals, clock }: GuidedRun): void {
     const isRunStarting = intervals[index]?.activity === 'run';
     void notificationAsync(isRunStarting ? NotificationFeedbackType.Warning : NotificationFeedbackType.Success);
     // Speech queues, so after a skip the previous cue would otherwise be finished first.
-    if (isVoiceEnabled) void stopSpeech().then(() => speak(formatCue(intervals, index), { language: 'en-GB' }));
+    if (isVoiceEnabled) void stopSpeech().then(() => speak(formatCue(intervals, index), SPEECH_OPTIONS));
   });
 
   useEffect(() => {

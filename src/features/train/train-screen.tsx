@@ -13,13 +13,13 @@ import { GUTTER } from '@/constants/layout';
 import { formatDate } from '@/domain/date-format';
 import type { WorkoutSession } from '@/domain/records';
 import { ProgramsSection } from '@/features/programs/programs-section';
-import { useSavedSessions } from '@/features/workouts/use-saved-sessions';
+import { SessionRow } from '@/features/workouts/session-row';
 import { getWorkoutHref } from '@/features/workouts/workout-href';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
 import { useToday } from '@/hooks/use-today';
 import { CurrentWorkouts } from './current-workouts';
-import { SessionRow } from './session-row';
 import { StartWorkoutButton } from './start-workout-button';
+import { useSavedSessions } from './use-saved-sessions';
 
 const HISTORY_PAGE_SIZE = 30;
 
@@ -63,17 +63,20 @@ export function TrainScreen() {
         ListHeaderComponent={TrainHeader}
         ListEmptyComponent={
           sessions ? (
-            <NoticeCard icon={Dumbbell} title="No workouts yet" message="Pick a program or start your own." />
+            <NoticeCard
+              icon={Dumbbell}
+              title="No workouts yet"
+              message="Pick a program, start your own, or bring your history from Strong, Hevy or FitNotes."
+              action={{ label: 'Import workouts', onPress: () => router.navigate('/settings/import') }}
+            />
           ) : (
             <ListSkeleton rowCount={3} />
           )
         }
       />
-      {sessions && (
-        <FloatingBar>
-          <StartWorkoutButton savedSessions={sessions} />
-        </FloatingBar>
-      )}
+      <FloatingBar>
+        <StartWorkoutButton />
+      </FloatingBar>
     </TabScreen>
   );
 }

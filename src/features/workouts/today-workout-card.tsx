@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
-import { BLANK_WORKOUT } from '@/domain/training/workout-sessions';
 import { OpenWorkoutCard } from './open-workout-card';
+import { useChooseWorkout } from './use-choose-workout';
 import { useOpenWorkouts } from './use-open-workouts';
-import { useStartWorkout } from './use-start-workout';
 import { WorkoutCard } from './workout-card';
 
 /** Shows each workout in progress. With none, and no program session to show, it invites the member to train. */
 export function TodayWorkoutCard({ hasNextSession }: { hasNextSession: boolean }) {
   const openWorkouts = useOpenWorkouts();
-  const startWorkout = useStartWorkout();
+  const chooseWorkout = useChooseWorkout();
   if (!openWorkouts) return null;
 
   if (openWorkouts.length > 0 || hasNextSession) {
@@ -25,14 +24,7 @@ export function TodayWorkoutCard({ hasNextSession }: { hasNextSession: boolean }
       title="Feel like moving?"
       subtitle="Log your own or follow a program"
     >
-      <Button
-        label="Start"
-        icon={Play}
-        variant="workout"
-        size="small"
-        onPress={() => startWorkout(BLANK_WORKOUT)}
-        style={styles.action}
-      />
+      <Button label="Start" icon={Play} variant="workout" size="small" onPress={chooseWorkout} style={styles.action} />
       <Button
         label="See programs"
         variant="outline"

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findWorkout } from '@/database/repositories/workout-sessions';
 import type { Store } from '@/database/store';
 import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
-import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import { createPrescription, createSetEntry, createWorkoutSession } from '@test/factories/training';
 import type { RecordingNotifier } from '@test/fakes/recording-notifier';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
@@ -77,6 +77,31 @@ it('shows a personal best in the summary', async () => {
   await pressButton('Finish');
 
   expect(await screen.findByText(/Estimated 1RM 70 kg/)).toBeOnTheScreen();
+});
+
+describe('the stopwatch', () => {
+  const plank = createPrescription({ exercise: 'Plank', measureType: 'duration', reps: null, durationSec: 20 });
+
+  beforeEach(() => act(() => saveRecords(store, 'workoutSession', [{ ...session, plannedExercises: [plank] }])));
+
+  it('saves the time that follows its start delay', async () => {
+    await pressButton('Time set 1');
+    await act(() => jest.advanceTimersByTimeAsync(28_200));
+
+    await pressButton('Stop and save');
+
+    await screen.findByRole('button', { name: 'Undo set 1' });
+    expect(screen.getByLabelText('Set 1 time')).toHaveDisplayValue('0:25');
+  });
+
+  it('ends the rest, whose alert would sound during the hold', async () => {
+    await screen.findByLabelText('Set 1 time');
+    await saveFirstSet();
+
+    await pressButton('Time set 2');
+
+    await waitFor(async () => expect(await listAlertDelaysSec()).toEqual([]));
+  });
 });
 
 describe('the rest alert', () => {

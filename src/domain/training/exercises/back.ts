@@ -16,6 +16,13 @@ export const BACK_EXERCISES: Exercise[] = [
     aliases: ['Pendlay Row (Barbell)'],
   },
   {
+    name: 'Underhand barbell row',
+    measureType: 'weight_reps',
+    equipment: 'barbell',
+    cue: 'With your palms forward, pull the bar to your waist.',
+    aliases: ['Bent Over Row - Underhand (Barbell)'],
+  },
+  {
     name: 'T-bar row',
     measureType: 'weight_reps',
     equipment: 'other',
@@ -50,6 +57,13 @@ export const BACK_EXERCISES: Exercise[] = [
     aliases: ['Seated Row (Cable)', 'Seated Cable Row - V Grip (Cable)'],
   },
   {
+    name: 'Wide-grip cable row',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'Pull the bar to your lower chest with your elbows out.',
+    aliases: ['Seated Wide-Grip Row (Cable)'],
+  },
+  {
     name: 'Machine row',
     measureType: 'weight_reps',
     equipment: 'machine',
@@ -57,11 +71,32 @@ export const BACK_EXERCISES: Exercise[] = [
     aliases: ['Seated Row (Machine)'],
   },
   {
+    name: 'Iso-lateral row',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Keep your chest on the pad and pull both sides evenly.',
+    aliases: ['Iso-Lateral Row (Machine)'],
+  },
+  {
     name: 'Lat pulldown',
     measureType: 'weight_reps',
     equipment: 'cable',
     cue: 'Pull your elbows down until the bar nears your chest.',
     aliases: ['Lat Pulldown (Cable)'],
+  },
+  {
+    name: 'Wide-grip pulldown',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'Lean back a little and pull to your collarbones.',
+    aliases: ['Lat Pulldown - Wide Grip (Cable)'],
+  },
+  {
+    name: 'Underhand pulldown',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'With your palms facing you, keep your elbows close.',
+    aliases: ['Lat Pulldown - Underhand (Cable)'],
   },
   {
     name: 'Machine pulldown',

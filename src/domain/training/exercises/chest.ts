@@ -6,7 +6,7 @@ export const CHEST_EXERCISES: Exercise[] = [
     measureType: 'weight_reps',
     equipment: 'barbell',
     cue: 'Pull your shoulder blades back and lower to mid-chest.',
-    aliases: ['Bench Press (Barbell)', 'Flat Barbell Bench Press'],
+    aliases: ['Bench Press (Barbell)', 'Flat Barbell Bench Press', 'Barbell Bench Press'],
   },
   {
     name: 'Incline bench press',
@@ -51,6 +51,13 @@ export const CHEST_EXERCISES: Exercise[] = [
     aliases: ['Bench Press (Smith Machine)'],
   },
   {
+    name: 'Smith machine incline press',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Set the bench so that the bar meets your upper chest.',
+    aliases: ['Incline Bench Press (Smith Machine)'],
+  },
+  {
     name: 'Chest press',
     measureType: 'weight_reps',
     equipment: 'machine',
@@ -58,11 +65,32 @@ export const CHEST_EXERCISES: Exercise[] = [
     aliases: ['Chest Press (Machine)'],
   },
   {
+    name: 'Incline chest press',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Keep your shoulders back as you press up.',
+    aliases: ['Incline Chest Press (Machine)'],
+  },
+  {
+    name: 'Iso-lateral chest press',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Press both handles at the same speed.',
+    aliases: ['Iso-Lateral Chest Press (Machine)'],
+  },
+  {
     name: 'Dumbbell fly',
     measureType: 'weight_reps',
     equipment: 'dumbbell',
     cue: 'Open wide with a soft bend in your elbows.',
     aliases: ['Chest Fly (Dumbbell)', 'Flat Dumbbell Fly'],
+  },
+  {
+    name: 'Incline dumbbell fly',
+    measureType: 'weight_reps',
+    equipment: 'dumbbell',
+    cue: 'Lower in a wide arc to shoulder level.',
+    aliases: ['Incline Chest Fly (Dumbbell)'],
   },
   {
     name: 'Cable crossover',

@@ -34,6 +34,7 @@ export const CORE_EXERCISES: Exercise[] = [
     equipment: 'none',
     cue: 'Roll your hips off the floor without swinging.',
   },
+  { name: 'Decline crunch', measureType: 'reps', equipment: 'other', cue: 'Hook your feet in and curl up slowly.' },
   { name: 'Sit-up', measureType: 'reps', equipment: 'none', cue: 'Roll up smoothly and lower slowly.' },
   {
     name: 'Russian twist',
@@ -58,6 +59,13 @@ export const CORE_EXERCISES: Exercise[] = [
   },
   { name: 'Hanging leg raise', measureType: 'reps', equipment: 'other', cue: 'Curl your hips up at the top.' },
   {
+    name: 'Supported knee raise',
+    measureType: 'reps',
+    equipment: 'other',
+    cue: 'Press your back into the pad and lift your knees.',
+    aliases: ["Knee Raise (Captain's Chair)"],
+  },
+  {
     name: 'Ab wheel rollout',
     measureType: 'reps',
     equipment: 'other',
@@ -65,6 +73,13 @@ export const CORE_EXERCISES: Exercise[] = [
     aliases: ['Ab Wheel'],
   },
   { name: 'Cable crunch', measureType: 'weight_reps', equipment: 'cable', cue: 'Hold your hips still and curl down.' },
+  {
+    name: 'Machine crunch',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Curl from your ribs instead of pulling with your arms.',
+    aliases: ['Crunch (Machine)'],
+  },
   {
     name: 'Pallof press',
     measureType: 'weight_reps',
@@ -77,6 +92,19 @@ export const CORE_EXERCISES: Exercise[] = [
     measureType: 'weight_reps',
     equipment: 'cable',
     cue: 'Turn through your hips with long arms.',
+  },
+  {
+    name: 'Cable twist',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'Keep the handle at chest height as you turn.',
+  },
+  {
+    name: 'Side bend',
+    measureType: 'weight_reps',
+    equipment: 'dumbbell',
+    cue: 'Slide the weight down your leg without twisting.',
+    aliases: ['Side Bend (Dumbbell)'],
   },
   {
     name: 'Turkish get-up',

@@ -6,7 +6,7 @@ export const HIP_EXERCISES: Exercise[] = [
     measureType: 'weight_reps',
     equipment: 'barbell',
     cue: 'Keep the bar close and push the floor away.',
-    aliases: ['Deadlift (Barbell)'],
+    aliases: ['Deadlift (Barbell)', 'Conventional Deadlift'],
   },
   {
     name: 'Sumo deadlift',

@@ -6,7 +6,7 @@ export const LEG_EXERCISES: Exercise[] = [
     measureType: 'weight_reps',
     equipment: 'barbell',
     cue: 'Brace, sit between your hips and stand through the whole foot.',
-    aliases: ['Squat (Barbell)', 'Barbell Squat'],
+    aliases: ['Squat (Barbell)', 'Barbell Squat', 'Barbell Back Squat'],
   },
   {
     name: 'Front squat',
@@ -49,6 +49,13 @@ export const LEG_EXERCISES: Exercise[] = [
     equipment: 'machine',
     cue: 'Lower only as far as your hips stay on the seat.',
     aliases: ['Leg Press (Machine)'],
+  },
+  {
+    name: 'Seated leg press',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Press through your whole foot and keep your knees soft.',
+    aliases: ['Seated Leg Press (Machine)', 'Leg Press Horizontal (Machine)'],
   },
   {
     name: 'Leg extension',
@@ -106,11 +113,32 @@ export const LEG_EXERCISES: Exercise[] = [
     aliases: ['Standing Calf Raise (Machine)', 'Standing Calf Raise Machine'],
   },
   {
+    name: 'Dumbbell calf raise',
+    measureType: 'weight_reps',
+    equipment: 'dumbbell',
+    cue: 'Rise onto your big toes and pause.',
+    aliases: ['Standing Calf Raise (Dumbbell)'],
+  },
+  {
+    name: 'Smith machine calf raise',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Stand on a step and lower your heels slowly.',
+    aliases: ['Standing Calf Raise (Smith Machine)'],
+  },
+  {
     name: 'Seated calf raise',
     measureType: 'weight_reps',
     equipment: 'machine',
     cue: 'Lower your heels slowly, without bouncing.',
     aliases: ['Seated Calf Raise (Machine)', 'Seated Calf Raise Machine'],
+  },
+  {
+    name: 'Leg press calf raise',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Move only your ankles, through their full range.',
+    aliases: ['Calf Press on Leg Press'],
   },
   {
     name: 'Bodyweight squat',

@@ -6,13 +6,20 @@ export const SHOULDER_EXERCISES: Exercise[] = [
     measureType: 'weight_reps',
     equipment: 'barbell',
     cue: 'Keep your ribs down and press straight up past your face.',
-    aliases: ['Overhead Press (Barbell)'],
+    aliases: ['Overhead Press (Barbell)', 'Barbell Shoulder Press'],
   },
   {
     name: 'Push press',
     measureType: 'weight_reps',
     equipment: 'barbell',
     cue: 'Dip at the knees and drive the bar up with your legs.',
+  },
+  {
+    name: 'Seated barbell press',
+    measureType: 'weight_reps',
+    equipment: 'barbell',
+    cue: 'Sit tall and press from your collarbones.',
+    aliases: ['Seated Overhead Press (Barbell)'],
   },
   {
     name: 'Dumbbell shoulder press',
@@ -42,6 +49,20 @@ export const SHOULDER_EXERCISES: Exercise[] = [
     cue: 'Set the handles at shoulder height.',
     aliases: ['Shoulder Press (Machine)', 'Seated Shoulder Press (Machine)'],
   },
+  {
+    name: 'Plate-loaded shoulder press',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Keep your back on the pad and press evenly.',
+    aliases: ['Shoulder Press (Plate Loaded)'],
+  },
+  {
+    name: 'Smith machine shoulder press',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Let the bar pass just in front of your face.',
+    aliases: ['Overhead Press (Smith Machine)'],
+  },
   { name: 'Landmine press', measureType: 'weight_reps', equipment: 'other', cue: 'Press up and forward in one arc.' },
   {
     name: 'Lateral raise',
@@ -56,6 +77,13 @@ export const SHOULDER_EXERCISES: Exercise[] = [
     equipment: 'cable',
     cue: 'Sweep out to the side and lower slowly.',
     aliases: ['Lateral Raise (Cable)'],
+  },
+  {
+    name: 'Machine lateral raise',
+    measureType: 'weight_reps',
+    equipment: 'machine',
+    cue: 'Push the pads out with your elbows.',
+    aliases: ['Lateral Raise (Machine)'],
   },
   {
     name: 'Front raise',
@@ -77,6 +105,13 @@ export const SHOULDER_EXERCISES: Exercise[] = [
     equipment: 'machine',
     cue: 'Keep your chest on the pad and reach wide.',
     aliases: ['Reverse Fly (Machine)', 'Rear Delt Reverse Fly (Machine)'],
+  },
+  {
+    name: 'Cable reverse fly',
+    measureType: 'weight_reps',
+    equipment: 'cable',
+    cue: 'Cross the cables and sweep your arms wide.',
+    aliases: ['Reverse Fly (Cable)'],
   },
   {
     name: 'Face pull',

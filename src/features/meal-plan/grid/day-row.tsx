@@ -6,6 +6,7 @@ import type { MealSlot } from '@/api/generated/schema';
 import { RADIUS } from '@/constants/layout';
 import type { LocalDate } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
+import { WorkoutMarkers } from '@/features/adapt/workout-markers';
 import { usePlanSheets } from '@/features/meal-plan/use-plan-sheets';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useToday } from '@/hooks/use-today';
@@ -48,6 +49,7 @@ export const DayRow = memo(function DayRow({ date, meals, drag, onLayout }: Prop
         <Animated.View style={[styles.highlight, highlightStyle]} />
         <SlotColumns renderSlot={renderSlot} />
       </View>
+      <WorkoutMarkers date={date} />
     </View>
   );
 }, isDeepEqual);

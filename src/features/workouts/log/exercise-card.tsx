@@ -1,31 +1,26 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isDeepEqual } from 'remeda';
 import type { UnitSystem } from '@/api/generated/schema';
 import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { listLastSets } from '@/database/repositories/exercise-history';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { findExercise } from '@/domain/training/exercise-library';
 import type { LoggedExercise } from '@/domain/training/logged-exercises';
 import { formatPrescription } from '@/domain/training/measure-format';
 import { formatPlatesPerSide, isBarbellExercise } from '@/domain/training/plates';
-import { MAX_SETS_PER_EXERCISE } from '@/domain/training/set-limits';
 import type { SetRow } from '@/domain/training/set-rows';
-import { createThemedStyles } from '@/hooks/use-colors';
+import { SetTableFooter } from '@/features/workouts/sets/set-table-footer';
+import { SetTableHeader } from '@/features/workouts/sets/set-table-header';
+import { SetTableRow } from '@/features/workouts/sets/set-table-row';
+import { useSetRows } from '@/features/workouts/sets/use-set-rows';
 import { useProfile } from '@/hooks/use-profile';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { ExerciseSkeleton } from './exercise-skeleton';
-import { SetTableHeader } from './set-table-header';
-import { SetTableRow } from './set-table-row';
 import { useExerciseOptions } from './use-exercise-options';
-import { useSetRows } from './use-set-rows';
 
 type Props = { session: WorkoutSession; exercise: LoggedExercise; isCurrent: boolean };
 
@@ -55,13 +50,13 @@ function formatSubtitle(exercise: LoggedExercise, rows: SetRow[], units: UnitSys
 }
 
 function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & { lastSets: SetEntry[] }) {
-  const styles = useStyles();
   const { units } = useProfile();
   const { rows, effortType, actions } = useSetRows(session, exercise, lastSets);
   const openOptions = useExerciseOptions(session, exercise, addWarmupRow);
   const nextRow = isCurrent ? rows.find((row) => !row.savedSet) : undefined;
   const isPlanEditable = session.kind === 'strength';
-  const isFirstTime = session.status === 'in_progress' && lastSets.length === 0;
+  const isInProgress = session.status === 'in_progress';
+  const isFirstTime = isInProgress && lastSets.length === 0;
   const cue = isFirstTime ? findExercise(exercise.exercise)?.cue : undefined;
 
   function addWarmupRow(): Promise<void> {
@@ -99,28 +94,20 @@ function LoadedExerciseCard({ session, exercise, isCurrent, lastSets }: Props & 
           actions={actions}
         />
       ))}
-      {isPlanEditable && rows.length < MAX_SETS_PER_EXERCISE && (
-        <Touchable onPress={() => actions.insertRow(rows.length, false)} style={styles.addSet}>
-          <Icon icon={Plus} size={16} />
-          <Text variant="bodySmall" weight="bold">
-            Add set
-          </Text>
-        </Touchable>
+      {isPlanEditable && (
+        <SetTableFooter
+          exerciseName={exercise.exercise}
+          rows={rows}
+          hasStopwatch={isInProgress && exercise.measureType === 'duration'}
+          actions={actions}
+        />
       )}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingLeft: 14, paddingRight: 6, paddingTop: 12, paddingBottom: 10 },
   title: { flex: 1 },
   cue: { marginTop: -6, paddingHorizontal: 14, paddingBottom: 10 },
-  addSet: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));
+});

@@ -1,52 +1,50 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet, View } from 'react-native';
 import { measureTypeValues, type MeasureType } from '@/api/generated/schema';
-import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ChipSelect } from '@/components/chip-select';
 import { LabelledField } from '@/components/form/labelled-field';
 import { ListRow } from '@/components/list-row';
 import { buildOptions } from '@/components/options';
 import { Sheet } from '@/components/sheets/sheet';
-import { findPreviousBest } from '@/database/repositories/exercise-history';
 import type { WorkoutSession } from '@/domain/records';
 import { findExercise } from '@/domain/training/exercise-library';
 import { listSavedSets, type LoggedExercise } from '@/domain/training/logged-exercises';
 import { formatSet } from '@/domain/training/measure-format';
 import { canShowSets, MEASURE_TYPE_LABELS } from '@/domain/training/set-fields';
+import type { SetMeasures } from '@/domain/training/set-measures';
 import { useProfile } from '@/hooks/use-profile';
-import { useStoreQuery } from '@/hooks/use-store-query';
 
-export type ExerciseOption = 'warmup' | 'replace' | 'reorder' | 'remove';
+export type ExerciseOption = 'history' | 'warmup' | 'replace' | 'reorder' | 'remove';
 
 type Props = {
   session: WorkoutSession;
   exercise: LoggedExercise;
+  previousBest: SetMeasures | null;
   onChoose: (option: ExerciseOption) => void;
   onChangeMeasureType: (measureType: MeasureType) => void;
 };
 
-export function ExerciseOptionsSheet({ session, exercise, onChoose, onChangeMeasureType }: Props) {
+export function ExerciseOptionsSheet({ session, exercise, previousBest, onChoose, onChangeMeasureType }: Props) {
   const name = exercise.exercise;
   const { units } = useProfile();
-  const previousBest = useStoreQuery({
-    key: ['previousBest', session.id, session.startedAt, name],
-    topics: ['workoutSession', 'setEntry'],
-    read: (database) => findPreviousBest(database, session, name),
-  });
   const measureTypes = measureTypeValues.filter((measureType) => canShowSets(measureType, listSavedSets(exercise)));
 
   return (
     <Sheet title={name} subtitle={findExercise(name)?.cue}>
-      {previousBest && (
-        <View style={styles.best}>
-          <Badge label={`Previous best: ${formatSet(previousBest, units)}`} tone="workout" />
-        </View>
-      )}
       <ListCard>
+        {previousBest && (
+          <ListRow
+            icon={ListChecks}
+            area="workout"
+            title="Recent sets"
+            subtitle={`Best so far: ${formatSet(previousBest, units)}`}
+            onPress={() => onChoose('history')}
+          />
+        )}
         <ListRow icon={Sunrise} area="workout" title="Add a warm-up set" onPress={() => onChoose('warmup')} />
         <ListRow icon={ArrowLeftRight} area="workout" title="Replace exercise" onPress={() => onChoose('replace')} />
         {session.plannedExercises.length > 1 && (
@@ -67,7 +65,3 @@ export function ExerciseOptionsSheet({ session, exercise, onChoose, onChangeMeas
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  best: { alignItems: 'flex-start' },
-});

@@ -7,14 +7,14 @@ import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheets/sheet';
 import { ListSkeleton } from '@/components/skeleton';
 import { GUTTER } from '@/constants/layout';
+import { listUsedExercises } from '@/database/repositories/exercise-history';
 import { formatCount } from '@/domain/numbers';
 import { buildExerciseGroups, findInitialGroupIndex, searchExercises } from '@/domain/training/exercise-search';
 import type { ExerciseChoice } from '@/domain/training/logged-exercises';
-import { useSavedSessions } from '@/features/workouts/use-saved-sessions';
+import { useStoreQuery } from '@/hooks/use-store-query';
 import { ExerciseChoiceRow } from './exercise-choice-row';
 import { useExerciseNames } from './use-exercise-names';
 
-const RECENT_SESSION_COUNT = 100;
 const MAX_ROW_COUNT = 40;
 
 type Props = {
@@ -26,13 +26,13 @@ type Props = {
 };
 
 export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick }: Props) {
-  const recentSessions = useSavedSessions(RECENT_SESSION_COUNT);
+  const recentChoices = useStoreQuery({ key: ['usedExercises'], topics: ['workoutSession'], read: listUsedExercises });
   const usedNames = useExerciseNames(sessionId);
   const [searchText, setSearchText] = useState('');
   const [selectedGroupIndex, setSelectedGroupIndex] = useState<number>();
   const [selection, setSelection] = useState<ExerciseChoice[]>([]);
 
-  const groups = buildExerciseGroups(recentSessions ?? []);
+  const groups = buildExerciseGroups(recentChoices ?? []);
   const isMultiple = replacedName === undefined;
   const groupIndex = selectedGroupIndex ?? findInitialGroupIndex(groups, usedNames, replacedName);
   const isSearching = searchText.trim() !== '';
@@ -83,7 +83,7 @@ export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick 
       header={header}
       footer={footer}
     >
-      {recentSessions ? (
+      {recentChoices ? (
         <ListCard>
           {choices.slice(0, MAX_ROW_COUNT).map((choice) => (
             <ExerciseChoiceRow

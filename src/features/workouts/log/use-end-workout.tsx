@@ -8,9 +8,9 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { discardWorkoutSession, finishWorkoutSession } from '@/database/repositories/workout-sessions';
 import type { Workout } from '@/domain/training/workout-sessions';
+import { useUnsavedSetsCheck } from '@/features/workouts/sets/set-drafts';
 import { toastAtom } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
-import { useUnsavedSetsCheck } from './set-drafts';
 
 type EndActions = { finishWorkout: () => Promise<void>; discardWorkout: () => void };
 

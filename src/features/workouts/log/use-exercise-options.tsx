@@ -1,14 +1,17 @@
 import type { MeasureType } from '@/api/generated/schema';
 import { useSheet } from '@/components/sheets/use-sheet';
+import { findPreviousBest } from '@/database/repositories/exercise-history';
 import { editExercise } from '@/database/repositories/logged-exercises';
 import type { WorkoutSession } from '@/domain/records';
 import { changeMeasureType, replaceExercise, type ExerciseEdit } from '@/domain/training/exercise-edits';
 import { listSavedSets, type ExerciseChoice, type LoggedExercise } from '@/domain/training/logged-exercises';
+import { useExerciseDrafts } from '@/features/workouts/sets/set-drafts';
+import { useAccount } from '@/hooks/use-account';
 import { useWrite } from '@/hooks/use-write';
+import { ExerciseHistorySheet } from './exercise-history-sheet';
 import { ExerciseOptionsSheet, type ExerciseOption } from './exercise-options-sheet';
 import { ExerciseOrderSheet } from './exercise-order-sheet';
 import { ExercisePickerSheet } from './exercise-picker-sheet';
-import { useExerciseDrafts } from './set-drafts';
 
 function describeReplacement(exercise: LoggedExercise): string {
   if (listSavedSets(exercise).length === 0) return `Instead of ${exercise.exercise}.`;
@@ -22,6 +25,7 @@ export function useExerciseOptions(
   exercise: LoggedExercise,
   addWarmupRow: () => Promise<void>
 ): () => Promise<void> {
+  const { store } = useAccount();
   const openSheet = useSheet();
   const write = useWrite();
   const name = exercise.exercise;
@@ -50,10 +54,12 @@ export function useExerciseOptions(
   }
 
   return async () => {
+    const previousBest = await findPreviousBest(store.database, session, name);
     const option = await openSheet<ExerciseOption>((close) => (
       <ExerciseOptionsSheet
         session={session}
         exercise={exercise}
+        previousBest={previousBest}
         onChoose={close}
         onChangeMeasureType={(measureType) => {
           saveMeasureType(measureType);
@@ -61,6 +67,7 @@ export function useExerciseOptions(
         }}
       />
     ));
+    if (option === 'history') await openSheet(() => <ExerciseHistorySheet session={session} exerciseName={name} />);
     if (option === 'warmup') await addWarmupRow();
     if (option === 'replace') await pickReplacement();
     if (option === 'reorder') await openSheet((close) => <ExerciseOrderSheet sessionId={session.id} onClose={close} />);

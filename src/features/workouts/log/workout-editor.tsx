@@ -8,8 +8,8 @@ import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { formatDate } from '@/domain/date-format';
 import type { Workout } from '@/domain/training/workout-sessions';
+import { useUnsavedSetsCheck } from '@/features/workouts/sets/set-drafts';
 import { ExerciseList } from './exercise-list';
-import { useUnsavedSetsCheck } from './set-drafts';
 import { WorkoutDetailsSheet } from './workout-details-sheet';
 
 /** The log of a saved workout. Each change is stored as it is made. */

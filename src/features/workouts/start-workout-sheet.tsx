@@ -4,12 +4,11 @@ import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheets/sheet';
 import type { WorkoutSession } from '@/domain/records';
+import { BLANK_WORKOUT, buildRepeatTemplate, type WorkoutTemplate } from '@/domain/training/workout-sessions';
 import { useToday } from '@/hooks/use-today';
 import { SessionRow } from './session-row';
 
-export type WorkoutSource = WorkoutSession | 'blank';
-
-type Props = { recentSessions: WorkoutSession[]; onChoose: (source: WorkoutSource) => void };
+type Props = { recentSessions: WorkoutSession[]; onChoose: (template: WorkoutTemplate) => void };
 
 export function StartWorkoutSheet({ recentSessions, onChoose }: Props) {
   const today = useToday();
@@ -21,13 +20,18 @@ export function StartWorkoutSheet({ recentSessions, onChoose }: Props) {
           area="workout"
           title="Blank workout"
           subtitle="Pick exercises as you go"
-          onPress={() => onChoose('blank')}
+          onPress={() => onChoose(BLANK_WORKOUT)}
         />
       </Card>
       <Section title="Repeat a recent one">
         <ListCard>
           {recentSessions.map((session) => (
-            <SessionRow key={session.id} session={session} today={today} onPress={() => onChoose(session)} />
+            <SessionRow
+              key={session.id}
+              session={session}
+              today={today}
+              onPress={() => onChoose(buildRepeatTemplate(session))}
+            />
           ))}
         </ListCard>
       </Section>

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/touchable';
 import type { LocalDate } from '@/domain/dates';
 import type { WorkoutSession } from '@/domain/records';
 import { formatExerciseNames, formatSessionTime } from '@/domain/training/workout-format';
-import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
+import { WORKOUT_ICONS } from './workout-icons';
 
 type Props = { session: WorkoutSession; today: LocalDate; onPress: () => void };
 

@@ -1,0 +1,22 @@
+import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import { listWorkoutTotals } from './workout-format';
+
+it("totals a strength workout in the member's units", () => {
+  const workout = { session: createWorkoutSession(), sets: [createSetEntry({ weightKg: 100, reps: 5 })] };
+
+  expect(listWorkoutTotals(workout, 'imperial')).toEqual([
+    { label: 'Time', text: '40 min' },
+    { label: 'Sets', text: '1' },
+    { label: 'Volume', text: '1,102 lb' },
+  ]);
+});
+
+it("takes a run's time and pace from its set", () => {
+  const set = createSetEntry({ weightKg: null, reps: null, distanceM: 5000, durationSec: 1710 });
+
+  expect(listWorkoutTotals({ session: createWorkoutSession({ kind: 'run' }), sets: [set] }, 'metric')).toEqual([
+    { label: 'Time', text: '28:30' },
+    { label: 'Distance', text: '5 km' },
+    { label: 'Pace per km', text: '5:42' },
+  ]);
+});

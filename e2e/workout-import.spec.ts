@@ -2,13 +2,11 @@ import type { FileChooser } from '@playwright/test';
 import { getCsvFixturePath } from '@test/workout-csv';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
+import { chooseCsvFile, openImport } from './support/workout-import';
 
 async function chooseFile(phone: Phone, file: Parameters<FileChooser['setFiles']>[0]) {
-  await phone.getButton('Settings').click();
-  await phone.getButton(/From Strong, Hevy or FitNotes/).click();
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.getButton('Choose a CSV file').click();
-  await (await fileChooser).setFiles(file);
+  await openImport(phone);
+  await chooseCsvFile(phone, file);
 }
 
 async function confirmImport(phone: Phone) {

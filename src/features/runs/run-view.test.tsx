@@ -76,7 +76,7 @@ it('speaks when an interval begins', async () => {
 
   await jumpToSecond(startedAt, 300);
 
-  expect(speak).toHaveBeenLastCalledWith('Run for 1 minute.', { language: 'en-GB' });
+  expect(speak).toHaveBeenLastCalledWith('Run for 1 minute.', { language: 'en-GB', useApplicationAudioSession: false });
 });
 
 it('gives only the haptic cue when spoken cues are off', async () => {

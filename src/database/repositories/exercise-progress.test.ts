@@ -76,3 +76,12 @@ it('leaves a run without distance out of the paced totals', async () => {
     { distanceM: 5000, durationSec: 2400, pacedDistanceM: 5000, pacedDurationSec: 1800 },
   ]);
 });
+
+it('lists the exercises of one day in the order in which they were done', async () => {
+  await saveWorkout([
+    { exercise: 'Deadlift', completedAt: 1 },
+    { exercise: 'Barbell curl', completedAt: 2 },
+  ]);
+
+  expect(await listLoggedExercises(store.database)).toMatchObject([{ name: 'Deadlift' }, { name: 'Barbell curl' }]);
+});

@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { sortBy } from 'remeda';
 import type { Database } from '@/database/database';
 import { setEntries, workoutSessions } from '@/database/schema/training';
@@ -22,25 +23,27 @@ function matchWorkingSets(exerciseCondition: SQL): SQL | undefined {
   );
 }
 
-/** Returns the exercises that have a working set in a saved session, most recent first. */
+/** Returns the exercises that have a working set in a saved session: latest day first, and a day's in the order done. */
 export async function listLoggedExercises(database: Database): Promise<ExerciseListing[]> {
   const names = database
     .selectDistinct({ name: sql<string>`${setEntries.exercise}`.as('logged_name') })
     .from(setEntries)
     .as('names');
-  const lastDateQuery = database
-    .select({ date: workoutSessions.date })
-    .from(setEntries)
-    .crossJoin(workoutSessions)
-    .where(matchWorkingSets(eq(setEntries.exercise, names.name)))
-    .orderBy(desc(setEntries.completedAt))
-    .limit(1);
+  const selectFromLatestSet = (column: SQLiteColumn) =>
+    database
+      .select({ column })
+      .from(setEntries)
+      .crossJoin(workoutSessions)
+      .where(matchWorkingSets(eq(setEntries.exercise, names.name)))
+      .orderBy(desc(setEntries.completedAt))
+      .limit(1);
   const rows = await database
-    .select({ name: names.name, lastDate: sql<LocalDate | null>`${lastDateQuery}` })
-    .from(names);
+    .select({ name: names.name, lastDate: sql<LocalDate | null>`${selectFromLatestSet(workoutSessions.date)}` })
+    .from(names)
+    .orderBy(sql`${selectFromLatestSet(setEntries.completedAt)}`, names.name);
 
   const exercises = rows.flatMap(({ name, lastDate }) => (lastDate ? [{ name, lastDate }] : []));
-  return sortBy(exercises, [({ lastDate }) => lastDate, 'desc'], ({ name }) => name);
+  return sortBy(exercises, [({ lastDate }) => lastDate, 'desc']);
 }
 
 /** Returns one row for each date and metric, oldest first. */

@@ -1,5 +1,5 @@
 import { createSetEntry, createWorkoutSession } from '@test/factories/training';
-import { listWorkoutTotals } from './workout-format';
+import { formatSessionTime, listWorkoutTotals } from './workout-format';
 
 it("totals a strength workout in the member's units", () => {
   const workout = { session: createWorkoutSession(), sets: [createSetEntry({ weightKg: 100, reps: 5 })] };
@@ -19,4 +19,8 @@ it("takes a run's time and pace from its set", () => {
     { label: 'Distance', text: '5 km' },
     { label: 'Pace per km', text: '5:42' },
   ]);
+});
+
+it('names the year of a session from another year', () => {
+  expect(formatSessionTime(createWorkoutSession({ date: '2022-02-11' }), '2027-01-12')).toContain('2022');
 });

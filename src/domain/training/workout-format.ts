@@ -1,7 +1,8 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { sumBy, unique } from 'remeda';
 import type { UnitSystem } from '@/api/generated/schema';
 import { formatRelativeDate } from '@/domain/date-format';
-import type { LocalDate } from '@/domain/dates';
+import { parseLocalDate, type LocalDate } from '@/domain/dates';
 import { formatNumber } from '@/domain/numbers';
 import type { WorkoutSession } from '@/domain/records';
 import { formatClockDuration, formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
@@ -33,7 +34,8 @@ export function listWorkoutTotals({ session, sets }: Workout, units: UnitSystem)
 
 /** Returns "Yesterday · 42 min", or the date alone for a session that was only marked as done. */
 export function formatSessionTime(session: WorkoutSession, today: LocalDate): string {
-  const dateText = formatRelativeDate(session.date, today, 'weekdayDayMonth');
+  const isThisYear = isSameYear(parseLocalDate(session.date), parseLocalDate(today));
+  const dateText = formatRelativeDate(session.date, today, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear');
   const durationMin = calculateDurationMin(session);
   return durationMin ? `${dateText} · ${formatDuration(durationMin * 60)}` : dateText;
 }

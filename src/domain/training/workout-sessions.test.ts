@@ -13,6 +13,16 @@ describe('listRepeatableSessions', () => {
     expect(listRepeatableSessions(sessions).map(({ id }) => id)).toEqual(['latest', 'different']);
   });
 
+  it('lists every name before a second version of one', () => {
+    const sessions = [
+      createWorkoutSession({ name: 'Pull', plannedExercises: [createPrescription({ exercise: 'Deadlift' })] }),
+      createWorkoutSession({ name: 'Pull' }),
+      createWorkoutSession({ name: 'Legs' }),
+    ];
+
+    expect(listRepeatableSessions(sessions).map(({ name }) => name)).toEqual(['Pull', 'Legs', 'Pull']);
+  });
+
   it('leaves out program days', () => {
     expect(listRepeatableSessions([createWorkoutSession({ enrollmentId: 'first-5k:1' })])).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { uniqueBy } from 'remeda';
+import { unique, uniqueBy } from 'remeda';
 import type { LocalDate } from '@/domain/dates';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 
@@ -29,17 +29,18 @@ export function buildRepeatTemplate({ name, kind, plannedExercises }: WorkoutSes
 }
 
 /**
- * Returns the latest of each distinct workout in `sessions`, which are newest first. Program days are left out,
- * because repeating one looks like following the program but does not advance it.
+ * From `sessions`, newest first, returns the latest of each name and then earlier ones with other exercises. Program
+ * days are left out, because repeating one looks like following the program but does not advance it.
  */
 export function listRepeatableSessions(sessions: WorkoutSession[]): WorkoutSession[] {
   const ownSessions = sessions.filter(
     (session) => session.enrollmentId === null && session.plannedExercises.length > 0
   );
+  const latestSessions = uniqueBy(ownSessions, ({ name }) => name);
   const distinctSessions = uniqueBy(ownSessions, ({ name, plannedExercises }) =>
     [name, ...plannedExercises.map(({ exercise }) => exercise).sort()].join()
   );
-  return distinctSessions.slice(0, MAX_REPEATABLE_SESSION_COUNT);
+  return unique([...latestSessions, ...distinctSessions]).slice(0, MAX_REPEATABLE_SESSION_COUNT);
 }
 
 export function buildWorkoutSession(

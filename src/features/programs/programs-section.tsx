@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { OfflineNotice } from '@/components/offline-notice';
 import { Section } from '@/components/section';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
@@ -10,23 +11,25 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { getProgramKind } from '@/domain/programs/enrollments';
 import { formatProgramLength } from '@/domain/programs/program-format';
+import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
 import { EnrollmentProgress } from './enrollment-progress';
 import { usePrograms, type ProgramListing } from './use-programs';
 import { WorkoutCover } from './workout-cover';
 
-export function ProgramsSection() {
+/** With `hasCovers`, a program that the member is not following shows its illustration. */
+export function ProgramsSection({ hasCovers }: { hasCovers: boolean }) {
   const { listings, isCatalogUnavailable, reloadCatalog } = usePrograms();
   return (
     <Section title="Programs">
       <View style={styles.list}>
         {!listings && (
           <Skeleton style={styles.list}>
-            <SkeletonBlock height={170} />
-            <SkeletonBlock height={170} />
+            <SkeletonBlock height={hasCovers ? 170 : 76} />
+            <SkeletonBlock height={hasCovers ? 170 : 76} />
           </Skeleton>
         )}
         {listings?.map((listing) => (
-          <ProgramCard key={listing.latestProgram.id} {...listing} />
+          <ProgramCard key={listing.latestProgram.id} {...listing} hasCover={hasCovers} />
         ))}
         {isCatalogUnavailable && <OfflineNotice onRetry={reloadCatalog} />}
       </View>
@@ -34,15 +37,18 @@ export function ProgramsSection() {
   );
 }
 
-function ProgramCard({ latestProgram, enrollment }: ProgramListing) {
+function ProgramCard({ latestProgram, enrollment, hasCover }: ProgramListing & { hasCover: boolean }) {
   const program = enrollment?.programSnapshot ?? latestProgram;
   const showsProgress = enrollment !== null && enrollment.status !== 'left';
+  const showsCover = hasCover && !showsProgress;
+  const kind = getProgramKind(program);
   return (
     <Touchable onPress={() => router.navigate({ pathname: '/programs/[id]', params: { id: program.id } })}>
       <Card>
-        {!showsProgress && <WorkoutCover kind={getProgramKind(program)} height={108} />}
+        {showsCover && <WorkoutCover kind={kind} height={108} />}
         <View style={styles.body}>
           <View style={styles.header}>
+            {!showsCover && <IconTile icon={WORKOUT_ICONS[kind]} area="workout" />}
             <View style={styles.title}>
               <Text variant="headingSmall">{program.name}</Text>
               <Text variant="bodySmall" color="textSecondary">
@@ -61,6 +67,6 @@ function ProgramCard({ latestProgram, enrollment }: ProgramListing) {
 const styles = StyleSheet.create({
   list: { gap: 12 },
   body: { gap: 8, padding: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },
 });

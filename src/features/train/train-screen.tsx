@@ -60,7 +60,7 @@ export function TrainScreen() {
         onEndReached={loadNextPage}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: offsets.content }}
-        ListHeaderComponent={TrainHeader}
+        ListHeaderComponent={<TrainHeader isHistoryEmpty={sessions?.length === 0} />}
         ListEmptyComponent={
           sessions ? (
             <NoticeCard
@@ -81,11 +81,11 @@ export function TrainScreen() {
   );
 }
 
-function TrainHeader() {
+function TrainHeader({ isHistoryEmpty }: { isHistoryEmpty: boolean }) {
   return (
     <View style={styles.header}>
       <CurrentWorkouts />
-      <ProgramsSection />
+      <ProgramsSection hasCovers={isHistoryEmpty} />
       <Text role="heading" variant="headingSmall" weight="bold">
         History
       </Text>

@@ -70,6 +70,16 @@ it('asks before finishing drops typed text', async () => {
   expect(await screen.findByText('Some sets are not ticked')).toBeOnTheScreen();
 });
 
+it('returns to the log with every row when Finish is undone', async () => {
+  await saveFirstSet();
+  await pressButton('Finish');
+  await screen.findByText('57.5 kg × 5');
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(await screen.findByRole('button', { name: 'Save set 3' })).toBeOnTheScreen();
+});
+
 it('shows a personal best in the summary', async () => {
   fireEvent.changeText(screen.getByLabelText('Set 1 weight in kg'), '60');
   await saveFirstSet();
@@ -85,10 +95,10 @@ describe('the stopwatch', () => {
   beforeEach(() => act(() => saveRecords(store, 'workoutSession', [{ ...session, plannedExercises: [plank] }])));
 
   it('saves the time that follows its start delay', async () => {
-    await pressButton('Time set 1');
-    await act(() => jest.advanceTimersByTimeAsync(28_200));
+    fireEvent.press(await screen.findByText('Time set 1'));
+    act(() => jest.advanceTimersByTime(28_200));
 
-    await pressButton('Stop and save');
+    fireEvent.press(screen.getByText('Stop and save'));
 
     await screen.findByRole('button', { name: 'Undo set 1' });
     expect(screen.getByLabelText('Set 1 time')).toHaveDisplayValue('0:25');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { sortBy } from 'remeda';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { Chip } from '@/components/chip';
@@ -36,7 +37,8 @@ export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick 
   const isMultiple = replacedName === undefined;
   const groupIndex = selectedGroupIndex ?? findInitialGroupIndex(groups, usedNames, replacedName);
   const isSearching = searchText.trim() !== '';
-  const choices = isSearching ? searchExercises(groups, searchText) : (groups[groupIndex]?.choices ?? []);
+  const groupChoices = sortBy(groups[groupIndex]?.choices ?? [], ({ exercise }) => usedNames.includes(exercise));
+  const choices = isSearching ? searchExercises(groups, searchText) : groupChoices;
 
   function selectGroup(index: number): void {
     setSelectedGroupIndex(index);

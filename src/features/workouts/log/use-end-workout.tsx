@@ -1,4 +1,3 @@
-import { useSetAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { ListCard } from '@/components/card';
@@ -9,7 +8,6 @@ import { useSheet } from '@/components/sheets/use-sheet';
 import { discardWorkoutSession, finishWorkoutSession } from '@/database/repositories/workout-sessions';
 import type { Workout } from '@/domain/training/workout-sessions';
 import { useUnsavedSetsCheck } from '@/features/workouts/sets/set-drafts';
-import { toastAtom } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 
 type EndActions = { finishWorkout: () => Promise<void>; discardWorkout: () => void };
@@ -18,12 +16,9 @@ export function useEndWorkout({ session, sets }: Workout): EndActions {
   const openSheet = useSheet();
   const write = useWrite();
   const checkUnsavedSets = useUnsavedSetsCheck(session);
-  const setToast = useSetAtom(toastAtom);
 
   async function saveWorkout(): Promise<void> {
-    // The Undo of an earlier edit would restore the session's copy from before it was saved.
-    setToast(null);
-    await write((writer) => finishWorkoutSession(writer, session.id, Date.now()));
+    await write((writer) => finishWorkoutSession(writer, session.id, Date.now()), { undoMessage: 'Workout finished' });
   }
 
   function discardWorkout(): void {

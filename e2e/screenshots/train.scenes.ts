@@ -59,7 +59,7 @@ test('the next session without a gym', async ({ phone, member }) => {
   await getSessionCard(phone, 'Strength basics').getByRole('button', { name: 'Full body A' }).click();
   await captureState(phone, 'programs/day-sheet');
 
-  await phone.sheet.getByRole('button', { name: 'Swap' }).click();
-  await phone.getHeading('Change of plan?').waitFor();
+  await phone.getButton('Swap').last().click();
+  await phone.getButton(/^Leave it until/).waitFor();
   await captureState(phone, 'programs/adapt-sheet');
 });

@@ -1,7 +1,13 @@
 import type { Profile } from '@/domain/records';
 import { createProfile } from '@test/factories/profile';
 import { createEnrollment } from '@test/factories/programs';
-import { buildNextSession, buildWorkoutTemplate, findPlannedDay, type ActiveProgram } from './next-session';
+import {
+  buildNextSession,
+  buildWorkoutTemplate,
+  findPlannedDay,
+  sortNextSessions,
+  type ActiveProgram,
+} from './next-session';
 
 const TODAY = '2027-01-12';
 
@@ -65,4 +71,13 @@ it.each([
   const nextSession = buildNextSession(createActiveProgram(), TODAY, createProfile());
 
   expect(findPlannedDay(nextSession, date, TODAY)?.name).toBe(expectedName);
+});
+
+it("sorts today's session before one that is due later", () => {
+  const nextSessions = [[3], [2]].map((trainingWeekdays) => {
+    const schedule = { trainingWeekdays, overrides: [], savedDates: [] };
+    return buildNextSession(createActiveProgram({ schedule }), TODAY, createProfile());
+  });
+
+  expect(sortNextSessions(nextSessions, TODAY).map(({ dueDate }) => dueDate)).toEqual(['2027-01-12', '2027-01-13']);
 });

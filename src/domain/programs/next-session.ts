@@ -1,3 +1,4 @@
+import { sortBy } from 'remeda';
 import type { ProgramDay, ProgramDayRef } from '@/api/generated/schema';
 import type { LocalDate } from '@/domain/dates';
 import type { Enrollment } from '@/domain/records';
@@ -55,6 +56,11 @@ export function buildNextSession(
     dueDate: getDueDate(schedule, today),
     status: getStatus(activeProgram, today),
   };
+}
+
+/** Puts sessions that are due later last. Saving or skipping today's session does not move it. */
+export function sortNextSessions(nextSessions: NextSession[], today: LocalDate): NextSession[] {
+  return sortBy(nextSessions, ({ status, dueDate }) => status === 'pending' && dueDate > today);
 }
 
 /** Returns the program day that falls on `date`, if every earlier one is done when it is due. */

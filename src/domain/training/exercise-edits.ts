@@ -5,7 +5,7 @@ import { listSavedSets, type ExerciseChoice, type LoggedExercise } from './logge
 import { canShowSets, MEASURE_FIELDS } from './set-fields';
 import { MAX_SETS_PER_EXERCISE } from './set-limits';
 
-/** Returns what takes the place of one exercise of the log. An exercise without rows is removed. */
+/** Returns the replacement for one exercise of the log. An exercise without rows is removed. */
 export type ExerciseEdit = (exercise: LoggedExercise) => LoggedExercise | LoggedExercise[];
 
 export function replaceSlot(exercise: LoggedExercise, rowIndex: number, set: SetEntry | null): LoggedExercise {

@@ -97,7 +97,7 @@ function WorkoutMarker({ date, programDay, nextSession }: MarkerProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   // The touch targets are taller than the pills, and take that height from the gaps around the row.
-  markers: { flexDirection: 'row', gap: 6, marginTop: -4, marginBottom: -8 },
+  markers: { flexDirection: 'row', gap: 6, marginVertical: -4 },
   target: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',

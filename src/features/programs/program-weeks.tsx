@@ -81,7 +81,7 @@ function ProgramDayRow({ day, isDone, nextSession }: RowProps) {
     <ListRow
       icon={isDone ? Check : WORKOUT_ICONS[day.kind]}
       area="workout"
-      title={day.name}
+      title={`Day ${day.day} · ${day.name}`}
       subtitle={isDone ? 'Done' : formatVersionSummary(day.kind, version)}
       trailing={isNext ? <Badge label="Next" tone="primary" size="small" /> : undefined}
       onPress={() => openSheet(() => <ProgramDaySheet programDay={day} version={version} />)}

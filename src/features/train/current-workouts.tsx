@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/card';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useAdaptWorkout } from '@/features/adapt/use-adapt-workout';
 import { NextSessionCard } from '@/features/programs/next-session-card';
 import { useNextSessions } from '@/features/programs/use-next-sessions';
@@ -15,7 +17,11 @@ export function CurrentWorkouts() {
   if (!openWorkouts || !nextSessions) {
     return (
       <Skeleton>
-        <SkeletonBlock height={144} />
+        <Card isPadded>
+          <SkeletonBlock width="40%" height={14} />
+          <SkeletonBlock width="60%" height={32} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} />
+        </Card>
       </Skeleton>
     );
   }

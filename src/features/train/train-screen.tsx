@@ -94,7 +94,7 @@ function TrainHeader({ isHistoryEmpty }: { isHistoryEmpty: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 20, paddingTop: 16 },
+  header: { gap: 20, paddingTop: 16, paddingBottom: 8 },
   session: { paddingBottom: 8 },
   month: { paddingVertical: 8 },
 });

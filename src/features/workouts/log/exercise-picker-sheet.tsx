@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { sortBy } from 'remeda';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { Chip } from '@/components/chip';
+import { ChipScrollView } from '@/components/chip-scroll-view';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheets/sheet';
 import { ListSkeleton } from '@/components/skeleton';
-import { GUTTER } from '@/constants/layout';
 import { listUsedExercises } from '@/database/repositories/exercise-history';
 import { formatCount } from '@/domain/numbers';
 import { buildExerciseGroups, findInitialGroupIndex, searchExercises } from '@/domain/training/exercise-search';
@@ -53,13 +52,7 @@ export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick 
   const header = (
     <>
       <SearchField label="Search or name your own" value={searchText} onChange={setSearchText} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.groupScroller}
-        contentContainerStyle={styles.groups}
-      >
+      <ChipScrollView>
         {groups.map(({ label }, index) => (
           <Chip
             key={label}
@@ -69,7 +62,7 @@ export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick 
             onPress={() => selectGroup(index)}
           />
         ))}
-      </ScrollView>
+      </ChipScrollView>
     </>
   );
   const addLabel = selection.length > 0 ? `Add ${formatCount(selection.length, 'exercise')}` : 'Choose exercises';
@@ -104,8 +97,3 @@ export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  groupScroller: { marginHorizontal: -GUTTER, marginVertical: -4 },
-  groups: { gap: 8, paddingHorizontal: GUTTER },
-});

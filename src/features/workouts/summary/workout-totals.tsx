@@ -23,7 +23,7 @@ export function WorkoutTotals({ workout }: { workout: Workout }) {
       {totals.length > 0 && (
         <View style={styles.totals}>
           {totals.map(({ label, text }) => (
-            <View key={label} accessible style={styles.total}>
+            <View key={label} accessible style={[styles.total, totals.length > 3 && styles.halfWidth]}>
               <Text variant="heading">{text}</Text>
               <Text variant="bodySmall" color="textSecondary">
                 {label}
@@ -41,4 +41,5 @@ const useStyles = createThemedStyles((colors) => ({
   status: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   total: { flexGrow: 1 },
+  halfWidth: { flexBasis: '40%' },
 }));

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { sortBy } from 'remeda';
 import type { Database } from '@/database/database';
@@ -40,7 +40,7 @@ export async function listLoggedExercises(database: Database): Promise<ExerciseL
   const rows = await database
     .select({ name: names.name, lastDate: sql<LocalDate | null>`${selectFromLatestSet(workoutSessions.date)}` })
     .from(names)
-    .orderBy(sql`${selectFromLatestSet(setEntries.completedAt)}`, names.name);
+    .orderBy(sql`${selectFromLatestSet(setEntries.completedAt)}`, asc(names.name));
 
   const exercises = rows.flatMap(({ name, lastDate }) => (lastDate ? [{ name, lastDate }] : []));
   return sortBy(exercises, [({ lastDate }) => lastDate, 'desc']);

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { LabelledField } from '@/components/form/labelled-field';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { RADIUS } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { formatDate } from '@/domain/date-format';
 import type { LocalDate } from '@/domain/dates';
 import type { NextSession } from '@/domain/programs/next-session';
@@ -45,9 +45,10 @@ export function WorkoutDayPicker({ nextSession, onSelect }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  days: { flexDirection: 'row', gap: 4 },
+  days: { flexDirection: 'row', justifyContent: 'center', gap: 4 },
   day: {
     flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     paddingVertical: 6,
     borderRadius: RADIUS.card,

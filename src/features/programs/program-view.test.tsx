@@ -22,7 +22,7 @@ it('previews a day of a later week', async () => {
   await renderProgram([]);
 
   await pressControl('button', 'Next week');
-  await pressControl('button', 'Full body B');
+  await pressControl('button', 'Day 2 · Full body B');
 
   expect(screen.getByText('Week 2, day 2 · 2 exercises · about 20 min')).toBeOnTheScreen();
 });

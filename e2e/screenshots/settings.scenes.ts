@@ -1,4 +1,6 @@
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { addPantryItem, openPantry } from '../support/pantry';
 import { addPasskey, getReminderSwitch, openSetting } from '../support/settings';
 import { captureState } from './support/capture';
 import { scrollToElement, suspendRequests } from './support/states';
@@ -35,6 +37,16 @@ test('Settings offline, with notifications denied', async ({ phone }) => {
   await phone.getButton('Sign out').click();
   await phone.getButton('Sign out anyway').waitFor();
   await captureState(phone, 'settings/sign-out-warning');
+});
+
+test('a record that the server rejects', async ({ phone }) => {
+  await phone.page.route(`${API_URL}/sync`, (route) =>
+    route.continue({ postData: route.request().postData()?.replace('"qty":2', '"qty":-2') })
+  );
+  await openPantry(phone);
+  await addPantryItem(phone, 'onion', '2');
+  await openSetting(phone, '1 item only on this phone');
+  await captureState(phone, 'settings/rejected-records');
 });
 
 test.describe('with a 12-hour clock', () => {

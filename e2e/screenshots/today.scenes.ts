@@ -3,7 +3,7 @@ import { createEnrollment } from '@test/factories/programs';
 import { createReminder } from '@test/factories/reminders';
 import { test } from '../support/fixtures';
 import { captureState } from './support/capture';
-import { saveDemoRecords, scrollToElement, suspendDatabase } from './support/states';
+import { restartWithoutCatalog, saveDemoRecords, scrollToElement, suspendDatabase } from './support/states';
 
 const LONG_NAME = 'Slow-roasted aubergine and chickpea stew with preserved lemon and herbed couscous';
 
@@ -51,6 +51,14 @@ test('Today with a long name and a due reminder', async ({ phone, member }) => {
   await phone.getButton('Undo').waitFor();
   await phone.getButton('Make it easier').click();
   await captureState(phone, 'today/make-it-easier-empty');
+});
+
+test('Make it easier without the catalog', async ({ phone }) => {
+  await phone.goOffline();
+  await restartWithoutCatalog(phone);
+  await phone.getButton('Make it easier').click();
+  await phone.getButton('Retry').waitFor();
+  await captureState(phone, 'today/make-it-easier-offline');
 });
 
 test('the check-in sheet', async ({ phone }) => {

@@ -31,6 +31,17 @@ it('reports offline after a network error', async () => {
   expect(engine.getState().status).toBe('offline');
 });
 
+it('stays offline while a retry waits for its response', async () => {
+  const statuses: string[] = [];
+  sendRequest.mockRejectedValue(new AxiosError('Network Error'));
+  await engine.syncNow();
+  engine.subscribe(() => statuses.push(engine.getState().status));
+
+  await engine.syncNow();
+
+  expect(statuses).toEqual(['offline']);
+});
+
 it('retries within a second of the first failure', async () => {
   sendRequest.mockRejectedValueOnce(new AxiosError('Network Error'));
   await engine.syncNow();

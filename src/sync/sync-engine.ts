@@ -56,11 +56,12 @@ export function createSyncEngine(store: Store, sendRequest: SendSyncRequest): Sy
     clearTimeout(timer);
     if (isStopped) return false;
 
-    updateState({ status: 'syncing' });
+    // On a dead connection a retry lasts its whole timeout, so only a response ends the offline status.
+    if (state.status !== 'offline') updateState({ status: 'syncing' });
     try {
       await syncRecords(store, async (request) => {
         const response = await sendRequest(request);
-        updateState({ progress: response.progress });
+        updateState({ status: 'syncing', progress: response.progress });
         return response;
       });
     } catch (error) {

@@ -9,7 +9,6 @@ const SIZES = [{ width: 320, height: 568 }, { width: 430, height: 932 }, DEFAULT
 const LARGE_TEXT_SCALE = 1.3;
 // Reanimated drives its animations from JavaScript, so Playwright cannot wait for them.
 const ANIMATION_DURATION_MS = 450;
-const THEME_CHANGE_DURATION_MS = 100;
 
 type CaptureOptions = {
   /** Matches the faults that the scene accepts. Give the reason in a comment. */
@@ -23,6 +22,20 @@ function saveScreenshot(page: Page, fileName: string) {
 /** A click on a sheet that is still sliding in makes Playwright scroll the sheet's container, which displaces it. */
 function resetSheetOffsets() {
   for (const element of document.querySelectorAll('[role=dialog], :has([role=dialog])')) element.scrollTop = 0;
+}
+
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  // Media query listeners run in the next frame, before its resize observers. The test clock fakes animation frames.
+  await page.evaluate(() => new Promise<void>((resolve) => new ResizeObserver(() => resolve()).observe(document.body)));
+}
+
+async function listFaults(page: Page) {
+  // The audit finds backgrounds by hit testing, which would skip a layer that ignores touches, such as a sheet's.
+  const styleElement = await page.addStyleTag({ content: 'body * { pointer-events: auto !important; }' });
+  const faults = await page.evaluate(auditPage);
+  await styleElement.evaluate((element: Element) => element.remove());
+  return faults;
 }
 
 /** Stands in for large system text. Unlike a phone, it ignores `maxFontSizeMultiplier` and leaves `fontScale` at 1. */
@@ -55,10 +68,9 @@ export async function captureState({ page }: Phone, name: string, { allowedFault
     await page.setViewportSize(size);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
+      await setColorScheme(page, colorScheme);
       await saveScreenshot(page, `${name}.${size.width}-${colorScheme}`);
-      for (const fault of await page.evaluate(auditPage)) faults.add(fault);
+      for (const fault of await listFaults(page)) faults.add(fault);
     }
   }
   await captureLargeText(page, name);

@@ -127,6 +127,10 @@ it('uploads the photo of a recipe whose deletion was undone', async () => {
   expect(await readImageUrl()).toBe(UPLOADED_URL);
 });
 
+it('stores a photo in the directory of its account', () => {
+  expect(files.savePhoto.mock.lastCall[0]).toMatch(/^account\//);
+});
+
 it('deletes the file of a replaced photo', async () => {
   const [firstFileName] = files.savePhoto.mock.lastCall;
 

@@ -4,11 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ARRAY, String, any_, bindparam
-from sqlalchemy.dialects.postgresql import Insert, insert
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, bindparam, cast, func
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.sql.dml import ReturningInsert
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from evenweek.accounts.models import Account
 from evenweek.sync.registry import RECORD_TYPES
@@ -29,34 +30,30 @@ async def push_changes(session: AsyncSession, account: Account, changes: list[Va
     winning_changes: list[str] = []
     for type_name, typed_changes in changes_by_type.items():
         rows = build_rows(account.id, type_name, typed_changes, first_version=last_version + 1)
-        await session.exec(build_upsert(type_name), params=rows)
         last_version += len(rows)
-
-        parameters = {"user_id": account.id, "ids": [row["id"] for row in rows], "version": account.sync_version}
-        winning_changes.extend(await session.exec(build_unchanged_rows_query(type_name), params=parameters))
+        result = await session.exec(build_upsert(type_name), params={"rows_json": to_json(rows).decode()})
+        if losing_ids := {change.id for change in typed_changes} - set(result.scalars()):
+            columns = RECORD_TYPES[type_name].table.c
+            query = select(build_change_json(type_name)).where(
+                columns.user_id == account.id, columns.id.in_(losing_ids)
+            )
+            winning_changes.extend(await session.exec(query))
     account.sync_version = last_version
     return winning_changes
 
 
 @cache
-def build_unchanged_rows_query(type_name: str) -> SelectOfScalar[str]:
-    columns = RECORD_TYPES[type_name].table.c
-    return select(build_change_json(type_name)).where(
-        columns.user_id == bindparam("user_id"),
-        columns.id == any_(bindparam("ids", type_=ARRAY(String))),
-        columns.sync_version <= bindparam("version"),
-    )
-
-
-@cache
-def build_upsert(type_name: str) -> Insert:
+def build_upsert(type_name: str) -> ReturningInsert[str]:
+    """Return the statement that stores a JSON array of rows at once, and yields the ids of those that won."""
     table = RECORD_TYPES[type_name].table
-    statement = insert(table)
+    rows_json = cast(bindparam("rows_json", type_=Text), JSON)
+    rows = func.json_to_recordset(rows_json).table_valued(*table.columns).render_derived(with_types=True)
+    statement = insert(table).from_select(table.columns.keys(), rows.select())
     return statement.on_conflict_do_update(
         index_elements=table.primary_key,
         set_={column.name: statement.excluded[column.name] for column in table.columns if not column.primary_key},
         where=statement.excluded.updated_at > table.c.updated_at,
-    )
+    ).returning(table.c.id)
 
 
 def build_rows(user_id: UUID, type_name: str, changes: list[ValidChange], first_version: int) -> list[dict[str, Any]]:

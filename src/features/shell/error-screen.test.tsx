@@ -1,4 +1,5 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
 import { Text } from 'react-native';
 import * as rootLayout from '@/app/_layout';
 import { listPantryItems } from '@/database/repositories/pantry-items';
@@ -11,6 +12,17 @@ import { saveRecords } from '@test/sqlite';
 
 const pantryItem = createPantryItem();
 const MemberScreen = jest.fn();
+const modulesByPath = {
+  './_layout.tsx': rootLayout,
+  './(app)/_layout.tsx': { default: MemberScreen },
+  './(app)/index.tsx': { default: () => null },
+  './(auth)/_layout.tsx': { default: () => null },
+  './(auth)/welcome.tsx': { default: () => null },
+};
+// Stands in for require.context. Expo's renderRouter would replace Reanimated with a mock that lacks CSS transitions.
+const routeContext = Object.assign((path: string) => modulesByPath[path], { keys: () => Object.keys(modulesByPath) });
+
+configure({ asyncUtilTimeout: 15_000 });
 
 let services: ReturnType<typeof createFakeServices>;
 
@@ -21,6 +33,7 @@ async function retryWithWorkingScreen() {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
@@ -33,15 +46,10 @@ beforeEach(async () => {
   MemberScreen.mockImplementation(() => {
     throw new Error('render error');
   });
-  renderRouter(
-    {
-      _layout: rootLayout,
-      '(app)/_layout': MemberScreen,
-      '(app)/index': () => null,
-      '(auth)/_layout': () => null,
-      '(auth)/welcome': () => null,
-    },
-    { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> }
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} location="/" />
+    </ServicesContext>
   );
 });
 

@@ -12,7 +12,8 @@ import { Touchable } from './touchable';
 
 const TOAST_DURATION_MS = 6000;
 
-export function ToastHost() {
+/** `isRaised` keeps the toast clear of a floating bar or a pinned footer. */
+export function ToastHost({ isRaised }: { isRaised?: boolean }) {
   const styles = useStyles();
   const offsets = useBottomOffsets();
   const [toast, setToast] = useAtom(toastAtom);
@@ -30,9 +31,10 @@ export function ToastHost() {
   }
 
   if (!toast) return null;
+  const bottom = isRaised ? offsets.content : offsets.floatingBar;
   return (
     <TrueSheetOverlay>
-      <Animated.View role="status" entering={FadeIn.duration(120)} style={[styles.toast, { bottom: offsets.content }]}>
+      <Animated.View role="status" entering={FadeIn.duration(120)} style={[styles.toast, { bottom }]}>
         <Text variant="bodySmall" weight="bold" color="onTabBar" numberOfLines={3} style={styles.message}>
           {toast.message}
         </Text>

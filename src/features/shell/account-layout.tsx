@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { Provider as AtomProvider } from 'jotai';
 import { View } from 'react-native';
 import { SheetHost } from '@/components/sheets/sheet-host';
@@ -17,6 +17,8 @@ import { HAS_COMPLETED_FIRST_PULL } from '@/sync/sync-values';
 import { BackgroundTasks } from './background-tasks';
 import { FirstPullScreen } from './first-pull-screen';
 
+const PATHS_WITHOUT_BOTTOM_ACTIONS = ['/', '/progress'];
+
 /** Everything beneath this layout, atoms included, is discarded when the account signs out. */
 export function AccountLayout() {
   const styles = useStyles();
@@ -28,7 +30,7 @@ export function AccountLayout() {
       <AtomProvider>
         <View style={styles.container}>
           <AccountContent />
-          <ToastHost />
+          <RouteToastHost />
         </View>
       </AtomProvider>
     </AccountContext>
@@ -52,6 +54,11 @@ function AccountContent() {
       <SheetHost />
     </ProfileContext>
   );
+}
+
+function RouteToastHost() {
+  const pathname = usePathname();
+  return <ToastHost isRaised={!PATHS_WITHOUT_BOTTOM_ACTIONS.includes(pathname)} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import type { FileChooser } from '@playwright/test';
 import { getCsvFixturePath } from '@test/workout-csv';
 import { expect, test } from './support/fixtures';
@@ -55,8 +56,12 @@ test('the same file on an offline phone adds nothing and keeps an edit', async (
   expect(await member.listRecords('setEntry')).toHaveLength(4);
 });
 
-test('a file over 25 MB is refused with a message', async ({ phone }) => {
-  await chooseFile(phone, { name: 'large.csv', mimeType: 'text/csv', buffer: Buffer.alloc(25 * 1024 * 1024 + 1) });
+test('a file over 25 MB is refused with a message', async ({ phone }, testInfo) => {
+  // Playwright copies a buffer into the page, which takes seconds at this size. A path is passed as it is.
+  const filePath = testInfo.outputPath('large.csv');
+  await writeFile(filePath, Buffer.alloc(25 * 1024 * 1024 + 1));
+
+  await chooseFile(phone, filePath);
 
   await expect(phone.page.getByRole('alert')).toContainText('This file is over 25 MB');
 });

@@ -42,12 +42,20 @@ it('ranks sets without weight by reps', async () => {
   ]);
 });
 
-it('ignores warm-up sets, discarded sessions and sets without a session', async () => {
-  await saveWorkout([{ isWarmup: true }, { sessionId: 'deleted' }]);
-  await saveWorkout([{}], { status: 'discarded' });
+describe.each<[string, Partial<SetEntry>, Partial<WorkoutSession>]>([
+  ['a warm-up set', { isWarmup: true }, {}],
+  ['a set without a session', { sessionId: 'deleted' }, {}],
+  ['a set of a discarded session', {}, { status: 'discarded' }],
+])('%s', (_description, setFields, sessionFields) => {
+  beforeEach(() => saveWorkout([setFields], sessionFields));
 
-  expect(await listExerciseDays(store.database, 'Back squat')).toEqual([]);
-  expect(await listLoggedExercises(store.database)).toEqual([]);
+  it('is not charted', async () => {
+    expect(await listExerciseDays(store.database, 'Back squat')).toEqual([]);
+  });
+
+  it('does not list its exercise', async () => {
+    expect(await listLoggedExercises(store.database)).toEqual([]);
+  });
 });
 
 it('lists the most recently logged exercise first', async () => {

@@ -20,11 +20,11 @@ describe('getDueDate', () => {
     expect(getDueDate(createSchedule(), SUNDAY)).toBe('2027-01-19');
   });
 
-  it('passes over a saved day', () => {
+  it('excludes a saved day', () => {
     expect(getDueDate(createSchedule({ savedDates: [TUESDAY] }), TUESDAY)).toBe(THURSDAY);
   });
 
-  it('passes over a skipped day', () => {
+  it('excludes a skipped day', () => {
     const schedule = createSchedule({ overrides: [{ date: TUESDAY, targetDate: null }] });
 
     expect(getDueDate(schedule, TUESDAY)).toBe(THURSDAY);
@@ -48,7 +48,7 @@ describe('getDueDate', () => {
     expect(getDueDate(schedule, WEDNESDAY)).toBe(THURSDAY);
   });
 
-  it('passes over the day from which a saved session was brought forward', () => {
+  it('excludes the day from which a saved session was brought forward', () => {
     const schedule = createSchedule({
       overrides: [{ date: THURSDAY, targetDate: WEDNESDAY }],
       savedDates: [WEDNESDAY],

@@ -10,7 +10,7 @@ it.each([
   { orders: [0, 0], expectedSlots: [0, 0, null] },
   { orders: [7, 8, 9], expectedSlots: [7, 8, 9] },
   { orders: [0, 1, 2, 3], expectedSlots: [0, 1, 2, 3] },
-])('places the orders $orders in three planned rows as $expectedSlots', ({ orders, expectedSlots }) => {
+])('assigns the orders $orders to three planned rows as $expectedSlots', ({ orders, expectedSlots }) => {
   const [squat] = buildLoggedExercises({ session, sets: orders.map((order) => createSetEntry({ order })) });
 
   expect(squat.slots.map((set) => set && set.order)).toEqual(expectedSlots);

@@ -46,8 +46,11 @@ describe('sessions', () => {
 });
 
 describe('units', () => {
-  it('needs units only for a file that states none', () => {
+  it('needs units for a file that states none', () => {
     expect(parseText(STRONG_CSV)).toMatchObject({ needsWeightUnit: true, needsDistanceUnit: true });
+  });
+
+  it('needs no units for a file whose header states them', () => {
     expect(parseText(readCsvFixture('hevy'))).toMatchObject({ needsWeightUnit: false, needsDistanceUnit: false });
   });
 

@@ -1,7 +1,7 @@
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { getWeekRange } from '@/domain/dates';
-import type { PlanCell } from '@/domain/meal-plan/meals';
+import type { Meal, PlanCell } from '@/domain/meal-plan/meals';
 import { transferChecks } from '@/domain/shopping/check-transfer';
 import { findMeal, movePlanEntry } from './plan-entries';
 import { listShoppingItems } from './shopping-items';
@@ -27,4 +27,13 @@ export async function moveMeal(writer: RecordWriter, { entryId, cell, weekStart 
   const sourceItems = await listShoppingItems(writer.database, sourceWeekStart);
   const targetItems = await listShoppingItems(writer.database, targetWeekStart);
   await writer.saveRecords('shoppingItem', transferChecks(meal, { sourceItems, targetItems, targetWeekStart }));
+}
+
+export async function exchangeMeals(
+  writer: RecordWriter,
+  [first, second]: [Meal, Meal],
+  weekStart: number
+): Promise<void> {
+  await moveMeal(writer, { entryId: first.id, cell: second, weekStart });
+  await moveMeal(writer, { entryId: second.id, cell: first, weekStart });
 }

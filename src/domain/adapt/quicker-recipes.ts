@@ -1,5 +1,6 @@
 import { sortBy } from 'remeda';
 import type { DietTag, Recipe } from '@/api/generated/schema';
+import type { Meal } from '@/domain/meal-plan/meals';
 import { matchesDiet } from '@/domain/recipes/diet';
 import { suitsSlot } from '@/domain/recipes/filters';
 import { scaleIngredients } from '@/domain/recipes/scaling';
@@ -42,4 +43,16 @@ export function rankQuickerRecipes(entry: PlanEntry, criteria: Criteria): Quicke
   }
   const nearestRecipes = slotRecipes.length > 0 ? slotRecipes : allowedRecipes;
   return { options: sortBy(nearestRecipes.map(buildOption), getPrepMinutes, getMissingCount), isNearest: true };
+}
+
+/** Returns the later meal that already cooks `recipe`. Exchanging days with it needs its ingredients only once. */
+export function findExchangeableMeal(meal: Meal, recipe: Recipe, laterMeals: Meal[]): Meal | undefined {
+  // Moving either end of a leftover link can break it, which would add shopping.
+  const isUnlinked = ({ servings, cookedServings }: Meal) => servings === cookedServings;
+  if (!isUnlinked(meal)) return undefined;
+
+  return laterMeals.find(
+    (other) =>
+      other.recipeId === recipe.id && other.slot === meal.slot && other.status === 'planned' && isUnlinked(other)
+  );
 }

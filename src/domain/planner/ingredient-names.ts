@@ -1,3 +1,4 @@
+import type { Recipe } from '@/api/generated/schema';
 import type { LocalDate } from '@/domain/dates';
 import { listMealIngredients, type Meal } from '@/domain/meal-plan/meals';
 import { normaliseName } from '@/domain/names';
@@ -17,4 +18,13 @@ export function listNeededIngredients(weekMeals: Meal[], proposals: Proposal[]):
     ...plannedMeals.map((meal) => ({ date: meal.date, ingredients: listMealIngredients(meal) })),
     ...proposals.map(({ date, recipe }) => ({ date, ingredients: recipe.ingredients })),
   ].flatMap(({ date, ingredients }) => ingredients.map(({ name }) => ({ name: normaliseName(name), date })));
+}
+
+/** A main ingredient is the first one, or one that the recipe is named after. */
+export function isMainIngredient(name: string, recipe: Recipe): boolean {
+  return name === recipe.ingredients[0]?.name || recipe.name.toLowerCase().includes(name);
+}
+
+export function listMainIngredientNames(recipe: Recipe): string[] {
+  return recipe.ingredients.map(({ name }) => name).filter((name) => isMainIngredient(name, recipe));
 }

@@ -33,7 +33,7 @@ describe.each([
   });
 
   it('wins when the week already needs its ingredients', () => {
-    const weekMeals = [createMeal({ recipe: createRecipe({ ingredients: recipe.ingredients }) })];
+    const weekMeals = [createMeal({ date: '2027-01-14', recipe: createRecipe({ ingredients: recipe.ingredients }) })];
 
     expect(planRecipeIds({ weekMeals })).toEqual([recipe.id]);
   });
@@ -77,4 +77,11 @@ it("does not propose the day's dinner for lunch", () => {
   const recipes = [curry, pasta].map((recipe) => ({ ...recipe, mealSlots: [] }));
 
   expect(planRecipeIds({ recipes, cells, favouriteIds: new Set(['curry']) })).toEqual(['pasta', 'curry']);
+});
+
+it('keeps dinners with the same main ingredient a day apart', () => {
+  const pilaf = createRecipe({ id: 'pilaf', ingredients: curry.ingredients });
+  const weekMeals = [createMeal({ date: '2027-01-12', recipe: curry })];
+
+  expect(planRecipeIds({ recipes: [pilaf, pasta], weekMeals })).toEqual(['pasta']);
 });

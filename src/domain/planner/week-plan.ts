@@ -1,9 +1,10 @@
 import { firstBy, sortBy } from 'remeda';
 import type { MealSlot, Recipe } from '@/api/generated/schema';
+import { countDaysBetween } from '@/domain/dates';
 import { isSameCell, listFreeCells } from '@/domain/meal-plan/cells';
 import { compareCells, type PlanCell } from '@/domain/meal-plan/meals';
 import { suitsSlot } from '@/domain/recipes/filters';
-import { listNeededIngredients } from './ingredient-names';
+import { isMainIngredient, listMainIngredientNames, listNeededIngredients } from './ingredient-names';
 import { getMaxPrepMinutes, type PlanRequest, type Proposal } from './plan-request';
 import { calculateScore, listCandidates, type Candidate } from './scoring';
 
@@ -45,16 +46,21 @@ function countOccurrences(ids: string[], id: string): number {
 }
 
 function selectRecipe(
-  { slot }: PlanCell,
+  { date, slot }: PlanCell,
   candidates: Candidate[],
   proposals: Proposal[],
   { weekMeals, replacedRecipeIds = [] }: PlanRequest
 ): Recipe | undefined {
   const neededNames = new Set(listNeededIngredients(weekMeals, proposals).map(({ name }) => name));
-  const filledCells = [...weekMeals.map((meal) => ({ slot: meal.slot, recipe: meal.recipeSnapshot })), ...proposals];
-  const slotRecipes = filledCells.filter((cell) => cell.slot === slot).flatMap(({ recipe }) => recipe ?? []);
+  const filledCells = [...weekMeals.map((meal) => ({ ...meal, recipe: meal.recipeSnapshot })), ...proposals];
+  const slotCells = filledCells.filter((cell) => cell.slot === slot);
+  const slotRecipes = slotCells.flatMap(({ recipe }) => recipe ?? []);
   const otherSlotIds = filledCells.filter((cell) => cell.slot !== slot).map(({ recipe }) => recipe?.id);
-  const repeatedIds = REPEATABLE_SLOTS.includes(slot) ? [] : slotRecipes.map(({ id }) => id);
+  const variedCells = REPEATABLE_SLOTS.includes(slot) ? [] : slotCells;
+  const repeatedIds = variedCells.flatMap(({ recipe }) => recipe?.id ?? []);
+  const adjacentIngredientNames = variedCells
+    .filter((cell) => Math.abs(countDaysBetween(cell.date, date)) === 1)
+    .flatMap(({ recipe }) => (recipe ? listMainIngredientNames(recipe) : []));
 
   const scoredCandidates = candidates.map((candidate) => ({
     recipe: candidate.recipe,
@@ -65,6 +71,7 @@ function selectRecipe(
     ({ recipe }) => countOccurrences(repeatedIds, recipe.id),
     ({ recipe }) => countOccurrences(replacedRecipeIds, recipe.id),
     ({ recipe }) => otherSlotIds.includes(recipe.id),
+    ({ recipe }) => adjacentIngredientNames.some((name) => isMainIngredient(name, recipe)),
     [({ score }) => score, 'desc']
   )?.recipe;
 }

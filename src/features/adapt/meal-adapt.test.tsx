@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import type { DietTag } from '@/api/generated/schema';
 import { findRecord } from '@/database/record-tables';
+import { listMeals } from '@/database/repositories/plan-entries';
 import { buildMeals, type Meal } from '@/domain/meal-plan/meals';
 import type { PlanEntry } from '@/domain/records';
 import { MoveMealSheet } from '@/features/plan-entries/move-meal-sheet';
@@ -15,8 +16,9 @@ import { MealSwapSheet } from './meal-swap-sheet';
 
 const onion = createIngredient({ name: 'onion', qty: 1, substitutes: ['shallot'] });
 const stew = createRecipe({ name: 'Stew', prepMinutes: 30, servings: 2, ingredients: [onion] });
+const omelette = createRecipe({ id: 'omelette', name: 'Omelette', prepMinutes: 15 });
 const catalog = {
-  recipes: [stew, createRecipe({ id: 'omelette', name: 'Omelette', prepMinutes: 15 })],
+  recipes: [stew, omelette],
   ingredients: [
     createTableIngredient({ name: 'onion', gramsPerUnit: { piece: 120 } }),
     createTableIngredient({ name: 'shallot', gramsPerUnit: { piece: 40 } }),
@@ -53,6 +55,24 @@ it('swaps to a quicker recipe', async () => {
   await pressButton('Omelette');
 
   expect(await waitForSavedEntry()).toMatchObject({ recipeId: 'omelette' });
+});
+
+it('exchanges days with a quicker recipe that is planned later', async () => {
+  const store = await createStore();
+  const entries = [
+    createPlanEntry({ recipe: stew, date: '2027-01-12' }),
+    createPlanEntry({ recipe: omelette, date: '2027-01-14' }),
+  ];
+  await saveRecords(store, 'planEntry', entries);
+  await renderScreen(<MealAdaptSheet meal={buildMeals(entries)[0]} onClose={jest.fn()} />, { store, catalog });
+
+  await pressButton('Omelette');
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(await listMeals(store.database, { startDate: '2027-01-12', endDate: '2027-01-14' })).toMatchObject([
+    { date: '2027-01-12', recipeId: omelette.id },
+    { date: '2027-01-14', recipeId: stew.id },
+  ]);
 });
 
 it('offers the nearest recipe when none is within the time limit', async () => {

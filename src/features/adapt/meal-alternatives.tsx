@@ -1,21 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { last } from 'remeda';
-import type { Recipe } from '@/api/generated/schema';
 import { Chip } from '@/components/chip';
 import { OfflineNotice } from '@/components/offline-notice';
 import { Text } from '@/components/text';
-import { listPrepLimits, rankQuickerRecipes } from '@/domain/adapt/quicker-recipes';
+import { findExchangeableMeal, listPrepLimits, rankQuickerRecipes } from '@/domain/adapt/quicker-recipes';
+import { shiftDate } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { useAvailableItems } from '@/features/pantry/use-available-items';
+import { useMeals } from '@/features/plan-entries/use-meals';
 import { useRecipes } from '@/features/recipes/use-recipes';
 import { useProfile } from '@/hooks/use-profile';
-import { MealOptionCards, MealOptionCardsSkeleton } from './meal-option-cards';
+import { MealOptionCards, MealOptionCardsSkeleton, type MealOption } from './meal-option-cards';
 
-export function MealAlternatives({ meal, onSelect }: { meal: Meal; onSelect: (recipe: Recipe) => void }) {
+export function MealAlternatives({ meal, onSelect }: { meal: Meal; onSelect: (option: MealOption) => void }) {
   const { dietTags } = useProfile();
   const { recipes, isCatalogOffline, refetchCatalog } = useRecipes();
   const pantryItems = useAvailableItems(meal.date);
+  const laterMeals = useMeals({ startDate: shiftDate(meal.date, 1), endDate: shiftDate(meal.date, 6) });
   const prepLimits = listPrepLimits(meal);
   const [maxPrepMinutes, setMaxPrepMinutes] = useState(last(prepLimits));
   const ranking =
@@ -45,8 +47,15 @@ export function MealAlternatives({ meal, onSelect }: { meal: Meal; onSelect: (re
           ))}
         </View>
       </View>
-      {ranking ? (
-        <MealOptionCards key={maxPrepMinutes} options={ranking.options} onSelect={onSelect} />
+      {ranking && laterMeals ? (
+        <MealOptionCards
+          key={maxPrepMinutes}
+          options={ranking.options.map((option) => ({
+            ...option,
+            laterMeal: findExchangeableMeal(meal, option.recipe, laterMeals),
+          }))}
+          onSelect={onSelect}
+        />
       ) : (
         <MealOptionCardsSkeleton />
       )}

@@ -1,17 +1,21 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { range } from 'remeda';
-import type { Recipe } from '@/api/generated/schema';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { GUTTER } from '@/constants/layout';
 import type { RecipeOption } from '@/domain/adapt/quicker-recipes';
+import { formatDate } from '@/domain/date-format';
+import type { Meal } from '@/domain/meal-plan/meals';
 import { RecipeImage } from '@/features/photos/recipe-image';
 
 const MAX_CARD_COUNT = 9;
 const VISIBLE_CARD_COUNT = 3;
 const MIN_CARD_WIDTH = 110;
 const CARD_GAP = 8;
+
+/** With a `laterMeal`, selecting the option exchanges the days of the two meals. */
+export type MealOption = RecipeOption & { laterMeal: Meal | undefined };
 
 function useCardWidth(): number {
   const { width } = useWindowDimensions();
@@ -22,8 +26,8 @@ export function MealOptionCards({
   options,
   onSelect,
 }: {
-  options: RecipeOption[];
-  onSelect: (recipe: Recipe) => void;
+  options: MealOption[];
+  onSelect: (option: MealOption) => void;
 }) {
   const width = useCardWidth();
   return (
@@ -33,8 +37,8 @@ export function MealOptionCards({
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      {options.slice(0, MAX_CARD_COUNT).map(({ recipe, missingCount }) => (
-        <Touchable key={recipe.id} onPress={() => onSelect(recipe)} style={{ width }}>
+      {options.slice(0, MAX_CARD_COUNT).map(({ recipe, missingCount, laterMeal }) => (
+        <Touchable key={recipe.id} onPress={() => onSelect({ recipe, missingCount, laterMeal })} style={{ width }}>
           <RecipeImage recipe={recipe} isOutlined style={styles.image} />
           <Text variant="bodySmall" weight="bold" numberOfLines={2}>
             {recipe.name}
@@ -45,6 +49,11 @@ export function MealOptionCards({
               {missingCount === 0 ? 'Have it all' : `${missingCount} to buy`}
             </Text>
           </Text>
+          {laterMeal && (
+            <Text variant="caption" weight="bold" color="mealAccent">
+              {`Swaps with ${formatDate(laterMeal.date, 'shortWeekday')}`}
+            </Text>
+          )}
         </Touchable>
       ))}
     </ScrollView>

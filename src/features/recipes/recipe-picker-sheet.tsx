@@ -78,7 +78,12 @@ export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
         <Button label="Show more" variant="outline" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
       )}
       {rankedRecipes?.length === 0 && (
-        <EmptyState illustration="recipes" title="No recipes match" message="Any meal you type can go on the plan.">
+        <EmptyState
+          illustration="recipes"
+          isCompact
+          title="No recipes match"
+          message="Any meal you type can go on the plan."
+        >
           <Button label="Clear filters" variant="outline" onPress={clearFilters} />
         </EmptyState>
       )}

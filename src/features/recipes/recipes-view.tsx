@@ -28,6 +28,7 @@ export function RecipesView() {
   const { recipes, isCatalogOffline, refetchCatalog } = useRecipes();
   const favouriteIds = useFavouriteIds();
   const { results, query, setQuery, filters, updateFilters, clearFilters } = useRecipeSearch(recipes, favouriteIds);
+  const hasRecipes = recipes?.length !== 0;
   const listRef = useRef<FlashListRef<Recipe>>(null);
 
   function changeQuery(text: string): void {
@@ -54,17 +55,15 @@ export function RecipesView() {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.placeholder}
         >
-          {results ? (
-            <NoResults hasRecipes={recipes?.length !== 0} onClearFilters={clearFilters} />
-          ) : (
-            <RecipeRowsSkeleton />
-          )}
+          {results ? <NoResults hasRecipes={hasRecipes} onClearFilters={clearFilters} /> : <RecipeRowsSkeleton />}
         </TabScrollView>
       )}
-      <FloatingBar>
-        <SearchField label="Search recipes" value={query} onChange={changeQuery} style={styles.search} />
-        <Button label="New recipe" icon={Plus} isIconOnly onPress={openEditor} />
-      </FloatingBar>
+      {hasRecipes && (
+        <FloatingBar>
+          <SearchField label="Search recipes" value={query} onChange={changeQuery} style={styles.search} />
+          <Button label="New recipe" icon={Plus} isIconOnly onPress={openEditor} />
+        </FloatingBar>
+      )}
     </>
   );
 }

@@ -12,8 +12,8 @@ import { ShoppingRow } from './shopping-row';
 import { useRegroupedKeys } from './use-regrouped-keys';
 import type { ShoppingActions } from './use-shopping-actions';
 
-// The first aisles fill the screen, and the others render after the first paint.
-const INITIAL_AISLE_COUNT = 2;
+// The first aisles fill the screen, and the others follow in batches that leave time for taps.
+const AISLES_PER_BATCH = 2;
 
 type Props = { lines: ShoppingLine[]; header: ReactElement | null; actions: ShoppingActions };
 
@@ -27,7 +27,8 @@ export function ShoppingLines({ lines, header, actions }: Props) {
     <FlatList
       data={groupByAisle(listedLines)}
       keyExtractor={({ aisle }) => aisle}
-      initialNumToRender={INITIAL_AISLE_COUNT}
+      initialNumToRender={AISLES_PER_BATCH}
+      maxToRenderPerBatch={AISLES_PER_BATCH}
       renderItem={({ item: { aisle, items } }) => (
         <AisleSection aisle={aisle}>
           {sortBy(items, ({ key }) => regroupedKeys.has(key)).map((line) => (

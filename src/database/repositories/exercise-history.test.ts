@@ -60,7 +60,7 @@ describe('listLastSets', () => {
 
     expect(queryPlan.match(/(SCAN|SEARCH) .*/g)).toEqual([
       'SEARCH set_entries USING INDEX set_entries_session (session_id=? AND exercise=?)',
-      'SEARCH set_entries USING INDEX set_entries_exercise (exercise=? AND completed_at<?)',
+      'SEARCH set_entries USING COVERING INDEX set_entries_exercise (exercise=? AND completed_at<?)',
       'SEARCH workout_sessions USING INDEX sqlite_autoindex_workout_sessions_1 (id=?)',
     ]);
   });

@@ -62,6 +62,16 @@ export const setEntries = sqliteTable(
   },
   (table) => [
     index('set_entries_session').on(table.sessionId, table.exercise),
-    index('set_entries_exercise').on(table.exercise, table.completedAt),
+    // Covers the queries over an exercise's whole history, whose rows are spread over every page of the table.
+    index('set_entries_exercise').on(
+      table.exercise,
+      table.completedAt,
+      table.sessionId,
+      table.isWarmup,
+      table.weightKg,
+      table.reps,
+      table.distanceM,
+      table.durationSec
+    ),
   ]
 );

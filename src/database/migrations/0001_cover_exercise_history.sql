@@ -1,0 +1,2 @@
+DROP INDEX `set_entries_exercise`;--> statement-breakpoint
+CREATE INDEX `set_entries_exercise` ON `set_entries` (`exercise`,`completed_at`,`session_id`,`is_warmup`,`weight_kg`,`reps`,`distance_m`,`duration_sec`);

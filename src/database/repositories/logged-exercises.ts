@@ -1,4 +1,4 @@
-import { differenceWith, isDeepEqual, uniqueBy } from 'remeda';
+import { differenceWith, isDeepEqual, sumBy, uniqueBy } from 'remeda';
 import { createRecordId } from '@/database/record-id';
 import type { RecordWriter } from '@/database/record-writer';
 import type { WorkoutSession } from '@/domain/records';
@@ -33,9 +33,14 @@ export async function editExercises(
   await writer.deleteRecords('setEntry', removedSetIds);
   await writer.saveRecords('setEntry', differenceWith(sets, workout.sets, isDeepEqual));
 
-  // A run's plan holds its intervals, which the log does not edit.
+  // A run's plan holds its intervals, which the log does not edit. Its length follows the edited time.
+  if (workout.session.kind === 'run') {
+    const endedAt = workout.session.startedAt + sumBy(sets, (set) => set.durationSec ?? 0) * 1000;
+    return writer.updateRecord('workoutSession', sessionId, { endedAt });
+  }
+
   const plannedExercises = exercises.map(buildPrescription);
-  if (workout.session.kind === 'run' || isDeepEqual(plannedExercises, workout.session.plannedExercises)) return;
+  if (isDeepEqual(plannedExercises, workout.session.plannedExercises)) return;
   await writer.updateRecord('workoutSession', sessionId, { plannedExercises });
 }
 

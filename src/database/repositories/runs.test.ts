@@ -2,8 +2,9 @@ import { writeRecords } from '@/database/record-writer';
 import type { Store } from '@/database/store';
 import { resumeClock } from '@/domain/runs/run-clock';
 import { createRunPrescriptions } from '@test/factories/programs';
-import { createWorkoutSession } from '@test/factories/training';
+import { createSetEntry, createWorkoutSession } from '@test/factories/training';
 import { createStore, saveRecords } from '@test/sqlite';
+import { saveSet } from './logged-exercises';
 import { updateRunClock } from './runs';
 import { findWorkout, finishWorkoutSession } from './workout-sessions';
 
@@ -46,4 +47,16 @@ it('ends a run that is saved late at the end of its last interval', async () => 
   await startClock(session.id);
 
   expect((await finishAfter(3_600_000))?.session.endedAt).toBe(session.startedAt + 1_110_000);
+});
+
+it('changes the length of a saved run with its edited time', async () => {
+  await startClock(session.id);
+  await finishAfter(400_000);
+  const values = createSetEntry({ weightKg: null, reps: null, durationSec: 1800 });
+
+  await writeRecords(store, (writer) =>
+    saveSet(writer, { session, exerciseName: 'Run', rowIndex: 0, values }, Date.now())
+  );
+
+  expect((await findWorkout(store.database, session.id))?.session.endedAt).toBe(session.startedAt + 1_800_000);
 });

@@ -6,7 +6,7 @@ it("totals a strength workout in the member's units", () => {
 
   expect(listWorkoutTotals(workout, 'imperial')).toEqual([
     { label: 'Time', text: '40 min' },
-    { label: 'Sets', text: '1' },
+    { label: 'Set', text: '1' },
     { label: 'Volume', text: '1,102 lb' },
   ]);
 });

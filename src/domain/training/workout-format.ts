@@ -19,10 +19,11 @@ export function listWorkoutTotals({ session, sets }: Workout, units: UnitSystem)
   const durationSec = sumBy(sets, (set) => set.durationSec ?? 0);
 
   const totals = [];
-  // The editor changes a run's time in its set, and not in the session.
   if (session.kind === 'run' && durationSec > 0) totals.push({ label: 'Time', text: formatClockDuration(durationSec) });
   else if (durationMin) totals.push({ label: 'Time', text: formatDuration(durationMin * 60) });
-  if (session.kind === 'strength' && sets.length > 0) totals.push({ label: 'Sets', text: formatNumber(sets.length) });
+  if (session.kind === 'strength' && sets.length > 0) {
+    totals.push({ label: sets.length === 1 ? 'Set' : 'Sets', text: formatNumber(sets.length) });
+  }
   if (volumeKg > 0) totals.push({ label: 'Volume', text: formatRoundedWeight(volumeKg, units) });
   if (distanceM > 0) totals.push({ label: 'Distance', text: formatDistance(distanceM, units) });
   if (session.kind === 'run' && distanceM > 0 && durationSec > 0) {

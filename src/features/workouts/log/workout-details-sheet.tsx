@@ -22,7 +22,7 @@ const formSchema = z.object({
     .transform((text) => Number(text) || null),
 });
 
-/** A workout in progress has only its name to edit. */
+/** A workout in progress has only its name to edit. A run's length is edited in its set. */
 export function WorkoutDetailsSheet({ session, onClose }: { session: WorkoutSession; onClose: () => void }) {
   const today = useToday();
   const write = useWrite();
@@ -70,11 +70,13 @@ export function WorkoutDetailsSheet({ session, onClose }: { session: WorkoutSess
               </LabelledField>
             )}
           </form.AppField>
-          <form.AppField name="durationMin">
-            {(field) => (
-              <field.TextField label="Minutes" placeholder="Optional" inputMode="numeric" enterKeyHint="go" />
-            )}
-          </form.AppField>
+          {session.kind === 'strength' && (
+            <form.AppField name="durationMin">
+              {(field) => (
+                <field.TextField label="Minutes" placeholder="Optional" inputMode="numeric" enterKeyHint="go" />
+              )}
+            </form.AppField>
+          )}
         </>
       )}
     </FormSheet>

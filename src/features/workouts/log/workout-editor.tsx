@@ -36,7 +36,7 @@ export function WorkoutEditor({ workout, onDone }: { workout: Workout; onDone: (
           <ListRow
             icon={Calendar}
             area="workout"
-            title="Name, date and length"
+            title={workout.session.kind === 'run' ? 'Name and date' : 'Name, date and length'}
             subtitle={`${session.name} · ${formatDate(session.date, 'dayMonthYear')}`}
             onPress={() => openSheet((close) => <WorkoutDetailsSheet session={session} onClose={close} />)}
           />

@@ -2,6 +2,7 @@ import { getCsvFixturePath } from '@test/workout-csv';
 import { test } from '../support/fixtures';
 import { chooseCsvFile, openImport } from '../support/workout-import';
 import { captureState } from './support/capture';
+import { suspendDatabase } from './support/states';
 
 function createCsvFile(text: string) {
   return { name: 'workouts.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
@@ -26,4 +27,13 @@ test('importing workouts', async ({ phone }) => {
   await phone.getButton('Import 2 workouts').click();
   await phone.getHeading('2 workouts imported').waitFor();
   await captureState(phone, 'workout-import/finished');
+});
+
+test('an import in progress', async ({ phone }) => {
+  await openImport(phone);
+  await chooseCsvFile(phone, getCsvFixturePath('strong'));
+  await phone.getButton('Import 2 workouts').waitFor();
+  await suspendDatabase(phone);
+  await phone.getButton('Import 2 workouts').click();
+  await captureState(phone, 'workout-import/progress');
 });

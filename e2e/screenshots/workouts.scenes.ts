@@ -1,8 +1,8 @@
 import { createPrescription, createSetEntry, createWorkoutSession } from '@test/factories/training';
 import { test } from '../support/fixtures';
-import { getSessionCard } from '../support/programs';
+import { getSessionCard, saveEnrollment } from '../support/programs';
 import { captureState } from './support/capture';
-import { saveDemoRecords } from './support/states';
+import { saveDemoRecords, suspendDatabase } from './support/states';
 
 const LONG_NAME = 'Single-arm half-kneeling landmine press with a pause at the top and a slow lower';
 
@@ -108,4 +108,30 @@ test('a saved workout with long content, in imperial units', async ({ phone, mem
   await phone.getButton('Repeat').click();
   await phone.getButton('Finish').waitFor();
   await captureState(phone, 'workouts/long-log');
+});
+
+test('ending a workout early', async ({ phone, member }) => {
+  await member.saveRecords('workoutSession', [createWorkoutSession({ status: 'in_progress', endedAt: null })]);
+  await phone.getButton('Resume').waitFor();
+  await saveEnrollment(member, 'strength-basics');
+  await getSessionCard(phone, 'Strength basics').getByRole('button', { name: 'Start' }).click();
+  await captureState(phone, 'workouts/still-open-sheet');
+
+  await phone.getButton('Resume it').click();
+  await phone.getButton('Finish').click();
+  await captureState(phone, 'workouts/no-sets-sheet');
+  await phone.getButton('Close').click();
+
+  await phone.getField('Set 1 weight in kg').fill('60');
+  await phone.getButton('Finish').click();
+  await captureState(phone, 'workouts/unsaved-sets-sheet');
+});
+
+test('a workout that is loading', async ({ phone, member }) => {
+  await member.saveRecords('workoutSession', [createWorkoutSession({ name: 'Legs' })]);
+  await phone.openTab('Train');
+  await phone.getButton(/^Legs/).waitFor();
+  await suspendDatabase(phone);
+  await phone.getButton(/^Legs/).click();
+  await captureState(phone, 'workouts/loading');
 });

@@ -5,6 +5,7 @@ from httpx2 import Client
 from pwdlib import PasswordHash
 from pwdlib.hashers.argon2 import Argon2Hasher
 
+from evenweek.accounts.recovery import generate_recovery_key
 from evenweek.accounts.service import create_account
 from evenweek.auth.tokens import issue_token
 from tests.transactions import run_in_transaction
@@ -69,7 +70,8 @@ def insert_member(client):
     """Create the same rows as a sign-up without counting towards its rate limit."""
 
     async def insert_account(session):
-        return issue_token(session, await create_account(session, uuid4(), create_email(), PASSWORD_HASH))
+        account = await create_account(session, create_email(), PASSWORD_HASH, generate_recovery_key())
+        return issue_token(session, account)
 
     response = run_in_transaction(client, insert_account)
     return Member(client, str(response.account_id), response.email, response.token)

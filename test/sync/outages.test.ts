@@ -184,9 +184,9 @@ describe('restoring an older backup by the documented procedure', () => {
   });
 
   it('brings back the records of a newer account once its phone signs up again', async () => {
-    const { email, accountId } = newAccountPhone.login;
+    const { email, accountId, token } = newAccountPhone.login;
 
-    newAccountPhone.login = await createAccount(deployment.apiUrl, { email, previousAccountId: accountId });
+    newAccountPhone.login = await createAccount(deployment.apiUrl, { email, previousToken: token });
 
     expect(newAccountPhone.login.accountId).toBe(accountId);
     expect(await readPantriesAfterSync([newAccountPhone])).toEqual([{ added: 3 }, { added: 3 }]);

@@ -11,9 +11,11 @@ from evenweek.sync.models import SyncedRow, configure_synced_table
 class Account(SQLModel, table=True):
     __tablename__ = "accounts"
 
-    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    id: UUID = Field(primary_key=True)
     email: str = Field(unique=True)
     password_hash: str
+    # The secret from which the id is derived. It signs nobody in.
+    recovery_key: str
     created_at: datetime = Field(sa_type=DATETIME_COLUMN)
     # The highest version given to any record of this account.
     sync_version: int = Field(default=0, sa_type=BigInteger)

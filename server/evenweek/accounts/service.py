@@ -1,15 +1,12 @@
 from datetime import UTC, datetime
 from http import HTTPStatus
-from pathlib import Path
-from uuid import UUID, uuid4
 
-from anyio import to_thread
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from evenweek.accounts.deletion_log import is_deletion_logged
-from evenweek.accounts.models import Account, PendingDeletion
+from evenweek.accounts.models import Account
+from evenweek.accounts.recovery import derive_account_id
 from evenweek.accounts.schemas import ProfileContent
 from evenweek.errors import ApiError
 from evenweek.sync.push import push_changes
@@ -28,21 +25,14 @@ DEFAULT_PROFILE = ProfileContent(
 )
 
 
-async def choose_account_id(session: AsyncSession, deletion_log_directory: Path, previous_id: UUID | None) -> UUID:
-    """Return `previous_id` if a restore lost that account, so that its phones resume and upload their records."""
-    # The checks follow the order of a deletion's steps, so that a concurrent deletion is seen by one of them.
-    if (
-        previous_id is None
-        or await session.get(Account, previous_id) is not None
-        or await session.get(PendingDeletion, previous_id) is not None
-        or await to_thread.run_sync(is_deletion_logged, deletion_log_directory, previous_id)
-    ):
-        return uuid4()
-    return previous_id
-
-
-async def create_account(session: AsyncSession, account_id: UUID, email: str, password_hash: str) -> Account:
-    account = Account(id=account_id, email=email, password_hash=password_hash, created_at=datetime.now(UTC))
+async def create_account(session: AsyncSession, email: str, password_hash: str, recovery_key: str) -> Account:
+    account = Account(
+        id=derive_account_id(email, recovery_key),
+        email=email,
+        password_hash=password_hash,
+        recovery_key=recovery_key,
+        created_at=datetime.now(UTC),
+    )
     session.add(account)
     try:
         await session.flush()

@@ -2,7 +2,8 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from evenweek.accounts.service import choose_account_id, create_account
+from evenweek.accounts.recovery import choose_recovery_key
+from evenweek.accounts.service import create_account
 from evenweek.auth.dependencies import BearerToken, DetachedAccount
 from evenweek.auth.passwords import hash_password
 from evenweek.auth.schemas import AuthResponse, Credentials, PasswordChange, SignUpRequest
@@ -26,8 +27,10 @@ async def sign_up(
     await rate_limiter.count_attempt(SIGN_UP_LIMIT)
     # The session takes its connection at its first statement, which follows the hashing.
     password_hash = await hash_password(request.password)
-    account_id = await choose_account_id(session, settings.deletion_log_directory, request.previous_account_id)
-    return issue_token(session, await create_account(session, account_id, request.email, password_hash))
+    recovery_key = await choose_recovery_key(
+        session, settings.deletion_log_directory, request.email, request.previous_token
+    )
+    return issue_token(session, await create_account(session, request.email, password_hash, recovery_key))
 
 
 @router.post("/login")

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
-from evenweek.schemas import ApiModel
+from evenweek.schemas import ApiModel, Name
 
 
 def check_no_encoded_word(email: str) -> str:
@@ -23,9 +23,9 @@ class Credentials(ApiModel):
 
 
 class SignUpRequest(Credentials):
-    previous_account_id: UUID | None = Field(
+    previous_token: Name | None = Field(
         default=None,
-        description="The account whose records the phone still holds. If a restore lost it, the new one takes its id.",
+        description="The phone's last token for this email. If a restore lost that account, it gets its id again.",
     )
 
 

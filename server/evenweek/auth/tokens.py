@@ -19,7 +19,7 @@ LAST_USED_RESOLUTION = timedelta(days=1)
 
 
 def issue_token(session: AsyncSession, account: Account) -> AuthResponse:
-    token = secrets.token_urlsafe(32)
+    token = f"{account.recovery_key}.{secrets.token_urlsafe(32)}"
     session.add(AuthToken(token_hash=calculate_sha256(token), user_id=account.id, last_used_at=datetime.now(UTC)))
     return AuthResponse(token=token, account_id=account.id, email=account.email)
 

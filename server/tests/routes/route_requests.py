@@ -43,7 +43,7 @@ def build_cover_request(caller, _owner):
 
 
 def build_sign_up_request(_caller, owner):
-    body = {"email": create_email(), "password": PASSWORD, "previousAccountId": owner.account_id}
+    body = {"email": create_email(), "password": PASSWORD, "previousToken": owner.token}
     return RouteRequest("POST", "/auth/signup", body)
 
 

@@ -6,7 +6,7 @@ import { StackScreen } from '@/components/screens/stack-screen';
 import { useServices } from '@/services/services-context';
 import { CredentialsForm } from './credentials-form';
 import { useSession } from './session/session-provider';
-import { findExpiredAccountId } from './session/stored-session';
+import { findExpiredSession } from './session/stored-session';
 
 export function SignUpScreen() {
   const client = usePublicClient();
@@ -15,9 +15,9 @@ export function SignUpScreen() {
 
   async function createAccount(credentials: Credentials): Promise<void> {
     // If a restore of the server lost the account, it gets its id back and this phone's records upload again.
-    const previousAccountId = await findExpiredAccountId(tokenStorage, credentials.email);
-    const auth = await signUp(client, { ...credentials, previousAccountId });
-    await startSession(auth, { isNewAccount: auth.accountId !== previousAccountId });
+    const expiredSession = await findExpiredSession(tokenStorage, credentials.email);
+    const auth = await signUp(client, { ...credentials, previousToken: expiredSession?.token });
+    await startSession(auth, { isNewAccount: auth.accountId !== expiredSession?.accountId });
   }
 
   return (

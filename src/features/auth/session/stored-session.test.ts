@@ -1,5 +1,5 @@
 import { createFakeServices } from '@test/fakes/fake-services';
-import { findExpiredAccountId, writeStoredSession } from './stored-session';
+import { findExpiredSession, writeStoredSession } from './stored-session';
 
 it.each([
   [' First@example.com', 'first'],
@@ -9,5 +9,5 @@ it.each([
   const auth = { accountId: 'first', token: 'token', email: 'first@example.com' };
   await writeStoredSession(tokenStorage, { status: 'expired', ...auth });
 
-  expect(await findExpiredAccountId(tokenStorage, email)).toBe(expectedAccountId);
+  expect((await findExpiredSession(tokenStorage, email))?.accountId).toBe(expectedAccountId);
 });

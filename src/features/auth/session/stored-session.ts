@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { AuthResponse } from '@/api/generated/schema';
 import type { TokenStorage } from '@/services/services';
 
 const storedSessionSchema = z.discriminatedUnion('status', [
@@ -16,10 +17,10 @@ export async function readStoredSession(tokenStorage: TokenStorage): Promise<Sto
   return storedValue === null ? null : storedSessionSchema.parse(JSON.parse(storedValue));
 }
 
-/** Returns the account whose records this phone still holds for `email`, although its token was refused. */
-export async function findExpiredAccountId(tokenStorage: TokenStorage, email: string): Promise<string | undefined> {
+/** Returns the session whose records this phone still holds for `email`, although its token was refused. */
+export async function findExpiredSession(tokenStorage: TokenStorage, email: string): Promise<AuthResponse | undefined> {
   const session = await readStoredSession(tokenStorage);
-  return session?.status === 'expired' && session.email === email.trim().toLowerCase() ? session.accountId : undefined;
+  return session?.status === 'expired' && session.email === email.trim().toLowerCase() ? session : undefined;
 }
 
 export function writeStoredSession(tokenStorage: TokenStorage, session: StoredSession): Promise<void> {

@@ -6,9 +6,10 @@ from typing import Annotated
 import asyncpg
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, exc
+from sqlalchemy import DateTime, Table, exc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 JSON_COLUMN = JSONB(none_as_null=True)
@@ -30,6 +31,10 @@ TRANSIENT_DATABASE_ERRORS = (
 )
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def get_table(model: type[SQLModel]) -> Table:
+    return SQLModel.metadata.tables[str(model.__tablename__)]
 
 
 async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":

@@ -2,14 +2,8 @@
 
 import copy
 import logging
-import time
 import traceback
-from http import HTTPStatus
 from typing import Any
-
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
-
-request_logger = logging.getLogger("evenweek.requests")
 
 
 class RedactingFormatter(logging.Formatter):
@@ -52,31 +46,3 @@ LOGGING_CONFIG: dict[str, Any] = {
     # At INFO, Uvicorn logs the client address and query string of every request and WebSocket.
     "loggers": {"uvicorn": {"level": "WARNING"}},
 }
-
-
-class RequestLogMiddleware:
-    """Logs the method, route name, status and duration of each request."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        status: int = HTTPStatus.INTERNAL_SERVER_ERROR
-        start_time = time.perf_counter()
-
-        async def send_and_record_status(message: Message) -> None:
-            nonlocal status
-            if message["type"] == "http.response.start":
-                status = message["status"]
-            await send(message)
-
-        try:
-            await self.app(scope, receive, send_and_record_status)
-        finally:
-            route_name = scope["route"].name if "route" in scope else "unknown_route"
-            duration_ms = (time.perf_counter() - start_time) * 1000
-            request_logger.info("%s %s %d %.0fms", scope["method"], route_name, status, duration_ms)

@@ -6,8 +6,8 @@ from fastapi import FastAPI
 from evenweek.body_limit import BodyLimitMiddleware
 from evenweek.database import open_session_factory
 from evenweek.errors import register_error_handlers
-from evenweek.logs import RequestLogMiddleware
 from evenweek.nutrients.index import build_word_index
+from evenweek.request_log import RequestLogMiddleware
 from evenweek.router import router
 from evenweek.services import Services
 from evenweek.settings import Settings

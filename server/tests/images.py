@@ -13,6 +13,10 @@ def create_image_bytes(size=(40, 20), colour="orange", image_format="JPEG", **op
     return encode_image(Image.new("RGB", size, colour), image_format, **options)
 
 
+def create_padded_jpeg(byte_count):
+    return create_image_bytes().ljust(byte_count, b"\0")
+
+
 def post_photo(member, image_bytes):
     return member.client.post("/media", files={"file": ("photo.jpg", image_bytes)}, headers=member.headers)
 

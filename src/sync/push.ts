@@ -7,7 +7,7 @@ import type { RecordType } from '@/domain/records';
 import { groupByType } from './group-by-type';
 
 const MAX_PUSH_COUNT = 500;
-// Far below the server's 4 MB, so that a push also fits the request timeout on a slow connection.
+// Far below the server's 4 MB, so that a push on a slow connection can complete between two interruptions.
 const MAX_PUSH_CHARACTERS = 250_000;
 
 export type LocalChange = PushedChange & { type: RecordType };

@@ -80,8 +80,8 @@ export class Simulation {
   }
 
   private async replayRequest(requestIndex: number): Promise<void> {
-    if (this.sentRequests.length > 0)
-      await this.postRequest(this.sentRequests[requestIndex % this.sentRequests.length]);
+    if (this.sentRequests.length === 0) return;
+    await this.postRequest(this.sentRequests[requestIndex % this.sentRequests.length]);
   }
 
   private async postRequest(request: SyncRequest, limit?: number): Promise<SyncResponse> {

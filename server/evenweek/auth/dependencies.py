@@ -27,5 +27,5 @@ async def get_detached_account(session_factory: SessionFactoryDependency, token:
         return await authenticate_token(session, token)
 
 
-# For a route that must not hold a pooled connection from its start, because it hashes or opens its own transactions.
+# For a route that must not hold a pooled connection from its start, because it is slow or opens its own transactions.
 DetachedAccount = Annotated[Account, Depends(get_detached_account)]

@@ -10,8 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from evenweek.catalog.models import CatalogRecipe
 from evenweek.catalog.schemas import Recipe, RecipeQuery
 from evenweek.content.storage import ColumnValues, build_column_values
+from evenweek.database import get_table
 from evenweek.pagination import build_page
-from evenweek.sync.models import get_table
 from evenweek.sync.serialisation import build_json_object
 from evenweek.text import fold_text
 

@@ -4,8 +4,8 @@ from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from evenweek.content.models import ContentRow
+from evenweek.database import get_table
 from evenweek.schemas import ApiModel
-from evenweek.sync.models import get_table
 
 ColumnValues = dict[str, object]
 

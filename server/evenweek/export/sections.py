@@ -8,10 +8,10 @@ from sqlalchemy import BigInteger, Column, ColumnElement, Table, Text, bindparam
 from sqlmodel import select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from evenweek.database import get_table
 from evenweek.feedback.models import Feedback
 from evenweek.media.models import Photo
 from evenweek.media.photos import PHOTO_URL_PREFIX
-from evenweek.sync.models import get_table
 from evenweek.sync.registry import RECORD_TYPES, RecordType
 from evenweek.sync.serialisation import build_json_object
 

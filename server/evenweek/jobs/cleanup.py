@@ -4,13 +4,12 @@ from sqlmodel import SQLModel, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from evenweek.auth.tokens import expire_idle_tokens
-from evenweek.database import SessionFactory
+from evenweek.database import SessionFactory, get_table
 from evenweek.media.cleanup import remove_unused_media
 from evenweek.passkeys.models import PasskeyChallenge
 from evenweek.password_resets.models import PasswordReset
 from evenweek.rate_limits.models import RateLimitCounter
 from evenweek.settings import Settings
-from evenweek.sync.models import get_table
 
 
 async def expire_rows(session_factory: SessionFactory, _settings: Settings) -> None:

@@ -6,9 +6,8 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 from pydantic import StringConstraints
 
-from evenweek.auth.dependencies import BearerToken, CurrentAccount
-from evenweek.auth.tokens import authenticate_token
-from evenweek.database import SessionFactoryDependency
+from evenweek.auth.dependencies import CurrentAccount, DetachedAccount
+from evenweek.database import SessionDependency
 from evenweek.errors import ApiError
 from evenweek.media.covers import get_cover_path
 from evenweek.media.files import FILE_NAME_PATTERN
@@ -31,16 +30,11 @@ class WebpResponse(FileResponse):
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def upload_photo(
-    file: UploadFile, token: BearerToken, session_factory: SessionFactoryDependency, settings: SettingsDependency
+    file: UploadFile, account: DetachedAccount, session: SessionDependency, settings: SettingsDependency
 ) -> UploadResponse:
-    # Two transactions, so that uploads waiting to be decoded do not exhaust the connection pool.
-    async with session_factory.begin() as session:
-        await authenticate_token(session, token)
+    # The session takes its connection after this, so uploads that wait to be decoded do not exhaust the pool.
     webp_bytes = await convert_upload(file)
-    async with session_factory.begin() as session:
-        account = await authenticate_token(session, token)
-        url = await store_photo(session, settings.media_directory, account, webp_bytes)
-    return UploadResponse(url=url)
+    return UploadResponse(url=await store_photo(session, settings.media_directory, account.id, webp_bytes))
 
 
 @router.get("/photos/{file_name}", response_class=WebpResponse)

@@ -1,7 +1,9 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlmodel import BigInteger, Field, Index, SQLModel, Table
+from sqlmodel import BigInteger, Field, Index, SQLModel
+
+from evenweek.database import get_table
 
 
 class SyncedRow(SQLModel):
@@ -15,10 +17,6 @@ class SyncedRow(SQLModel):
 
 
 RowT = TypeVar("RowT", bound=SyncedRow)
-
-
-def get_table(model: type[SQLModel]) -> Table:
-    return SQLModel.metadata.tables[str(model.__tablename__)]
 
 
 def configure_synced_table(model: type[RowT]) -> type[RowT]:

@@ -8,6 +8,7 @@ from evenweek.accounts.models import Profile
 from evenweek.accounts.schemas import ProfileContent
 from evenweek.check_ins.models import CheckIn
 from evenweek.check_ins.schemas import CheckInContent
+from evenweek.database import get_table
 from evenweek.meals.models import Favourite, OwnRecipe, PantryItem, PlanEntry, ShoppingItem
 from evenweek.meals.schemas import (
     FavouriteContent,
@@ -19,7 +20,7 @@ from evenweek.meals.schemas import (
 from evenweek.reminders.models import DeviceRegistration, Reminder
 from evenweek.reminders.schemas import DeviceRegistrationContent, ReminderContent
 from evenweek.schemas import ApiModel
-from evenweek.sync.models import SyncedRow, get_table
+from evenweek.sync.models import SyncedRow
 from evenweek.training.models import Enrollment, ScheduleOverride, SetEntry, WorkoutSession
 from evenweek.training.schemas import EnrollmentContent, ScheduleOverrideContent, SetEntryContent, WorkoutSessionContent
 

@@ -4,6 +4,7 @@ from pydantic import ValidationError
 from evenweek.settings import Settings
 from tests.editors import EDITOR_HEADERS, EDITOR_TOKEN
 from tests.images import create_image_bytes, upload_photo
+from tests.responses import get_error
 
 for_each_admin_route = pytest.mark.parametrize(
     ("method", "path"),
@@ -25,7 +26,7 @@ def test_admin_route_requires_a_token(client, method, path):
 def test_admin_route_refuses_the_token_of_a_member(client, member, method, path):
     response = client.request(method, path, headers=member.headers)
 
-    assert (response.status_code, response.json()["code"]) == (403, "invalid_editor_token")
+    assert get_error(response) == (403, "invalid_editor_token")
 
 
 @for_each_admin_route
@@ -34,7 +35,7 @@ def test_admin_route_is_closed_while_the_editor_token_is_unset(client, settings,
 
     response = client.request(method, path, headers=EDITOR_HEADERS)
 
-    assert (response.status_code, response.json()["code"]) == (403, "editor_api_disabled")
+    assert get_error(response) == (403, "editor_api_disabled")
 
 
 @pytest.mark.parametrize("token", [EDITOR_TOKEN[:-1], EDITOR_TOKEN + "x", "é" * 32])

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.images import create_image_bytes, open_image, upload_photo
+from tests.images import create_image_bytes, create_padded_jpeg, open_image, upload_photo
 
 
 def test_uploaded_cover_is_served_without_a_token(client, editor):
@@ -19,7 +19,7 @@ def test_cover_can_be_cached_permanently(client, editor):
 
 @pytest.mark.parametrize(("byte_count", "expected_status"), [(10_485_760, 201), (10_485_761, 413)])
 def test_cover_is_at_most_10_mb(editor, byte_count, expected_status):
-    assert editor.post_cover(create_image_bytes().ljust(byte_count, b"\0")).status_code == expected_status
+    assert editor.post_cover(create_padded_jpeg(byte_count)).status_code == expected_status
 
 
 def test_file_that_is_not_an_image_is_refused(editor):

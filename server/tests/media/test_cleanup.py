@@ -1,18 +1,15 @@
+from datetime import timedelta
 from uuid import UUID
 
 from evenweek.media.cleanup import remove_account_media, remove_unused_media
 from tests.factories import create_change, create_plan_entry_change, create_recipe_fields
 from tests.images import get_photo, upload_photo
-from tests.transactions import execute_sql, run_in_transaction
-
-
-def age_photos(member, day_count):
-    statement = "UPDATE photos SET last_used_at = last_used_at - make_interval(days => :days) WHERE user_id = :user_id"
-    execute_sql(member.client, statement, days=day_count, user_id=member.account_id)
+from tests.rows import backdate_last_use
+from tests.transactions import run_in_transaction
 
 
 def run_cleanup_after(member, settings, day_count):
-    age_photos(member, day_count)
+    backdate_last_use(member, "photos", timedelta(days=day_count))
     run_in_transaction(member.client, remove_unused_media, settings.media_directory)
 
 
@@ -78,7 +75,7 @@ def test_grace_period_starts_when_the_recipe_is_deleted(member, settings):
 
 def test_repeated_upload_restarts_the_grace_period(member, settings):
     upload_photo(member)
-    age_photos(member, day_count=29)
+    backdate_last_use(member, "photos", timedelta(days=29))
     url = upload_photo(member)
 
     run_cleanup_after(member, settings, day_count=2)

@@ -2,6 +2,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.images import create_image_bytes, encode_image, get_photo, open_image, post_photo, upload_photo
+from tests.responses import get_error
 
 
 def round_trip_photo(member, image_bytes):
@@ -72,7 +73,7 @@ def test_transparency_is_kept(member):
 def test_unusable_file_is_refused(member, file_bytes):
     response = post_photo(member, file_bytes)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
+    assert get_error(response) == (422, "invalid_image")
 
 
 def test_upload_under_another_field_name_names_the_file_field(client, member):

@@ -3,14 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from PIL import Image
 
-from tests.images import create_image_bytes, encode_image, post_photo, upload_photo
+from tests.images import create_image_bytes, create_padded_jpeg, encode_image, post_photo, upload_photo
+from tests.responses import get_error
 from tests.transactions import execute_sql
 
 MEGABYTE = 1024 * 1024
-
-
-def create_padded_jpeg(byte_count):
-    return create_image_bytes().ljust(byte_count, b"\0")
 
 
 def create_blank_png(size):
@@ -39,7 +36,7 @@ def test_file_above_10_mb_is_refused(member):
 def test_much_larger_body_is_refused_before_it_is_parsed(member):
     response = post_photo(member, create_padded_jpeg(11 * MEGABYTE))
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
 
 
 def test_multipart_body_on_another_route_keeps_the_4_mb_limit(client, member):
@@ -70,7 +67,7 @@ def test_501st_photo_is_refused_and_not_stored(member, settings):
 
     response = post_photo(member, create_image_bytes())
 
-    assert (response.status_code, response.json()["code"]) == (422, "too_many_images")
+    assert get_error(response) == (422, "too_many_images")
     assert list(settings.media_directory.glob(f"photos/{member.account_id}/*")) == []
 
 

@@ -38,6 +38,13 @@ def test_push_notifies_a_connected_phone(member):
         assert websocket.receive_json() == {"type": "changed"}
 
 
+def test_deletion_notifies_a_second_phone(member):
+    with connect_socket(member.log_in_again()) as websocket:
+        member.delete_account()
+
+        assert websocket.receive_json() == {"type": "changed"}
+
+
 def test_socket_with_an_unknown_token_is_closed(client):
     with client.websocket_connect("/sync/notifications") as websocket:
         websocket.send_json({"token": "unknown"})

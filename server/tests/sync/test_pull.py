@@ -49,7 +49,7 @@ def test_cursor_ahead_of_the_account_is_refused(member):
 def test_cursor_of_another_epoch_is_refused(member):
     response = member.post_sync(cursor=f"{'0' * 32}.1")
 
-    assert (response.status_code, response.json()["code"]) == (409, "cursor_expired")
+    assert get_error(response) == (409, "cursor_expired")
 
 
 def test_sync_requires_a_token(client):

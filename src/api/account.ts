@@ -6,7 +6,12 @@ const EXPORT_TIMEOUT_MS = 120_000;
 
 /** Returns the export's JSON text without parsing it. */
 export async function fetchExport(client: ApiClient): Promise<string> {
-  return (await client.get<string>('/export', { responseType: 'text', timeout: EXPORT_TIMEOUT_MS })).data;
+  const response = await client.get<string>('/export', {
+    timeout: EXPORT_TIMEOUT_MS,
+    // The client reads the error code of a 401.
+    transformResponse: (text: string, _headers, status): unknown => (status === 401 ? JSON.parse(text) : text),
+  });
+  return response.data;
 }
 
 export async function deleteAccount(client: ApiClient): Promise<void> {

@@ -125,6 +125,12 @@ describe('with 3 onions in the pantry, and 2 needed both this week and on the Su
     expect(await readShoppingList(store.database, WEEK, '2027-01-10')).toMatchObject([{ shortfallQty: 1 }]);
   });
 
+  it("reserves nothing when the Sunday meal's onions are checked on its own list", async () => {
+    await saveRecords(store, 'shoppingItem', [createShoppingItem({ weekStart: '2027-01-04', checkedQty: 2 })]);
+
+    expect(await readShoppingList(store.database, WEEK, '2027-01-10')).toMatchObject([{ coverage: 'have' }]);
+  });
+
   it('reserves nothing once that Sunday has passed', async () => {
     expect(await readShoppingList(store.database, WEEK, '2027-01-11')).toMatchObject([{ coverage: 'have' }]);
   });

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { between, eq } from 'drizzle-orm';
 import type { Database } from '@/database/database';
 import { createRecordId } from '@/database/record-id';
 import { findRecord } from '@/database/record-tables';
@@ -28,9 +28,11 @@ export async function listUncheckedManualItems(database: Database, weekStart: Lo
 
 export async function readShoppingList(database: Database, week: DateRange, today: LocalDate): Promise<ShoppingLine[]> {
   const earlierDates = { startDate: today, endDate: shiftDate(week.startDate, -1) };
+  const isInEarlierWeek = between(shoppingItems.weekStart, shiftDate(today, -6), earlierDates.endDate);
   return buildShoppingList({
     meals: await listMeals(database, week),
     earlierMeals: today < week.startDate ? await listMeals(database, earlierDates) : [],
+    earlierItems: today < week.startDate ? await database.select().from(shoppingItems).where(isInEarlierWeek) : [],
     pantryItems: await listPantryItems(database),
     shoppingItems: await listShoppingItems(database, week.startDate),
   });

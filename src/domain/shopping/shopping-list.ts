@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/dates';
 import { getMealName, listMealIngredients, type Meal } from '@/domain/meal-plan/meals';
 import { normaliseName } from '@/domain/names';
 import type { PantryItem, ShoppingItem } from '@/domain/records';
-import { isInStock } from './checked-items';
+import { isInStock, listCheckedStock } from './checked-items';
 import { calculateCoverage, QTY_TOLERANCE, type Coverage } from './coverage';
 
 /** `qty` is the whole amount that the week needs. */
@@ -28,6 +28,8 @@ type ShoppingListInput = {
   meals: Meal[];
   /** The meals between today and a later week, which take from the pantry first. */
   earlierMeals?: Meal[];
+  /** The stored items of the weeks of `earlierMeals`. What is checked there is not needed from the pantry. */
+  earlierItems?: ShoppingItem[];
   pantryItems?: PantryItem[];
   shoppingItems?: ShoppingItem[];
 };
@@ -63,12 +65,19 @@ function mergeRequirements(meals: Meal[]): Map<string, Requirement> {
   return requirements;
 }
 
+function listEarlierRequirements({ earlierMeals = [], earlierItems = [] }: ShoppingListInput): Requirement[] {
+  const requirements = [...mergeRequirements(earlierMeals).values()];
+  return calculateCoverage(requirements, listCheckedStock(earlierItems)).map((requirement) => ({
+    ...requirement,
+    qty: requirement.shortfallQty,
+  }));
+}
+
 function coverRequirements(
   requirements: Requirement[],
-  earlierMeals: Meal[],
+  earlierRequirements: Requirement[],
   pantryItems: PantryItem[]
 ): CoveredRequirement[] {
-  const earlierRequirements = [...mergeRequirements(earlierMeals).values()];
   const afterEarlierMeals = calculateCoverage([...earlierRequirements, ...requirements], pantryItems).slice(
     earlierRequirements.length
   );
@@ -105,13 +114,13 @@ function buildStoredLine(item: ShoppingItem): ShoppingLine {
 
 /** Derives one week's lines from its meals and stored `shoppingItems`. Quantities are unrounded. */
 export function buildShoppingList(input: ShoppingListInput): ShoppingLine[] {
-  const { meals, earlierMeals = [], pantryItems = [], shoppingItems = [] } = input;
+  const { meals, pantryItems = [], shoppingItems = [] } = input;
   const [manualItems, checks] = partition(shoppingItems, ({ source }) => source === 'manual');
   const checksByKey = new Map(checks.filter(isInStock).map((check) => [getMergeKey(check), check]));
   const requirements = mergeRequirements(meals);
 
-  const planLines = coverRequirements([...requirements.values()], earlierMeals, pantryItems).map((requirement) =>
-    buildPlanLine(requirement, checksByKey.get(getMergeKey(requirement)))
+  const planLines = coverRequirements([...requirements.values()], listEarlierRequirements(input), pantryItems).map(
+    (requirement) => buildPlanLine(requirement, checksByKey.get(getMergeKey(requirement)))
   );
   // Food that was bought for a meal which has left the plan stays listed, so that it can still move to the pantry.
   const surplusChecks = [...checksByKey.values()].filter(

@@ -31,6 +31,10 @@ it("names the profile's diet tag that an own recipe lacks", async () => {
 });
 
 describe('RecipesView', () => {
+  // FlashList lays out its rows on timers, which would otherwise fire outside `act`.
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('sorts the catalog by name', async () => {
     await renderScreen(<RecipesView />, { catalog: { recipes: [porridge, stew] } });
 

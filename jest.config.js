@@ -11,11 +11,11 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
 ];
 
-const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/test'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+// These render nothing, so they skip the slow React Native set-up.
+const NODE_ROOTS = ['<rootDir>/src/domain/', '<rootDir>/src/database/', '<rootDir>/src/sync/', '<rootDir>/test/sync/'];
+
+const nodeConfig = {
+  setupFilesAfterEnv: ['<rootDir>/test/crypto-setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -25,13 +25,26 @@ const sharedConfig = {
   },
 };
 
+const nativeConfig = {
+  ...nodeConfig,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: [...nodeConfig.setupFilesAfterEnv, '<rootDir>/test/native-setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+};
+
 module.exports = {
   // The first test of a file also pays for cold Babel transforms.
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
-    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios', testPathIgnorePatterns: ['<rootDir>/test/sync/'] },
-    { ...sharedConfig, displayName: 'android', preset: 'jest-expo/android', roots: ['<rootDir>/src/services/native'] },
-    // These run against the real server and render nothing, so they skip the React Native set-up.
-    { displayName: 'sync', roots: ['<rootDir>/test/sync'], moduleNameMapper: sharedConfig.moduleNameMapper },
+    { ...nodeConfig, displayName: 'node', roots: NODE_ROOTS },
+    {
+      ...nativeConfig,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testPathIgnorePatterns: NODE_ROOTS,
+    },
+    { ...nativeConfig, displayName: 'android', preset: 'jest-expo/android', roots: ['<rootDir>/src/services/native'] },
   ],
 };

@@ -1,3 +1,4 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseLocalDate, shiftDate, type DateRange, type LocalDate } from './dates';
 
 const DATE_STYLES = {
@@ -11,6 +12,8 @@ const DATE_STYLES = {
   day: { day: 'numeric' },
   /** 12 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 12 January */
+  dayLongMonth: { day: 'numeric', month: 'long' },
   /** Tue 12 Jan */
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 12 Jan 2027 */
@@ -35,7 +38,12 @@ export function formatDate(date: LocalDate, style: DateStyle): string {
   return formatters[style].format(new Date(`${date}T00:00:00Z`));
 }
 
+/** Returns "11 – 17 January" or "28 Dec – 3 Jan". Hermes has no `Intl.DateTimeFormat.formatRange`. */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (isSameMonth(parseLocalDate(startDate), parseLocalDate(endDate))) {
+    const endDay = formatDate(endDate, 'day');
+    return formatDate(endDate, 'dayLongMonth').replace(endDay, `${formatDate(startDate, 'day')} – ${endDay}`);
+  }
   return `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
 }
 

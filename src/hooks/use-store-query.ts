@@ -12,6 +12,8 @@ type StoreQueryOptions<Data> = {
   isEnabled?: boolean;
   /** Shows the previous key's data while the next loads, for a pager that would otherwise flash its skeleton. */
   keepsPreviousData?: boolean;
+  /** Reads again on each mount, for a query that leaves out a topic which changes too often. */
+  isDiscardedOnUnmount?: boolean;
 };
 
 /** Reads SQLite and stays current. Returns undefined while loading. A read error goes to the error boundary. */
@@ -22,6 +24,7 @@ export function useStoreQuery<Data>(options: StoreQueryOptions<Data>): Data | un
       queryKey: [Object.fromEntries(options.topics.map((topic) => [topic, true])), ...options.key],
       queryFn: () => options.read(store.database),
       enabled: options.isEnabled ?? true,
+      gcTime: options.isDiscardedOnUnmount ? 0 : undefined,
       placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
     },
     storeQueryClient

@@ -25,9 +25,18 @@ function matchWorkingSets(exerciseCondition: SQL): SQL | undefined {
 
 /** Returns the exercises that have a working set in a saved session: latest day first, and a day's in the order done. */
 export async function listLoggedExercises(database: Database): Promise<ExerciseListing[]> {
+  // Jumps from each name to the next in the index. SELECT DISTINCT would visit every set.
+  const distinctNames = sql`(
+    with recursive steps(name) as (
+      select min(exercise) from ${setEntries}
+      union all
+      select (select min(exercise) from ${setEntries} where exercise > steps.name) from steps where name is not null
+    )
+    select name from steps where name is not null
+  ) as distinct_names`;
   const names = database
-    .selectDistinct({ name: sql<string>`${setEntries.exercise}`.as('logged_name') })
-    .from(setEntries)
+    .select({ name: sql<string>`distinct_names.name`.as('logged_name') })
+    .from(distinctNames)
     .as('names');
   const selectFromLatestSet = (column: SQLiteColumn) =>
     database

@@ -21,7 +21,7 @@ export function RecipeList({ recipes, favouriteIds, ref }: Props) {
       ref={ref}
       role="list"
       data={recipes}
-      keyExtractor={(recipe) => recipe.id}
+      // Rows are keyed by index, so that a new search updates them in place instead of moving and remounting them.
       renderItem={({ item }) => (
         <View style={styles.item}>
           <RecipeRow recipe={item} isFavourite={favouriteIds.has(item.id)} onPress={openRecipe} />

@@ -33,7 +33,9 @@ export const ExerciseCard = memo(function ExerciseCard(props: Props) {
   const { session, exercise } = props;
   const lastSets = useStoreQuery({
     key: ['lastSets', session.id, session.startedAt, exercise.exercise],
-    topics: ['workoutSession', 'setEntry'],
+    // With `setEntry`, each saved set would make every card read its last time again.
+    topics: ['workoutSession'],
+    isDiscardedOnUnmount: true,
     read: (database) => listLastSets(database, session, exercise.exercise),
   });
   if (!lastSets) return <ExerciseSkeleton rowCount={exercise.slots.length} />;

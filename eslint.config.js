@@ -49,6 +49,7 @@ function restrictImports(directory, higherDirectories, extraPatterns = []) {
       message: 'Import lucide-react-native/icons/<name>: the index bundles every icon.',
     },
     { regex: '^date-fns$', allowTypeImports: true, message: 'Import date-fns/<name>: the index bundles everything.' },
+    { regex: '^zod$', message: 'Import zod/v3: the main entry bundles every locale.' },
     ...higherDirectories.map((higherDirectory) => ({
       regex: `^@/${higherDirectory}/(?!generated/)`,
       message: `${directory} is below ${higherDirectory} in the import order.`,

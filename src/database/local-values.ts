@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import type { Database } from './database';
 import { localValues } from './schema/local';
 import type { Topic, Transaction } from './store';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { parseQuantity } from '@/domain/ingredients/quantity-text';
 import { MAX_NAME_LENGTH, MAX_QUANTITY } from './limits';
 import { formatNumber } from './numbers';
@@ -21,3 +21,8 @@ export const optionalQuantitySchema = z
       .max(MAX_QUANTITY, `Enter at most ${formatNumber(MAX_QUANTITY)}`)
       .nullable()
   );
+
+/** `z.enum` needs a tuple, and the generated vocabularies are arrays. */
+export function createVocabularySchema<Value extends string>(values: readonly Value[]): z.ZodType<Value> {
+  return z.custom<Value>((input) => values.some((value) => value === input));
+}

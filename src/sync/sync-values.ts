@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { LocalValue } from '@/database/local-values';
 
 export const SYNC_CURSOR: LocalValue<string | null> = {

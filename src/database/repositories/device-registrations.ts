@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { NotificationPermission } from '@/api/generated/schema';
 import type { Database } from '@/database/database';
 import { readLocalValue, saveLocalValue, type LocalValue } from '@/database/local-values';

@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { chunk, omit } from 'remeda';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { MAX_ROWS_PER_STATEMENT, type Database } from '@/database/database';
 import { readLocalValue, saveLocalValue, type LocalValue } from '@/database/local-values';
 import { findUpdatedAtById } from '@/database/record-versions';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { Recipe } from '@/api/generated/schema';
 
 const fileFields = { recipeId: z.string(), fileName: z.string() };

@@ -1,5 +1,5 @@
 import { fromKeys, pick } from 'remeda';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { Recipe, RecipeIngredient } from '@/api/generated/schema';
 import { findIngredient, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { parseQuantity } from '@/domain/ingredients/quantity-text';

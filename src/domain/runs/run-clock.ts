@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { listEndOffsetsSec, sumDurationSec, type Interval } from './intervals';
 
 export const runClockSchema = z.object({

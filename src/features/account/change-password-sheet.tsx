@@ -1,5 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { changePassword } from '@/api/auth';
 import { ErrorMessage } from '@/components/form/error-message';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';

@@ -1,7 +1,7 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { deleteAccount } from '@/api/account';
 import { ListCard } from '@/components/card';
 import { ErrorMessage } from '@/components/form/error-message';

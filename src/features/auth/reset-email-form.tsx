@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { AuthFormLayout } from './auth-form-layout';
 import { EMAIL_FIELD } from './credential-fields';

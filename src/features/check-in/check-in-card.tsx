@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Moon from 'lucide-react-native/icons/moon';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';

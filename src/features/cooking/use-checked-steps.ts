@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { readLocalValue, type LocalValue } from '@/database/local-values';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { useLocalValue } from '@/hooks/use-local-value';

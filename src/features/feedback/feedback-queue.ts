@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { ApiClient } from '@/api/client';
 import { sendFeedback } from '@/api/feedback';
 import type { FeedbackRequest } from '@/api/generated/schema';

@@ -1,6 +1,6 @@
 import { useStore } from '@tanstack/react-form';
 import Send from 'lucide-react-native/icons/send';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
 import { formatNumber } from '@/domain/numbers';

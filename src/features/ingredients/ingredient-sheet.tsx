@@ -1,7 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { unitValues, type Aisle, type Unit, type UnitSystem } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { LabelledField } from '@/components/form/labelled-field';
@@ -10,7 +10,7 @@ import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
 import { selectInputUnit, toShownAmount } from '@/domain/ingredients/amount-format';
 import { findIngredient, resolveIngredientName, type IngredientTable } from '@/domain/ingredients/ingredient-table';
-import { nameSchema, optionalQuantitySchema } from '@/domain/input-schemas';
+import { createVocabularySchema, nameSchema, optionalQuantitySchema } from '@/domain/input-schemas';
 import { capitaliseName } from '@/domain/names';
 import { formatInputNumber } from '@/domain/numbers';
 import { useProfile } from '@/hooks/use-profile';
@@ -18,7 +18,11 @@ import { IngredientSuggestions } from './ingredient-suggestions';
 import { UNIT_OPTIONS } from './unit-options';
 import { useIngredientTable } from './use-ingredient-table';
 
-const formSchema = z.object({ name: nameSchema, qty: optionalQuantitySchema, unit: z.enum(unitValues) });
+const formSchema = z.object({
+  name: nameSchema,
+  qty: optionalQuantitySchema,
+  unit: createVocabularySchema(unitValues),
+});
 
 export type IngredientFields = { name: string; aisle: Aisle; qty: number | null; unit: Unit | null };
 

@@ -1,5 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
 import { nameSchema } from '@/domain/input-schemas';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { Database } from '@/database/database';
 import { readLocalValue, type LocalValue } from '@/database/local-values';
 import { findRecords } from '@/database/record-tables';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { LocalValue } from '@/database/local-values';
 
 /** Set by sign-up, so that first-run setup also survives a restart. */

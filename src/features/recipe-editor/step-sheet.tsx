@@ -1,7 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { Button } from '@/components/button';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';

@@ -1,5 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { RecipeIngredient } from '@/api/generated/schema';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
@@ -8,7 +8,7 @@ import { optionalQuantitySchema } from '@/domain/input-schemas';
 import { capitaliseName } from '@/domain/names';
 import { formatInputNumber } from '@/domain/numbers';
 
-const formSchema = z.object({ grams: optionalQuantitySchema.pipe(z.number('Enter the weight in grams')) });
+const formSchema = z.object({ grams: optionalQuantitySchema.pipe(z.number({ message: 'Enter the weight in grams' })) });
 
 type Props = {
   ingredient: RecipeIngredient;

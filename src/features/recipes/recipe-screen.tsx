@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { OFFLINE_MESSAGE } from '@/api/errors';
 import { mealSlotValues } from '@/api/generated/schema';
 import { Button } from '@/components/button';
@@ -7,10 +7,11 @@ import { EmptyState } from '@/components/empty-state';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
+import { createVocabularySchema } from '@/domain/input-schemas';
 import { RecipeDetail } from './detail/recipe-detail';
 import { useRecipes } from './use-recipes';
 
-const cellSchema = z.object({ date: z.iso.date(), slot: z.enum(mealSlotValues) });
+const cellSchema = z.object({ date: z.string().date(), slot: createVocabularySchema(mealSlotValues) });
 
 /** The optional parameters `date` and `slot` preselect the cell that "Add to plan" fills. */
 export function RecipeScreen() {

@@ -1,13 +1,14 @@
 import { useStore } from '@tanstack/react-form';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { reminderKindValues } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { ChipMultiSelect, ChipSelect } from '@/components/chip-select';
 import { LabelledField } from '@/components/form/labelled-field';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
+import { createVocabularySchema } from '@/domain/input-schemas';
 import type { Reminder } from '@/domain/records';
 import { isDefaultReminder } from '@/domain/reminders/reminders';
 import { buildWeekdayOptions } from '@/features/profile/profile-options';
@@ -20,7 +21,7 @@ import { useSaveReminder } from './use-reminders';
 const KIND_OPTIONS = reminderKindValues.map((kind) => ({ value: kind, label: REMINDER_KINDS[kind].label }));
 
 const formSchema = z.object({
-  kind: z.enum(reminderKindValues),
+  kind: createVocabularySchema(reminderKindValues),
   time: z.string(),
   days: z.array(z.number()).min(1),
 });

@@ -1,6 +1,6 @@
 import { atom, useAtom } from 'jotai';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';

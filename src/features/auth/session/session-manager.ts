@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { isAccountDeleted } from '@/api/account';
 import { createPublicClient } from '@/api/client';
 import type { AuthResponse } from '@/api/generated/schema';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { AuthResponse } from '@/api/generated/schema';
 import type { TokenStorage } from '@/services/services';
 

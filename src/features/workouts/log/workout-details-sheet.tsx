@@ -1,5 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { DateSelect } from '@/components/form/date-select';
 import { LabelledField } from '@/components/form/labelled-field';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { PASSWORD } from './support/member';
+import { Member, PASSWORD } from './support/member';
 import { addPantryItem, openPantry } from './support/pantry';
 import type { Phone } from './support/phone';
 import { enableMealReminder, openSetting } from './support/settings';
@@ -70,6 +70,20 @@ test('a phone whose token was revoked before the deletion wipes itself at launch
   await phone.restartApp();
 
   await expectDatabaseCount(phone, 0);
+});
+
+test('a deleted account is wiped although another has signed in on its phone', async ({ phone, member }) => {
+  await member.client.post('/auth/password', { currentPassword: PASSWORD, newPassword: 'another long password' });
+  await phone.restartApp();
+  await expect(phone.page.getByText('Please sign in again')).toBeVisible();
+  await phone.signIn(await Member.signUp());
+  await expectDatabaseCount(phone, 2);
+
+  await member.client.delete('/me');
+  await phone.restartApp();
+
+  await expect(phone.getHeading('Today')).toBeVisible();
+  await expectDatabaseCount(phone, 1);
 });
 
 test('the export contains a change that had not synced yet', async ({ phone }) => {

@@ -1,9 +1,9 @@
 import type { TokenStorage } from '@/services/services';
 
-const STORAGE_KEY = 'preview.session';
+const KEY_PREFIX = 'preview.';
 
 export const browserTokenStorage: TokenStorage = {
-  readValue: () => Promise.resolve(localStorage.getItem(STORAGE_KEY)),
-  writeValue: (value) => Promise.resolve(localStorage.setItem(STORAGE_KEY, value)),
-  deleteValue: () => Promise.resolve(localStorage.removeItem(STORAGE_KEY)),
+  readValue: (key) => Promise.resolve(localStorage.getItem(KEY_PREFIX + key)),
+  writeValue: (key, value) => Promise.resolve(localStorage.setItem(KEY_PREFIX + key, value)),
+  deleteValue: (key) => Promise.resolve(localStorage.removeItem(KEY_PREFIX + key)),
 };

@@ -14,10 +14,12 @@ export type Databases = {
   deleteDatabase: (name: string) => Promise<void>;
 };
 
+type TokenKey = 'session' | 'inactiveAccounts';
+
 export type TokenStorage = {
-  readValue: () => Promise<string | null>;
-  writeValue: (value: string) => Promise<void>;
-  deleteValue: () => Promise<void>;
+  readValue: (key: TokenKey) => Promise<string | null>;
+  writeValue: (key: TokenKey, value: string) => Promise<void>;
+  deleteValue: (key: TokenKey) => Promise<void>;
 };
 
 /** A photo's `name` is `<account id>/<file name>`, because a phone can hold the photos of several accounts. */

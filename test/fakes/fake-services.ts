@@ -6,7 +6,7 @@ import { RecordingNotifier } from './recording-notifier';
 /** Services over real in-memory SQLite. axios refuses the scheme of `apiUrl`, so no request leaves the process. */
 export function createFakeServices() {
   const databasesByName = new Map<string, Database>();
-  let storedToken: string | null = null;
+  const tokensByKey = new Map<string, string>();
 
   return {
     apiUrl: 'offline://api',
@@ -19,9 +19,9 @@ export function createFakeServices() {
       deleteDatabase: async (name) => void databasesByName.delete(name),
     },
     tokenStorage: {
-      readValue: async () => storedToken,
-      writeValue: async (value) => void (storedToken = value),
-      deleteValue: async () => void (storedToken = null),
+      readValue: async (key) => tokensByKey.get(key) ?? null,
+      writeValue: async (key, value) => void tokensByKey.set(key, value),
+      deleteValue: async (key) => void tokensByKey.delete(key),
     },
     reminderNotifier: new RecordingNotifier(),
     files: {

@@ -10,12 +10,17 @@ export async function openAccountStore({ databases }: Services, accountId: strin
   return openStore(await databases.openDatabase(getDatabaseName(accountId)));
 }
 
-/** Can run repeatedly. The stored session goes only once everything else has, so that the rest is retried. */
-export async function wipeAccountStorage(services: Services, accountId: string): Promise<void> {
-  const isComplete = await runCleanupSteps([
-    () => services.reminderNotifier.cancelAll(),
+/** Resolves to whether both the files and the database are gone. */
+export function deleteAccountData(services: Services, accountId: string): Promise<boolean> {
+  return runCleanupSteps([
     () => services.files.deleteAccountFiles(accountId),
     () => services.databases.deleteDatabase(getDatabaseName(accountId)),
   ]);
-  if (isComplete) await services.tokenStorage.deleteValue();
+}
+
+/** Can run repeatedly. The stored session goes only once everything else has, so that the rest is retried. */
+export async function wipeAccountStorage(services: Services, accountId: string): Promise<void> {
+  const areRemindersCancelled = await runCleanupSteps([() => services.reminderNotifier.cancelAll()]);
+  const isDataDeleted = await deleteAccountData(services, accountId);
+  if (areRemindersCancelled && isDataDeleted) await services.tokenStorage.deleteValue('session');
 }

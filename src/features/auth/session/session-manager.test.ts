@@ -37,7 +37,7 @@ it('discards a token that has no database', async () => {
 
   await manager.restoreSession();
 
-  expect(await services.tokenStorage.readValue()).toBeNull();
+  expect(await services.tokenStorage.readValue('session')).toBeNull();
 });
 
 it('shows another account none of the records', async () => {
@@ -91,7 +91,7 @@ describe('a wipe that is interrupted', () => {
   it('has replaced the token with a marker before it deletes anything', async () => {
     let storedValue;
     services.files.deleteAccountFiles.mockImplementation(
-      async () => (storedValue = await services.tokenStorage.readValue())
+      async () => (storedValue = await services.tokenStorage.readValue('session'))
     );
 
     await manager.wipeSession('deleted');
@@ -101,12 +101,12 @@ describe('a wipe that is interrupted', () => {
 
   it('resumes from the marker after the process was killed', async () => {
     await manager.suspendSession();
-    await services.tokenStorage.writeValue('{"status":"wiping","accountId":"first"}');
+    await services.tokenStorage.writeValue('session', '{"status":"wiping","accountId":"first"}');
 
     await manager.restoreSession();
 
     expect(await listStoredItems()).toEqual([]);
-    expect(await services.tokenStorage.readValue()).toBeNull();
+    expect(await services.tokenStorage.readValue('session')).toBeNull();
   });
 
   it('retries a step that threw before another account signs in', async () => {

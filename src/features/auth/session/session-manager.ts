@@ -11,6 +11,7 @@ import { createTaskQueue } from '@/services/task-queue';
 import { createAccountResources, type AccountResources } from './account-resources';
 import { openAccountStore, wipeAccountStorage } from './account-storage';
 import { runCleanupSteps } from './cleanup-steps';
+import { listInactiveAccounts, recordAccountSwitch, wipeInactiveAccount } from './inactive-accounts';
 import { readStoredSession, writeStoredSession } from './stored-session';
 
 type WipeReason = 'signedOut' | 'deleted';
@@ -60,6 +61,7 @@ export function createSessionManager(services: Services, onStateChange: (state: 
   }
 
   async function restoreSession(): Promise<void> {
+    void wipeDeletedInactiveAccounts();
     const session = await readStoredSession(tokenStorage);
     if (!session || session.status === 'wiping') {
       await finishInterruptedWipe();
@@ -84,6 +86,7 @@ export function createSessionManager(services: Services, onStateChange: (state: 
       await saveLocalValue(transaction, HAS_SIGNED_IN, true);
       await saveLocalValue(transaction, IS_SETUP_PENDING, isNewAccount);
     });
+    await recordAccountSwitch(tokenStorage, auth.accountId);
     await writeStoredSession(tokenStorage, { status: 'active', ...auth });
     activateAccount(auth, store);
   }
@@ -120,6 +123,14 @@ export function createSessionManager(services: Services, onStateChange: (state: 
       // Another account may have signed in during the request.
       if (!resources) await wipeAccount(accountId, 'deleted');
     });
+  }
+
+  async function wipeDeletedInactiveAccounts(): Promise<void> {
+    for (const { accountId, token } of await listInactiveAccounts(tokenStorage)) {
+      if (await isAccountDeleted(createPublicClient(apiUrl), token)) {
+        await enqueueTask(() => wipeInactiveAccount(services, accountId));
+      }
+    }
   }
 
   return {

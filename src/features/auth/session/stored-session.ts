@@ -13,7 +13,7 @@ const storedSessionSchema = z.discriminatedUnion('status', [
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
 export async function readStoredSession(tokenStorage: TokenStorage): Promise<StoredSession | null> {
-  const storedValue = await tokenStorage.readValue();
+  const storedValue = await tokenStorage.readValue('session');
   return storedValue === null ? null : storedSessionSchema.parse(JSON.parse(storedValue));
 }
 
@@ -24,5 +24,5 @@ export async function findExpiredSession(tokenStorage: TokenStorage, email: stri
 }
 
 export function writeStoredSession(tokenStorage: TokenStorage, session: StoredSession): Promise<void> {
-  return tokenStorage.writeValue(JSON.stringify(session));
+  return tokenStorage.writeValue('session', JSON.stringify(session));
 }

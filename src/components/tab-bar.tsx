@@ -5,6 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
 import { createThemedStyles, useColors } from '@/hooks/use-colors';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -16,13 +17,14 @@ type Props = { tabs: Tab[]; selectedIndex: number; onSelect: (name: string) => v
 export function TabBar({ tabs, selectedIndex, onSelect }: Props) {
   const styles = useStyles();
   const offsets = useBottomOffsets();
+  const isNarrow = useIsNarrowWindow();
   const pillIndex = useDerivedValue(() => withSpring(selectedIndex, { duration: 250, dampingRatio: 0.85 }));
   const pillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${pillIndex.get() * 100}%` }] }));
 
   return (
     <>
       <BottomFade height={offsets.accessory} />
-      <View style={[styles.capsule, { bottom: offsets.tabBar }]}>
+      <View style={[styles.capsule, isNarrow && styles.narrowCapsule, { bottom: offsets.tabBar }]}>
         <View role="tablist" style={styles.tabs}>
           <Animated.View style={[styles.pill, { width: `${100 / tabs.length}%` }, pillStyle]} />
           {tabs.map((tab, index) => {
@@ -37,7 +39,13 @@ export function TabBar({ tabs, selectedIndex, onSelect }: Props) {
                 style={styles.tab}
               >
                 <Icon icon={tab.icon} size={22} color={color} />
-                <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.15}>
+                <Text
+                  variant="caption"
+                  weight="bold"
+                  color={color}
+                  maxFontSizeMultiplier={1.15}
+                  style={isNarrow && styles.narrowLabel}
+                >
                   {tab.label}
                 </Text>
               </Touchable>
@@ -79,6 +87,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.tabBar,
   },
+  narrowCapsule: { left: 6, right: 6 },
+  narrowLabel: { fontSize: 11 },
   tabs: { flex: 1, flexDirection: 'row' },
   pill: {
     position: 'absolute',

@@ -20,6 +20,7 @@ import { formatCell } from '@/domain/meal-plan/cells';
 import { getMealName, type Meal } from '@/domain/meal-plan/meals';
 import { useMealStatus } from '@/features/plan-entries/use-meal-status';
 import { useMeals } from '@/features/plan-entries/use-meals';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
 import { EntrySummary } from './entry-summary';
@@ -34,6 +35,7 @@ type Props = { initialMeal: Meal; onClose: (action?: EntryAction) => void };
 
 /** Every change is saved as it is made. */
 export function EntrySheet({ initialMeal, onClose }: Props) {
+  const isNarrow = useIsNarrowWindow();
   const write = useWrite();
   const today = useToday();
   const setMealStatus = useMealStatus();
@@ -94,7 +96,13 @@ export function EntrySheet({ initialMeal, onClose }: Props) {
     <Sheet title={getMealName(meal)} subtitle={formatCell(meal, today)} footer={footer}>
       <View style={styles.content}>
         <EntrySummary meal={meal} />
-        <ChipSelect label="Status" options={STATUS_OPTIONS} value={meal.status} onChange={changeStatus} isSingleRow />
+        <ChipSelect
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={meal.status}
+          onChange={changeStatus}
+          isSingleRow={!isNarrow}
+        />
         <ListCard>
           {meal.recipeSnapshot && <ServingsRow title="Servings" value={servings} onChange={changeServings} />}
           <ListRow icon={CalendarDays} title="Move to…" onPress={() => closeWithAction('move')} />

@@ -1,5 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TabScreen } from '@/components/screens/tab-screen';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { Text } from '@/components/text';
@@ -7,16 +7,15 @@ import { formatDate } from '@/domain/date-format';
 import { useMeals } from '@/features/plan-entries/use-meals';
 import { useNextSessions } from '@/features/programs/use-next-sessions';
 import { ReminderBanner } from '@/features/reminders/reminder-banner';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useToday } from '@/hooks/use-today';
 import { MakeItEasierChip } from './make-it-easier-chip';
 import { TodayCards } from './today-cards';
 import { TodaySkeleton } from './today-skeleton';
 import { useAdaptToday } from './use-adapt-today';
 
-const MIN_FULL_DATE_WIDTH = 360;
-
 export function TodayScreen() {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const today = useToday();
   const meals = useMeals({ startDate: today, endDate: today });
   const nextSessions = useNextSessions();
@@ -27,7 +26,7 @@ export function TodayScreen() {
       <TabScrollView contentContainerStyle={styles.content}>
         <View style={styles.dateRow}>
           <Text role="heading" weight="bold" style={styles.date}>
-            {formatDate(today, width / fontScale < MIN_FULL_DATE_WIDTH ? 'weekdayDayMonth' : 'full')}
+            {formatDate(today, isNarrow ? 'weekdayDayMonth' : 'full')}
           </Text>
           <MakeItEasierChip onSwap={adaptToday} />
         </View>

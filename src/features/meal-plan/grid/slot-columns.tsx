@@ -5,6 +5,7 @@ import { Text } from '@/components/text';
 import { GUTTER } from '@/constants/layout';
 import { MEAL_SLOT_LABELS } from '@/domain/labels';
 import { createThemedStyles } from '@/hooks/use-colors';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
 export const COLUMN_GAP = 8;
 
@@ -24,15 +25,22 @@ export function SlotColumns({ renderSlot }: { renderSlot: (slot: MealSlot) => Re
 /** Hidden from screen readers, because every cell names its own slot. */
 export function SlotHeadings() {
   const styles = useStyles();
+  // "Breakfast" in capitals is wider than a narrow column.
+  const variant = useIsNarrowWindow() ? 'caption' : 'overline';
   return (
     <View aria-hidden style={styles.headings}>
       <SlotColumns
         renderSlot={(slot) => (
-          <View style={styles.heading}>
-            <Text variant="overline" color="mealAccent" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
-              {MEAL_SLOT_LABELS[slot]}
-            </Text>
-          </View>
+          <Text
+            variant={variant}
+            weight="bold"
+            color="mealAccent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
+            {MEAL_SLOT_LABELS[slot]}
+          </Text>
         )}
       />
     </View>
@@ -43,7 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: COLUMN_GAP },
   column: { flex: 1, gap: COLUMN_GAP },
   headings: { marginHorizontal: GUTTER, paddingBottom: 6, borderBottomWidth: 2, borderColor: colors.divider },
-  // "Breakfast" is wider than a column on the narrowest phones.
-  heading: { marginRight: -COLUMN_GAP },
   label: { letterSpacing: -0.2 },
 }));

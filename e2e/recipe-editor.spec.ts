@@ -3,7 +3,7 @@ import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import type { Member } from './support/member';
 import type { Phone } from './support/phone';
-import { getCentre, Touch } from './support/touch';
+import { getCentre, Touch, waitForSortable } from './support/touch';
 
 const PHOTO_PATH = 'assets/images/icon.png';
 const PHOTO_WIDTH = 1024;
@@ -103,9 +103,12 @@ test('dragging reorders the ingredients', async ({ phone, member }) => {
   await phone.getButton('Reorder ingredients').click();
   await phone.getHeading('Ingredients').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   const handles = phone.page.getByTestId('drag-handle');
+  await waitForSortable(handles);
   const lastCentre = await getCentre(handles.last());
 
   const touch = await Touch.start(handles.first());
+  // A lifted row is scaled up. Moves that arrive before that are not part of the drag.
+  await expect.poll(async () => (await getCentre(handles.first())).x).toBeLessThan(lastCentre.x - 2);
   await touch.moveTo(lastCentre);
   await expect.poll(async () => (await getCentre(phone.getButton('Move up: Papaya'))).y).toBeLessThan(lastCentre.y - 1);
   await touch.release();

@@ -1,14 +1,11 @@
 import { createPlanEntry, createRecipe } from '@test/factories/meals';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
-import { getCentre, Touch } from './support/touch';
+import { getCentre, Touch, waitForSortable } from './support/touch';
 
 async function startDrag(phone: Phone) {
   const tile = phone.getButton('Stew, Tuesday dinner');
-  // A sortable ignores touches until it has measured its item and positioned it absolutely.
-  await expect(
-    phone.page.locator('[style*="contain: layout"] [style*="position: absolute"]', { has: tile })
-  ).toBeVisible();
+  await waitForSortable(tile);
   const touch = await Touch.start(tile);
   // An active drag renders a copy of the tile above the grid.
   await expect(tile).toHaveCount(2);

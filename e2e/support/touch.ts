@@ -10,6 +10,15 @@ export async function getCentre(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** A sortable ignores touches until it has measured its item and positioned it absolutely. */
+export function waitForSortable(item: Locator) {
+  return item
+    .page()
+    .locator('[style*="contain: layout"] [style*="position: absolute"]', { has: item })
+    .first()
+    .waitFor();
+}
+
 /** One finger on the screen. It goes through Chromium's input pipeline, because Playwright itself can only tap. */
 export class Touch {
   private constructor(

@@ -11,10 +11,11 @@ textarea,
 }
 
 /*
- * A phone keeps the layout of a screen beneath another. The browser's stack collapses it, and its FlashList then
- * measures rows of height 0 and mounts all of them.
+ * A phone keeps the layout of a covered screen and of a hidden tab, and draws neither. The browser's stack collapses a
+ * covered screen, whose FlashList then mounts all its rows of height 0, and hidden tabs are drawn behind the open one.
  */
-[aria-hidden='true'][style*='display: none'] {
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -30,11 +30,13 @@ export async function openStore(connection: SqlConnection): Promise<Store> {
   const unqueuedDatabase = createDatabase(connection.executeSql);
   // There is one connection, so a statement that overlapped a transaction would be rolled back with it.
   const enqueueTask = createTaskQueue();
+  // Reads enter that queue one at a time, so that a write never waits behind the queries that earlier writes refresh.
+  const enqueueRead = createTaskQueue();
 
   await migrateDatabase(unqueuedDatabase);
 
   return {
-    database: createDatabase((sql, params) => enqueueTask(() => connection.executeSql(sql, params))),
+    database: createDatabase((sql, params) => enqueueRead(() => enqueueTask(() => connection.executeSql(sql, params)))),
     async runTransaction(callback) {
       const changedTopics = new Set<Topic>();
       const result = await enqueueTask(() =>
@@ -47,6 +49,6 @@ export async function openStore(connection: SqlConnection): Promise<Store> {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => enqueueTask(connection.close),
+    close: () => enqueueRead(() => enqueueTask(connection.close)),
   };
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import { View, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
@@ -9,6 +9,7 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useSpringTransition } from './use-spring-transition';
 
 type Tab = { name: string; label: string; icon: LucideIcon };
 
@@ -18,15 +19,18 @@ export function TabBar({ tabs, selectedIndex, onSelect }: Props) {
   const styles = useStyles();
   const offsets = useBottomOffsets();
   const isNarrow = useIsNarrowWindow();
-  const pillIndex = useDerivedValue(() => withSpring(selectedIndex, { duration: 250, dampingRatio: 0.85 }));
-  const pillStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${pillIndex.get() * 100}%` }] }));
+  const springTransition = useSpringTransition();
+  const pillPosition: ViewStyle = {
+    width: `${100 / tabs.length}%`,
+    transform: [{ translateX: `${selectedIndex * 100}%` }],
+  };
 
   return (
     <>
       <BottomFade height={offsets.accessory} />
       <View style={[styles.capsule, isNarrow && styles.narrowCapsule, { bottom: offsets.tabBar }]}>
         <View role="tablist" style={styles.tabs}>
-          <Animated.View style={[styles.pill, { width: `${100 / tabs.length}%` }, pillStyle]} />
+          <Animated.View style={[styles.pill, pillPosition, springTransition]} />
           {tabs.map((tab, index) => {
             const isSelected = index === selectedIndex;
             const color = isSelected ? 'onPrimary' : 'onTabBar';

@@ -1,7 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSpringTransition } from './use-spring-transition';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -14,7 +15,7 @@ export type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPres
 /** The base of every tappable control. It is a button unless `role` says otherwise. */
 export function Touchable({ onPress, style, ...props }: TouchableProps) {
   const [isPressed, setIsPressed] = useState(false);
-  const isMotionReduced = useReducedMotion();
+  const springTransition = useSpringTransition();
 
   function handlePress(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -28,14 +29,11 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
       onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[style, isPressed ? styles.pressed : styles.released, !isMotionReduced && styles.transition]}
+      style={[style, isPressed && styles.pressed, springTransition]}
     />
   );
 }
 
-const styles = css.create({
-  released: { transform: [{ scale: 1 }] },
+const styles = StyleSheet.create({
   pressed: { transform: [{ scale: 0.97 }] },
-  // An animated style would start a worklet for each of the hundreds of controls as it mounts.
-  transition: { transitionProperty: 'transform', transitionDuration: 120, transitionTimingFunction: 'ease-out' },
 });

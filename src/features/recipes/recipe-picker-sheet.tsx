@@ -70,8 +70,8 @@ export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
           </Card>
         )}
         {!rankedRecipes && <RecipeRowsSkeleton />}
-        {rankedRecipes?.slice(0, rowCount).map((recipe) => (
-          <RecipeRow key={recipe.id} recipe={recipe} isFavourite={isFavourite(recipe)} onPress={pickRecipe} />
+        {rankedRecipes?.slice(0, rowCount).map((recipe, index) => (
+          <RecipeRow key={index} recipe={recipe} isFavourite={isFavourite(recipe)} onPress={pickRecipe} />
         ))}
       </View>
       {rankedRecipes && rankedRecipes.length > rowCount && (

@@ -8,11 +8,9 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { OfflineNotice } from '@/components/offline-notice';
 import { FloatingBar } from '@/components/screens/floating-bar';
-import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { SearchField } from '@/components/search-field';
 import { GUTTER } from '@/constants/layout';
 import type { RecipeFilters } from '@/domain/recipes/filters';
-import { CatalogRefreshControl } from './catalog-refresh-control';
 import { RecipeFilterBar } from './recipe-filter-bar';
 import { RecipeList } from './recipe-list';
 import { RecipeRowsSkeleton } from './recipe-row';
@@ -47,17 +45,14 @@ export function RecipesView() {
         <RecipeFilterBar filters={filters} onChange={changeFilters} />
         {isCatalogOffline && <OfflineNotice onRetry={refetchCatalog} />}
       </View>
-      {results && favouriteIds && results.length > 0 ? (
-        <RecipeList ref={listRef} recipes={results} favouriteIds={favouriteIds} />
-      ) : (
-        <TabScrollView
-          refreshControl={<CatalogRefreshControl />}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.placeholder}
-        >
-          {results ? <NoResults hasRecipes={hasRecipes} onClearFilters={clearFilters} /> : <RecipeRowsSkeleton />}
-        </TabScrollView>
-      )}
+      <RecipeList
+        ref={listRef}
+        recipes={results}
+        favouriteIds={favouriteIds}
+        placeholder={
+          results ? <NoResults hasRecipes={hasRecipes} onClearFilters={clearFilters} /> : <RecipeRowsSkeleton />
+        }
+      />
       {hasRecipes && (
         <FloatingBar>
           <SearchField label="Search recipes" value={query} onChange={changeQuery} style={styles.search} />
@@ -95,7 +90,5 @@ function NoResults({ hasRecipes, onClearFilters }: { hasRecipes: boolean; onClea
 
 const styles = StyleSheet.create({
   header: { gap: 4, paddingHorizontal: GUTTER, paddingVertical: 6 },
-  // Stays at the top, where the open keyboard does not cover it.
-  placeholder: { flexGrow: 0, paddingTop: 0 },
   search: { flex: 1 },
 });

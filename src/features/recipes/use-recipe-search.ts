@@ -25,13 +25,14 @@ export function useRecipeSearch(
   const ingredientTable = useIngredientTable();
   const [query, setQuery] = useState('');
   const [filterChanges, setFilterChanges] = useState<Partial<RecipeFilters>>({});
-  // The typed character is painted first, and the rows follow.
+  const filters = useMemo(() => ({ ...EMPTY_FILTERS, dietTags, ...filterChanges }), [dietTags, filterChanges]);
+  // The typed character or the tapped chip is painted first, and the rows follow.
   const deferredQuery = useDeferredValue(query);
+  const deferredFilters = useDeferredValue(filters);
 
   const index = useMemo(() => buildRecipeIndex(recipes ?? [], ingredientTable), [recipes, ingredientTable]);
   const queryMatches = useMemo(() => searchRecipes(index, deferredQuery), [index, deferredQuery]);
-  const filters = { ...EMPTY_FILTERS, dietTags, ...filterChanges };
-  const results = recipes && favouriteIds && filterRecipes(queryMatches, filters, favouriteIds);
+  const results = recipes && favouriteIds && filterRecipes(queryMatches, deferredFilters, favouriteIds);
 
   function updateFilters(changes: Partial<RecipeFilters>): void {
     setFilterChanges((previousChanges) => ({ ...previousChanges, ...changes }));

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
 import type { Area } from '@/constants/colors';
-import type { Chart } from '@/domain/progress/chart';
+import type { Chart, ChartPoint } from '@/domain/progress/chart';
 import { formatPeriod } from '@/domain/progress/chart-text';
 import { ChartPlot } from './chart-plot';
 import { ChartValuesSheet } from './chart-values-sheet';
@@ -14,8 +14,9 @@ import { ChartValuesSheet } from './chart-values-sheet';
 /** A chart beneath the reading of its selected point, which is the latest until the member touches another. */
 export function ChartCard({ chart, area }: { chart: Chart; area: Area }) {
   const openSheet = useSheet();
-  const [selectedIndex, setSelectedIndex] = useState<number>();
-  const selectedPoint = chart.points.find(({ index }) => index === selectedIndex) ?? chart.points.at(-1);
+  const [touchedPoint, setTouchedPoint] = useState<ChartPoint>();
+  // Another range or exercise has other points, so the selection returns to the latest.
+  const selectedPoint = chart.points.find((point) => point === touchedPoint) ?? chart.points.at(-1);
   if (!selectedPoint) return null;
 
   return (
@@ -37,12 +38,7 @@ export function ChartCard({ chart, area }: { chart: Chart; area: Area }) {
           </Text>
         </Text>
       </View>
-      <ChartPlot
-        chart={chart}
-        area={area}
-        selectedPoint={selectedPoint}
-        onSelect={(point) => setSelectedIndex(point?.index)}
-      />
+      <ChartPlot chart={chart} area={area} selectedPoint={selectedPoint} onSelect={setTouchedPoint} />
       <IconButton
         icon={List}
         label={`${chart.title} as a list`}

@@ -1,3 +1,4 @@
+import { gte, max } from 'drizzle-orm';
 import type { Database } from '@/database/database';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
@@ -11,12 +12,17 @@ export function findCheckIn(database: Database, date: LocalDate): Promise<CheckI
   return findRecord(database, 'checkIn', date);
 }
 
-export function listCheckIns(database: Database): Promise<CheckIn[]> {
+export function listCheckIns(database: Database, startDate?: LocalDate): Promise<CheckIn[]> {
   return database
     .select()
     .from(checkIns)
-
+    .where(startDate ? gte(checkIns.id, startDate) : undefined)
     .orderBy(checkIns.id);
+}
+
+export async function findLatestCheckInDate(database: Database): Promise<LocalDate | null> {
+  const [row] = await database.select({ date: max(checkIns.id) }).from(checkIns);
+  return row?.date ?? null;
 }
 
 /** Merges `values` into the day's check-in. A check-in without any value is not stored. */

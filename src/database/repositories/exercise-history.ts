@@ -4,15 +4,11 @@ import type { MeasureType } from '@/api/generated/schema';
 import type { Database } from '@/database/database';
 import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
-import { buildLoggedExercises, listSavedSets, type ExerciseChoice } from '@/domain/training/logged-exercises';
-import type { SetMeasures } from '@/domain/training/set-measures';
-import { compareSets, findBestSet } from '@/domain/training/set-ranking';
+import type { ExerciseChoice } from '@/domain/training/logged-exercises';
 import type { Workout } from '@/domain/training/workout-sessions';
 import { findWorkout } from './workout-sessions';
 
 type SessionStart = Pick<WorkoutSession, 'id' | 'startedAt'>;
-
-export type PersonalBest = { set: SetEntry; previousBest: SetMeasures };
 
 // The queries use CROSS JOIN, which makes SQLite start from the exercise's index instead of from every saved session.
 function matchEarlierSets(session: SessionStart, exercise: string): SQL | undefined {
@@ -73,33 +69,4 @@ export function listUsedExercises(database: Database): Promise<ExerciseChoice[]>
     .where(and(eq(workoutSessions.status, 'saved'), eq(workoutSessions.kind, 'strength')))
     .groupBy(exercise)
     .orderBy(desc(max(workoutSessions.startedAt)), sql`prescription.key`);
-}
-
-export async function findPreviousBest(
-  database: Database,
-  session: SessionStart,
-  exercise: string
-): Promise<SetMeasures | null> {
-  const { weightKg, reps, distanceM, durationSec, isWarmup } = setEntries;
-  const distinctSets = await database
-    .selectDistinct({ weightKg, reps, distanceM, durationSec, isWarmup })
-    .from(setEntries)
-    .crossJoin(workoutSessions)
-    .where(matchEarlierSets(session, exercise));
-  return findBestSet(distinctSets) ?? null;
-}
-
-/** A personal best outranks every earlier set of its exercise, so an exercise's first session has none. */
-export async function listPersonalBests(database: Database, sessionId: string): Promise<PersonalBest[]> {
-  const workout = await findWorkout(database, sessionId);
-  if (!workout) return [];
-
-  const personalBests: PersonalBest[] = [];
-  for (const exercise of buildLoggedExercises(workout)) {
-    const set = findBestSet(listSavedSets(exercise));
-    if (!set) continue;
-    const previousBest = await findPreviousBest(database, workout.session, set.exercise);
-    if (previousBest && compareSets(set, previousBest) > 0) personalBests.push({ set, previousBest });
-  }
-  return personalBests;
 }

@@ -1,26 +1,17 @@
 import type { Store } from '@/database/store';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
-import { calculateOneRepMax, calculateVolumeKg } from '@/domain/training/set-ranking';
-import { createSetEntry, createWorkoutSession } from '@test/factories/training';
-import { createStore, saveRecords } from '@test/sqlite';
+import { calculateOneRepMax, calculateVolumeKg } from '@/domain/training/set-metrics';
+import { createStore, explainQuery, saveWorkout } from '@test/sqlite';
 import { listExerciseDays, listLoggedExercises, listRunDays } from './exercise-progress';
 
 let store: Store;
-
-async function saveWorkout(setFields: Partial<SetEntry>[], sessionFields: Partial<WorkoutSession> = {}) {
-  const session = createWorkoutSession(sessionFields);
-  const sets = setFields.map((fields) => createSetEntry({ sessionId: session.id, ...fields }));
-  await saveRecords(store, 'workoutSession', [session]);
-  await saveRecords(store, 'setEntry', sets);
-  return sets;
-}
 
 beforeEach(async () => {
   store = await createStore();
 });
 
 it('ranks and totals sets as the workout log does', async () => {
-  const sets = await saveWorkout([
+  const { sets } = await saveWorkout(store, {}, [
     { weightKg: 100, reps: 1 },
     { weightKg: 90, reps: 8 },
     { weightKg: 60, reps: 12 },
@@ -32,7 +23,7 @@ it('ranks and totals sets as the workout log does', async () => {
 });
 
 it('ranks sets without weight by reps', async () => {
-  await saveWorkout([
+  await saveWorkout(store, {}, [
     { exercise: 'Push-up', weightKg: null, reps: 12 },
     { exercise: 'Push-up', weightKg: 0, reps: 8 },
   ]);
@@ -42,12 +33,27 @@ it('ranks sets without weight by reps', async () => {
   ]);
 });
 
+it('leaves out the days before the start date', async () => {
+  for (const date of ['2027-01-03', '2027-01-04']) await saveWorkout(store, { date }, [{}]);
+
+  expect(await listExerciseDays(store.database, 'Back squat', '2027-01-04')).toMatchObject([{ date: '2027-01-04' }]);
+});
+
+it('visits only the sets since the start date', async () => {
+  const queryPlan = await explainQuery((database) => listExerciseDays(database, 'Back squat', '2027-01-04'));
+
+  expect(queryPlan?.filter((step) => step.includes('set_entries'))).toEqual([
+    'SEARCH set_entries USING COVERING INDEX set_entries_exercise (exercise=? AND completed_at>?)',
+    'SEARCH set_entries USING INDEX set_entries_session (session_id=?)',
+  ]);
+});
+
 describe.each<[string, Partial<SetEntry>, Partial<WorkoutSession>]>([
   ['a warm-up set', { isWarmup: true }, {}],
   ['a set without a session', { sessionId: 'deleted' }, {}],
   ['a set of a discarded session', {}, { status: 'discarded' }],
 ])('%s', (_description, setFields, sessionFields) => {
-  beforeEach(() => saveWorkout([setFields], sessionFields));
+  beforeEach(() => saveWorkout(store, sessionFields, [setFields]));
 
   it('is not charted', async () => {
     expect(await listExerciseDays(store.database, 'Back squat')).toEqual([]);
@@ -59,14 +65,11 @@ describe.each<[string, Partial<SetEntry>, Partial<WorkoutSession>]>([
 });
 
 it('lists the most recently logged exercise first', async () => {
-  await saveWorkout(
-    [
-      { exercise: 'Back squat', completedAt: 1 },
-      { exercise: 'Deadlift', completedAt: 1 },
-    ],
-    { date: '2027-01-04' }
-  );
-  await saveWorkout([{ exercise: 'Deadlift', completedAt: 2 }], { date: '2027-01-11' });
+  await saveWorkout(store, { date: '2027-01-04' }, [
+    { exercise: 'Back squat', completedAt: 1 },
+    { exercise: 'Deadlift', completedAt: 1 },
+  ]);
+  await saveWorkout(store, { date: '2027-01-11' }, [{ exercise: 'Deadlift', completedAt: 2 }]);
 
   expect(await listLoggedExercises(store.database)).toEqual([
     { name: 'Deadlift', lastDate: '2027-01-11' },
@@ -75,7 +78,7 @@ it('lists the most recently logged exercise first', async () => {
 });
 
 it('leaves a run without distance out of the paced totals', async () => {
-  await saveWorkout([
+  await saveWorkout(store, {}, [
     { exercise: 'Run', distanceM: 5000, durationSec: 1800 },
     { exercise: 'Run', distanceM: null, durationSec: 600 },
   ]);
@@ -86,7 +89,7 @@ it('leaves a run without distance out of the paced totals', async () => {
 });
 
 it('lists the exercises of one day in the order in which they were done', async () => {
-  await saveWorkout([
+  await saveWorkout(store, {}, [
     { exercise: 'Deadlift', completedAt: 1 },
     { exercise: 'Barbell curl', completedAt: 2 },
   ]);

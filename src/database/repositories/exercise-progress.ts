@@ -1,7 +1,8 @@
-import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { sortBy } from 'remeda';
 import type { Database } from '@/database/database';
+import { buildOneRepMaxExpression } from '@/database/schema/set-order';
 import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { LocalDate } from '@/domain/dates';
 import type { RunDay } from '@/domain/progress/running-charts';
@@ -14,9 +15,9 @@ export type ExerciseListing = { name: string; lastDate: LocalDate };
 
 const { weightKg, reps, distanceM, durationSec } = setEntries;
 
-function matchWorkingSets(exerciseCondition: SQL): SQL | undefined {
+export function matchWorkingSets(...conditions: (SQL | undefined)[]): SQL | undefined {
   return and(
-    exerciseCondition,
+    ...conditions,
     eq(setEntries.isWarmup, false),
     eq(workoutSessions.id, setEntries.sessionId),
     eq(workoutSessions.status, 'saved')
@@ -55,15 +56,27 @@ export async function listLoggedExercises(database: Database): Promise<ExerciseL
   return sortBy(exercises, [({ lastDate }) => lastDate, 'desc']);
 }
 
+function matchSetsSince(database: Database, startDate: LocalDate | undefined): SQL | undefined {
+  if (!startDate) return undefined;
+  const isInRange = gte(workoutSessions.date, startDate);
+  // The exercise index has no date, so the range's first `completedAt` tells SQLite where to enter it.
+  const firstCompletedAt = database
+    .select({ completedAt: min(setEntries.completedAt) })
+    .from(workoutSessions)
+    .crossJoin(setEntries)
+    .where(matchWorkingSets(isInRange));
+  return and(isInRange, gte(setEntries.completedAt, firstCompletedAt));
+}
+
 /** Returns one row for each date and metric, oldest first. */
-export function listExerciseDays(database: Database, exercise: string): Promise<ExerciseDay[]> {
+export function listExerciseDays(database: Database, exercise: string, startDate?: LocalDate): Promise<ExerciseDay[]> {
   const metric = sql<SetMetric>`case
     when ${weightKg} > 0 and ${reps} > 0 then 'weight'
     when ${reps} > 0 then 'reps'
     when ${distanceM} > 0 then 'distance'
     else 'duration' end`;
   const unweightedValue = sql`coalesce(${reps}, ${distanceM}, ${durationSec}, 0)`;
-  const oneRepMaxKg = sql`nullif(${weightKg}, 0) * (1 + ${reps} / 30.0)`;
+  const oneRepMaxKg = buildOneRepMaxExpression(setEntries);
   const volumeKg = sql`nullif(${weightKg}, 0) * ${reps}`;
 
   return database
@@ -77,13 +90,13 @@ export function listExerciseDays(database: Database, exercise: string): Promise<
     })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(eq(setEntries.exercise, exercise)))
+    .where(matchWorkingSets(eq(setEntries.exercise, exercise), matchSetsSince(database, startDate)))
     .groupBy(workoutSessions.date, metric)
     .orderBy(workoutSessions.date, metric);
 }
 
 /** Returns the totals of `exercises` for each date, oldest first. */
-export function listRunDays(database: Database, exercises: string[]): Promise<RunDay[]> {
+export function listRunDays(database: Database, exercises: string[], startDate?: LocalDate): Promise<RunDay[]> {
   return database
     .select({
       date: workoutSessions.date,
@@ -94,7 +107,7 @@ export function listRunDays(database: Database, exercises: string[]): Promise<Ru
     })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(inArray(setEntries.exercise, exercises)))
+    .where(matchWorkingSets(inArray(setEntries.exercise, exercises), matchSetsSince(database, startDate)))
     .groupBy(workoutSessions.date)
     .orderBy(workoutSessions.date);
 }

@@ -1,5 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Enrollment, SetEntry, WorkoutSession } from '@/domain/records';
+import { buildBestFirstOrder } from './set-order';
 
 export const enrollments = sqliteTable('enrollments', {
   id: text().primaryKey(),
@@ -73,5 +74,6 @@ export const setEntries = sqliteTable(
       table.distanceM,
       table.durationSec
     ),
+    index('set_entries_best_first').on(table.exercise, ...buildBestFirstOrder(table)),
   ]
 );

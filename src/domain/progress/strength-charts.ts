@@ -5,7 +5,6 @@ import { formatCount } from '@/domain/numbers';
 import { formatDistance, formatDuration, formatRoundedWeight, formatSet } from '@/domain/training/measure-format';
 import { convertFromKilograms, convertFromMetres, DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/training/measure-units';
 import type { SetMeasures } from '@/domain/training/set-measures';
-import { findBestSet } from '@/domain/training/set-ranking';
 import { buildCharts, MAX_REST_DAYS, type AxisScale, type Chart, type ChartDefinition } from './chart';
 import type { PeriodUnit, Timeline } from './timeline';
 
@@ -105,9 +104,4 @@ export function buildStrengthCharts(timeline: Timeline<ExerciseDay>, units: Unit
     timeline,
     SET_METRICS.flatMap((metric) => defineMetricCharts(metric, timeline.unit, units))
   );
-}
-
-/** Returns the best set of all `days` with the date on which it was first reached. */
-export function findPersonalBest(days: ExerciseDay[]): (SetMeasures & { date: LocalDate }) | undefined {
-  return findBestSet(days.map(({ bestSet, date }) => ({ ...bestSet, date, isWarmup: false })));
 }

@@ -44,6 +44,11 @@ function getRangeStartDate(today: LocalDate, monthCount: number): LocalDate {
   return shiftDate(toLocalDate(subMonths(parseLocalDate(today), monthCount)), 1);
 }
 
+/** The first day that a timeline can hold, which begins the week that its range cuts. All time has none. */
+export function getEarliestDate({ today, weekStart, monthCount }: TimelineOptions): LocalDate | undefined {
+  return monthCount === null ? undefined : getWeekRange(getRangeStartDate(today, monthCount), weekStart).startDate;
+}
+
 /** The range that is shown until the member chooses one. It widens to all time instead of being empty. */
 export function selectDefaultMonthCount(latestDate: LocalDate, today: LocalDate): number | null {
   return latestDate >= getRangeStartDate(today, DEFAULT_MONTH_COUNT) ? DEFAULT_MONTH_COUNT : null;

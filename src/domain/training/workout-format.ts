@@ -7,7 +7,7 @@ import { formatNumber } from '@/domain/numbers';
 import type { WorkoutSession } from '@/domain/records';
 import { formatClockDuration, formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
 import { convertFromMetres, DISTANCE_UNITS } from './measure-units';
-import { calculateVolumeKg } from './set-ranking';
+import { calculateVolumeKg } from './set-metrics';
 import { calculateDurationMin } from './workout-details';
 import type { Workout } from './workout-sessions';
 

@@ -1,17 +1,33 @@
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
-import { listCheckIns } from '@/database/repositories/check-ins';
+import type { Database } from '@/database/database';
+import { findLatestCheckInDate, listCheckIns } from '@/database/repositories/check-ins';
 import { buildCheckInCharts } from '@/domain/progress/check-in-charts';
+import type { CheckIn } from '@/domain/records';
 import { useCheckInSheet } from '@/features/check-in/use-check-in-sheet';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { readChartHistory, useChartRange, type ChartHistory, type ChartRange } from './chart-history';
 import { ChartsView } from './charts-view';
+
+/** Returns null if there is no check-in. */
+async function readCheckInHistory(database: Database, range: ChartRange): Promise<ChartHistory<CheckIn> | null> {
+  const latestDate = await findLatestCheckInDate(database);
+  return latestDate ? readChartHistory(range, latestDate, (startDate) => listCheckIns(database, startDate)) : null;
+}
 
 export function CheckInsView({ isFocused }: { isFocused: boolean }) {
   const openCheckInSheet = useCheckInSheet();
-  const checkIns = useStoreQuery({ key: ['checkIns'], topics: ['checkIn'], read: listCheckIns, isEnabled: isFocused });
+  const range = useChartRange();
+  const history = useStoreQuery({
+    key: ['checkInHistory', range],
+    topics: ['checkIn'],
+    read: (database) => readCheckInHistory(database, range),
+    isEnabled: isFocused,
+    keepsPreviousData: true,
+  });
 
-  if (checkIns?.length === 0) {
+  if (history === null) {
     return (
       <TabScrollView>
         <EmptyState
@@ -27,7 +43,7 @@ export function CheckInsView({ isFocused }: { isFocused: boolean }) {
 
   return (
     <ChartsView
-      days={checkIns}
+      history={history}
       buildCharts={buildCheckInCharts}
       area="checkIn"
       toolbarItem={<Button label="Check in" variant="outline" size="small" onPress={openCheckInSheet} />}

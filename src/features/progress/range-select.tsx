@@ -11,7 +11,7 @@ const RANGES = [
   { monthCount: null, label: 'All', description: 'All time' },
 ];
 
-type Props = { value: number | null; onChange: (monthCount: number | null) => void };
+type Props = { value: number | null | undefined; onChange: (monthCount: number | null) => void };
 
 export function RangeSelect({ value, onChange }: Props) {
   const styles = useStyles();

@@ -7,22 +7,31 @@ import type { Database } from '@/database/database';
 import { listLoggedExercises, listRunDays } from '@/database/repositories/exercise-progress';
 import { buildRunningCharts, isRunningExercise, type RunDay } from '@/domain/progress/running-charts';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { readChartHistory, useChartRange, type ChartHistory, type ChartRange } from './chart-history';
 import { ChartsView } from './charts-view';
 
-async function readRunDays(database: Database): Promise<RunDay[]> {
-  const names = (await listLoggedExercises(database)).map(({ name }) => name);
-  return listRunDays(database, names.filter(isRunningExercise));
+/** Returns null if no run has been logged. */
+async function readRunHistory(database: Database, range: ChartRange): Promise<ChartHistory<RunDay> | null> {
+  const exercises = (await listLoggedExercises(database)).filter(({ name }) => isRunningExercise(name));
+  const [latestExercise] = exercises;
+  if (!latestExercise) return null;
+
+  const names = exercises.map(({ name }) => name);
+  return readChartHistory(range, latestExercise.lastDate, (startDate) => listRunDays(database, names, startDate));
 }
 
 export function RunningView({ isFocused }: { isFocused: boolean }) {
-  const days = useStoreQuery({
-    key: ['runDays'],
+  const range = useChartRange();
+  const history = useStoreQuery({
+    key: ['runHistory', range],
     topics: ['workoutSession', 'setEntry'],
-    read: readRunDays,
+    read: (database) => readRunHistory(database, range),
     isEnabled: isFocused,
+    keepsPreviousData: true,
   });
+  const days = history?.timeline?.periods.flatMap((period) => period.days);
 
-  if (days?.length === 0) {
+  if (history === null) {
     return (
       <TabScrollView>
         <EmptyState
@@ -38,7 +47,7 @@ export function RunningView({ isFocused }: { isFocused: boolean }) {
 
   return (
     <ChartsView
-      days={days}
+      history={history}
       buildCharts={buildRunningCharts}
       area="workout"
       toolbarItem={

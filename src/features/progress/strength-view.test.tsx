@@ -1,18 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Profile, SetEntry } from '@/domain/records';
-import { createSetEntry, createWorkoutSession } from '@test/factories/training';
+import { createSetEntry } from '@test/factories/training';
 import { renderScreen } from '@test/render-screen';
-import { createStore, saveRecords } from '@test/sqlite';
+import { createStore, saveRecords, saveWorkout } from '@test/sqlite';
 import { StrengthView } from './strength-view';
 
 type Options = { date?: string; profile?: Partial<Profile> };
 
 async function renderWithSets(setFields: Partial<SetEntry>[], { date = '2027-01-11', profile }: Options = {}) {
   const store = await createStore();
-  const session = createWorkoutSession({ date });
-  const sets = setFields.map((fields) => createSetEntry({ sessionId: session.id, ...fields }));
-  await saveRecords(store, 'workoutSession', [session]);
-  await saveRecords(store, 'setEntry', sets);
+  await saveWorkout(store, { date }, setFields);
   await renderScreen(<StrengthView isFocused />, { store, profile });
 }
 
@@ -52,7 +49,17 @@ it('offers all time when the chosen range is empty', async () => {
 
   fireEvent.press(screen.getByRole('radio', { name: '1 year' }));
 
-  expect(screen.getByRole('button', { name: 'Show all time' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Show all time' })).toBeOnTheScreen();
+});
+
+it('counts the whole of a week that the range cuts', async () => {
+  const store = await createStore();
+  await saveWorkout(store, { date: '2026-10-12' }, [{ weightKg: 60, reps: 5 }]);
+  await saveWorkout(store, { date: '2026-10-14' }, [{ weightKg: 60, reps: 5 }]);
+
+  await renderScreen(<StrengthView isFocused />, { store });
+
+  expect(await screen.findByRole('img', { name: /^Total volume chart with 1 value.*600 kg/ })).toBeOnTheScreen();
 });
 
 it('runs no query while the tab is not focused', async () => {

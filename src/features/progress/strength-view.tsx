@@ -9,37 +9,59 @@ import { ListRow } from '@/components/list-row';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { SkeletonBlock } from '@/components/skeleton';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-import { listExerciseDays, listLoggedExercises } from '@/database/repositories/exercise-progress';
+import type { Database } from '@/database/database';
+import { listExerciseDays, listLoggedExercises, type ExerciseListing } from '@/database/repositories/exercise-progress';
+import { findBestSet, type DatedSet } from '@/database/repositories/personal-bests';
 import { formatDate } from '@/domain/date-format';
 import { isRunningExercise } from '@/domain/progress/running-charts';
-import { buildStrengthCharts, findPersonalBest } from '@/domain/progress/strength-charts';
+import { buildStrengthCharts, type ExerciseDay } from '@/domain/progress/strength-charts';
 import { formatSet } from '@/domain/training/measure-format';
 import { useProfile } from '@/hooks/use-profile';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { readChartHistory, useChartRange, type ChartHistory, type ChartRange } from './chart-history';
 import { ChartsView } from './charts-view';
 import { ExerciseSelect } from './exercise-select';
 
 const selectedNameAtom = atom<string | null>(null);
 
+type StrengthProgress = {
+  exercises: ExerciseListing[];
+  exerciseName: string;
+  history: ChartHistory<ExerciseDay>;
+  personalBest: DatedSet | null;
+};
+
+/** Returns null if no strength exercise has been logged. */
+async function readStrengthProgress(
+  database: Database,
+  selectedName: string | null,
+  range: ChartRange
+): Promise<StrengthProgress | null> {
+  const exercises = (await listLoggedExercises(database)).filter(({ name }) => !isRunningExercise(name));
+  const exercise = exercises.find(({ name }) => name === selectedName) ?? exercises[0];
+  if (!exercise) return null;
+
+  const [history, personalBest] = await Promise.all([
+    readChartHistory(range, exercise.lastDate, (startDate) => listExerciseDays(database, exercise.name, startDate)),
+    findBestSet(database, exercise.name),
+  ]);
+  return { exercises, exerciseName: exercise.name, history, personalBest };
+}
+
 export function StrengthView({ isFocused }: { isFocused: boolean }) {
   const { units } = useProfile();
+  const range = useChartRange();
   const [selectedName, setSelectedName] = useAtom(selectedNameAtom);
-  const exercises = useStoreQuery({
-    key: ['loggedStrengthExercises'],
+  const progress = useStoreQuery({
+    key: ['strengthProgress', selectedName, range],
     topics: ['workoutSession', 'setEntry'],
-    read: async (database) => (await listLoggedExercises(database)).filter(({ name }) => !isRunningExercise(name)),
+    read: (database) => readStrengthProgress(database, selectedName, range),
     isEnabled: isFocused,
+    keepsPreviousData: true,
   });
-  const exercise = exercises?.find(({ name }) => name === selectedName) ?? exercises?.[0];
-  const days = useStoreQuery({
-    key: ['exerciseDays', exercise?.name],
-    topics: ['workoutSession', 'setEntry'],
-    read: async (database) => (exercise ? listExerciseDays(database, exercise.name) : []),
-    isEnabled: isFocused && exercise !== undefined,
-  });
-  const personalBest = days && findPersonalBest(days);
+  const personalBest = progress?.personalBest;
 
-  if (exercises?.length === 0) {
+  if (progress === null) {
     return (
       <TabScrollView>
         <EmptyState
@@ -56,13 +78,12 @@ export function StrengthView({ isFocused }: { isFocused: boolean }) {
 
   return (
     <ChartsView
-      key={exercise?.name}
-      days={days}
+      history={progress?.history}
       buildCharts={buildStrengthCharts}
       area="workout"
       toolbarItem={
-        exercises && exercise ? (
-          <ExerciseSelect exercises={exercises} value={exercise.name} onChange={setSelectedName} />
+        progress ? (
+          <ExerciseSelect exercises={progress.exercises} value={progress.exerciseName} onChange={setSelectedName} />
         ) : (
           <SkeletonBlock width={100} height={MIN_TOUCH_SIZE} />
         )

@@ -1,16 +1,16 @@
+import { firstBy } from 'remeda';
 import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { formatCount } from '@/domain/numbers';
 import { formatSet } from '@/domain/training/measure-format';
-import { findBestSet } from '@/domain/training/set-ranking';
 import type { ImportedSession } from '@/domain/workout-import/imported-sessions';
 import { useProfile } from '@/hooks/use-profile';
 
 const SAMPLE_EXERCISE_COUNT = 3;
 
-/** Shows a few best sets as they will be stored, so that a wrong unit is noticed before the import. */
+/** Shows the heaviest set of a few exercises, so that a wrong unit is noticed before the import. */
 export function SampleSection({ sessions }: { sessions: ImportedSession[] }) {
   const { units } = useProfile();
   const latestSession = sessions.at(-1);
@@ -19,13 +19,14 @@ export function SampleSection({ sessions }: { sessions: ImportedSession[] }) {
     <Section title="From your latest workout">
       <ListCard>
         {latestSession?.plannedExercises.slice(0, SAMPLE_EXERCISE_COUNT).map(({ exercise, sets }) => {
-          const bestSet = findBestSet(latestSession.sets.filter((set) => set.exercise === exercise));
+          const exerciseSets = latestSession.sets.filter((set) => set.exercise === exercise);
+          const heaviestSet = firstBy(exerciseSets, [({ weightKg }) => weightKg ?? 0, 'desc']);
           return (
             <ListRow
               key={exercise}
               title={exercise}
               subtitle={formatCount(sets, 'set')}
-              trailing={bestSet && <Badge tone="workout" label={formatSet(bestSet, units)} />}
+              trailing={heaviestSet && <Badge tone="workout" label={formatSet(heaviestSet, units)} />}
             />
           );
         })}

@@ -1,7 +1,7 @@
 import type { MeasureType } from '@/api/generated/schema';
 import { useSheet } from '@/components/sheets/use-sheet';
-import { findPreviousBest } from '@/database/repositories/exercise-history';
 import { editExercise } from '@/database/repositories/logged-exercises';
+import { findPreviousBest } from '@/database/repositories/personal-bests';
 import type { WorkoutSession } from '@/domain/records';
 import { changeMeasureType, replaceExercise, type ExerciseEdit } from '@/domain/training/exercise-edits';
 import { listSavedSets, type ExerciseChoice, type LoggedExercise } from '@/domain/training/logged-exercises';

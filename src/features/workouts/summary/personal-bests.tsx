@@ -4,9 +4,9 @@ import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
-import type { PersonalBest } from '@/database/repositories/exercise-history';
+import type { PersonalBest } from '@/database/repositories/personal-bests';
 import { formatRoundedWeight, formatSet } from '@/domain/training/measure-format';
-import { calculateOneRepMax } from '@/domain/training/set-ranking';
+import { calculateOneRepMax } from '@/domain/training/set-metrics';
 import { useProfile } from '@/hooks/use-profile';
 
 function describePersonalBest({ set, previousBest }: PersonalBest, units: UnitSystem): string {

@@ -6,7 +6,7 @@ import { navigateBack } from '@/components/screens/navigate-back';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { ListSkeleton } from '@/components/skeleton';
-import { listPersonalBests } from '@/database/repositories/exercise-history';
+import { listPersonalBests } from '@/database/repositories/personal-bests';
 import { deleteWorkout } from '@/database/repositories/workout-sessions';
 import { formatRelativeDate } from '@/domain/date-format';
 import { buildRepeatTemplate, type Workout } from '@/domain/training/workout-sessions';

@@ -4,6 +4,12 @@ import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { Divider } from './divider';
 
+const BORDER_WIDTH = 1;
+const PADDING = 14;
+
+/** The distance from the side of a padded card to its content. */
+export const CARD_INSET = BORDER_WIDTH + PADDING;
+
 export function Card({ isPadded, style, ...props }: ViewProps & { isPadded?: boolean }) {
   const styles = useStyles();
   return <View {...props} style={[styles.card, isPadded && styles.padded, style]} />;
@@ -28,10 +34,10 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderBottomWidth: 2,
+    borderWidth: BORDER_WIDTH,
+    borderBottomWidth: BORDER_WIDTH + 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  padded: { padding: 14, gap: 12 },
+  padded: { padding: PADDING, gap: 12 },
 }));

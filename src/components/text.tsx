@@ -1,7 +1,8 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { mapValues } from 'remeda';
 import type { ColorName } from '@/constants/colors';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
-import { useColors } from '@/hooks/use-colors';
+import { createThemedStyles } from '@/hooks/use-colors';
 
 type Props = TextProps & {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -13,18 +14,28 @@ type Props = TextProps & {
 };
 
 export function Text({ variant = 'body', weight, color = 'text', align, isTabular, style, ...props }: Props) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
       style={[
-        TEXT_VARIANTS[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        variantStyles[variant],
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
+        isTabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+const weightStyles = StyleSheet.create(mapValues(FONT_FAMILIES, (fontFamily) => ({ fontFamily })));
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

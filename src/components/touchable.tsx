@@ -14,7 +14,8 @@ export type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPres
 
 /** The base of every tappable control. It is a button unless `role` says otherwise. */
 export function Touchable({ onPress, style, ...props }: TouchableProps) {
-  const [isPressed, setIsPressed] = useState(false);
+  // A screen mounts up to a hundred controls, so each registers its transition only when it is first pressed.
+  const [pressState, setPressState] = useState<'pressed' | 'released'>();
   const springTransition = useSpringTransition();
 
   function handlePress(): void {
@@ -27,13 +28,14 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
       role="button"
       {...props}
       onPress={handlePress}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
-      style={[style, isPressed && styles.pressed, springTransition]}
+      onPressIn={() => setPressState('pressed')}
+      onPressOut={() => setPressState('released')}
+      style={[style, pressState && [styles[pressState], springTransition]]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { transform: [{ scale: 0.97 }] },
+  released: { transform: [{ scale: 1 }] },
 });

@@ -1,7 +1,7 @@
 import { css, cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
 const styles = css.create({
-  // The curve overshoots once, as a damped spring does.
+  // The curve overshoots once, as a damped spring does. `withSpring` would start a worklet for each control.
   spring: {
     transitionProperty: 'transform',
     transitionDuration: 220,
@@ -9,10 +9,7 @@ const styles = css.create({
   },
 });
 
-/**
- * The style that springs an animated view to each new `transform`, unless the member has reduced motion.
- * `withSpring` would need a worklet for each of the hundreds of controls as it mounts.
- */
+/** The style that springs an animated view to each new `transform`, unless the member has reduced motion. */
 export function useSpringTransition(): typeof styles.spring | undefined {
   return useReducedMotion() ? undefined : styles.spring;
 }

@@ -1,7 +1,7 @@
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/card';
+import { Card, CARD_INSET } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
@@ -11,8 +11,10 @@ import { formatPeriod } from '@/domain/progress/chart-text';
 import { ChartPlot } from './chart-plot';
 import { ChartValuesSheet } from './chart-values-sheet';
 
+type Props = { chart: Chart; area: Area; width: number };
+
 /** A chart beneath the reading of its selected point, which is the latest until the member touches another. */
-export function ChartCard({ chart, area }: { chart: Chart; area: Area }) {
+export function ChartCard({ chart, area, width }: Props) {
   const openSheet = useSheet();
   const [touchedPoint, setTouchedPoint] = useState<ChartPoint>();
   // Another range or exercise has other points, so the selection returns to the latest.
@@ -38,7 +40,13 @@ export function ChartCard({ chart, area }: { chart: Chart; area: Area }) {
           </Text>
         </Text>
       </View>
-      <ChartPlot chart={chart} area={area} selectedPoint={selectedPoint} onSelect={setTouchedPoint} />
+      <ChartPlot
+        chart={chart}
+        area={area}
+        width={width - 2 * CARD_INSET}
+        selectedPoint={selectedPoint}
+        onSelect={setTouchedPoint}
+      />
       <IconButton
         icon={List}
         label={`${chart.title} as a list`}

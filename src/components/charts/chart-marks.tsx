@@ -1,47 +1,27 @@
-import { Circle, Line, Path, Rect } from 'react-native-svg';
+import { Circle, Line, Path } from 'react-native-svg';
 import type { Area } from '@/constants/colors';
 import { listLineSegments, type Chart, type ChartPoint } from '@/domain/progress/chart';
 import { useColors } from '@/hooks/use-colors';
 import type { ChartLayout } from './chart-layout';
+import { buildAreaPath, buildBarPath, buildDotPath, buildLinePath } from './chart-paths';
 
-const MAX_BAR_WIDTH = 28;
-const MIN_BAR_HEIGHT = 2;
 const MAX_DOTTED_POINT_COUNT = 20;
 const MIN_DOTTED_PERIOD_WIDTH = 6;
+const DOT_RADIUS = 3.25;
 
 type Props = { chart: Chart; layout: ChartLayout; area: Area };
 
-function buildLinePath(points: ChartPoint[], { getX, getY }: ChartLayout): string {
-  return `M${points.map(({ index, value }) => `${getX(index)},${getY(value)}`).join('L')}`;
-}
-
-function buildAreaPath(points: ChartPoint[], layout: ChartLayout): string {
-  const startX = layout.getX(Math.min(...points.map(({ index }) => index)));
-  return `${buildLinePath(points, layout)}V${layout.baselineY}H${startX}Z`;
-}
-
-function buildBarShape({ index, value }: ChartPoint, { periodWidth, baselineY, getX, getY }: ChartLayout) {
-  const width = Math.min(MAX_BAR_WIDTH, periodWidth * 0.75 - 1);
-  const height = Math.max(MIN_BAR_HEIGHT, baselineY - getY(value));
-  return {
-    x: getX(index) - width / 2,
-    y: baselineY - height,
-    width: Math.max(0.5, width),
-    height,
-    rx: Math.min(5, periodWidth / 5),
-  };
-}
-
-/** Draws every point. The selection is a separate component, so that dragging does not render these again. */
+/**
+ * Draws all marks of a kind as one path, because each SVG element is a native view. The selection is a separate
+ * component, so that dragging does not render these again.
+ */
 export function ChartMarks({ chart, layout, area }: Props) {
   const colors = useColors();
   const accent = colors[`${area}Accent`];
   const tint = colors[`${area}Tint`];
 
   if (chart.shape === 'bar') {
-    return chart.points.map((point) => (
-      <Rect key={point.index} {...buildBarShape(point, layout)} fill={tint} stroke={accent} />
-    ));
+    return <Path d={chart.points.map((point) => buildBarPath(point, layout)).join('')} fill={tint} stroke={accent} />;
   }
 
   const segments = listLineSegments(chart);
@@ -59,17 +39,12 @@ export function ChartMarks({ chart, layout, area }: Props) {
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      {dottedPoints.map(({ index, value }) => (
-        <Circle
-          key={index}
-          cx={layout.getX(index)}
-          cy={layout.getY(value)}
-          r={3.25}
-          fill={colors.surface}
-          stroke={accent}
-          strokeWidth={2}
-        />
-      ))}
+      <Path
+        d={dottedPoints.map((point) => buildDotPath(point, layout, DOT_RADIUS)).join('')}
+        fill={colors.surface}
+        stroke={accent}
+        strokeWidth={2}
+      />
     </>
   );
 }
@@ -77,7 +52,7 @@ export function ChartMarks({ chart, layout, area }: Props) {
 export function SelectedMark({ chart, layout, area, point }: Props & { point: ChartPoint }) {
   const colors = useColors();
   const accent = colors[`${area}Accent`];
-  if (chart.shape === 'bar') return <Rect {...buildBarShape(point, layout)} fill={accent} stroke={accent} />;
+  if (chart.shape === 'bar') return <Path d={buildBarPath(point, layout)} fill={accent} stroke={accent} />;
 
   const x = layout.getX(point.index);
   const y = layout.getY(point.value);

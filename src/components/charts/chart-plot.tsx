@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { firstBy } from 'remeda';
 import { Text } from '@/components/text';
@@ -10,21 +9,34 @@ import { useColors } from '@/hooks/use-colors';
 import { buildChartLayout, PLOT_HEIGHT } from './chart-layout';
 import { ChartMarks, SelectedMark } from './chart-marks';
 
-type Props = { chart: Chart; area: Area; selectedPoint: ChartPoint; onSelect: (point: ChartPoint | undefined) => void };
+const MAX_FONT_SCALE = 1.3;
+const DIGIT_WIDTH = 8;
+const AXIS_GAP = 8;
+
+type Props = {
+  chart: Chart;
+  area: Area;
+  width: number;
+  selectedPoint: ChartPoint;
+  onSelect: (point: ChartPoint | undefined) => void;
+};
 
 function AxisLabel({ label }: { label: string }) {
   return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} selectable={false}>
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} selectable={false}>
       {label}
     </Text>
   );
 }
 
 /** The axes and marks of a chart. A tap or a drag selects the nearest point. */
-export function ChartPlot({ chart, area, selectedPoint, onSelect }: Props) {
+export function ChartPlot({ chart, area, width, selectedPoint, onSelect }: Props) {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
-  const layout = buildChartLayout(chart, width);
+  const { fontScale } = useWindowDimensions();
+  const maxLabelLength = Math.max(...chart.ticks.map(({ label }) => label.length));
+  const axisWidth = maxLabelLength * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) + AXIS_GAP;
+  const plotWidth = width - axisWidth;
+  const layout = buildChartLayout(chart, plotWidth);
 
   function selectNearestPoint({ nativeEvent }: GestureResponderEvent): void {
     onSelect(firstBy(chart.points, ({ index }) => Math.abs(layout.getX(index) - nativeEvent.locationX)));
@@ -34,25 +46,24 @@ export function ChartPlot({ chart, area, selectedPoint, onSelect }: Props) {
     <View accessible role="img" aria-label={summariseChart(chart)} style={styles.chart}>
       <AxisLabel label={chart.axisLabel} />
       <View style={styles.row}>
-        <View style={styles.valueAxis}>
+        <View style={[styles.valueAxis, { width: axisWidth }]}>
           {chart.ticks.map(({ value, label }) => (
             <AxisLabel key={value} label={label} />
           ))}
         </View>
         <View
           style={styles.plot}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           onStartShouldSetResponder={() => true}
           onResponderMove={selectNearestPoint}
           onResponderRelease={selectNearestPoint}
         >
-          <Svg width={width} height={PLOT_HEIGHT}>
+          <Svg width={plotWidth} height={PLOT_HEIGHT}>
             <Path
-              d={chart.ticks.map(({ value }) => `M0,${layout.getY(value)}H${width}`).join('')}
+              d={chart.ticks.map(({ value }) => `M0,${layout.getY(value)}H${plotWidth}`).join('')}
               stroke={colors.divider}
             />
-            {width > 0 && <ChartMarks chart={chart} layout={layout} area={area} />}
-            {width > 0 && <SelectedMark chart={chart} layout={layout} area={area} point={selectedPoint} />}
+            <ChartMarks chart={chart} layout={layout} area={area} />
+            <SelectedMark chart={chart} layout={layout} area={area} point={selectedPoint} />
           </Svg>
           <View style={styles.dateAxis}>
             {listDateLabels(chart).map((label) => (
@@ -67,9 +78,9 @@ export function ChartPlot({ chart, area, selectedPoint, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   chart: { gap: 4 },
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row' },
   // Ticks are evenly spaced, and half a label's height equals the plot's padding.
-  valueAxis: { height: PLOT_HEIGHT, minWidth: 16, flexDirection: 'column-reverse', justifyContent: 'space-between' },
+  valueAxis: { height: PLOT_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-between' },
   // `locationX` is relative to the touched view, so the children must take no touch.
   plot: { flex: 1, pointerEvents: 'box-only' },
   dateAxis: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -4,6 +4,8 @@ import { calculateOneRepMax, calculateVolumeKg } from '@/domain/training/set-met
 import { createStore, explainQuery, saveWorkout } from '@test/sqlite';
 import { listExerciseDays, listLoggedExercises, listRunDays } from './exercise-progress';
 
+const SQUAT = { name: 'Back squat', lastDate: '2027-01-11' };
+
 let store: Store;
 
 beforeEach(async () => {
@@ -17,7 +19,7 @@ it('ranks and totals sets as the workout log does', async () => {
     { weightKg: 60, reps: 12 },
   ]);
 
-  expect(await listExerciseDays(store.database, 'Back squat')).toMatchObject([
+  expect(await listExerciseDays(store.database, SQUAT)).toMatchObject([
     { bestSet: { weightKg: 90, reps: 8 }, bestValue: calculateOneRepMax(sets[1]), totalValue: calculateVolumeKg(sets) },
   ]);
 });
@@ -28,7 +30,7 @@ it('ranks sets without weight by reps', async () => {
     { exercise: 'Push-up', weightKg: 0, reps: 8 },
   ]);
 
-  expect(await listExerciseDays(store.database, 'Push-up')).toMatchObject([
+  expect(await listExerciseDays(store.database, { name: 'Push-up', lastDate: '2027-01-11' })).toMatchObject([
     { metric: 'reps', bestSet: { reps: 12 }, bestValue: 12, totalValue: 20 },
   ]);
 });
@@ -36,11 +38,26 @@ it('ranks sets without weight by reps', async () => {
 it('leaves out the days before the start date', async () => {
   for (const date of ['2027-01-03', '2027-01-04']) await saveWorkout(store, { date }, [{}]);
 
-  expect(await listExerciseDays(store.database, 'Back squat', '2027-01-04')).toMatchObject([{ date: '2027-01-04' }]);
+  expect(await listExerciseDays(store.database, SQUAT, '2027-01-04')).toMatchObject([{ date: '2027-01-04' }]);
+});
+
+it('merges the days of a month that lies more than a year before the latest', async () => {
+  await saveWorkout(store, { date: '2025-12-08' }, [{ weightKg: 70, reps: 5 }]);
+  await saveWorkout(store, { date: '2025-12-15' }, [{ weightKg: 60, reps: 5 }]);
+
+  expect(await listExerciseDays(store.database, SQUAT)).toMatchObject([
+    { date: '2025-12-01', bestSet: { weightKg: 70 }, totalValue: 650 },
+  ]);
+});
+
+it('keeps apart the days of the year before the latest', async () => {
+  for (const date of ['2026-01-11', '2026-01-12']) await saveWorkout(store, { date }, [{}]);
+
+  expect(await listExerciseDays(store.database, SQUAT)).toMatchObject([{ date: '2026-01-11' }, { date: '2026-01-12' }]);
 });
 
 it('visits only the sets since the start date', async () => {
-  const queryPlan = await explainQuery((database) => listExerciseDays(database, 'Back squat', '2027-01-04'));
+  const queryPlan = await explainQuery((database) => listExerciseDays(database, SQUAT, '2027-01-04'));
 
   expect(queryPlan?.filter((step) => step.includes('set_entries'))).toEqual([
     'SEARCH set_entries USING COVERING INDEX set_entries_exercise (exercise=? AND completed_at>?)',
@@ -56,7 +73,7 @@ describe.each<[string, Partial<SetEntry>, Partial<WorkoutSession>]>([
   beforeEach(() => saveWorkout(store, sessionFields, [setFields]));
 
   it('is not charted', async () => {
-    expect(await listExerciseDays(store.database, 'Back squat')).toEqual([]);
+    expect(await listExerciseDays(store.database, SQUAT)).toEqual([]);
   });
 
   it('does not list its exercise', async () => {

@@ -7,6 +7,7 @@ import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { LocalDate } from '@/domain/dates';
 import type { RunDay } from '@/domain/progress/running-charts';
 import type { ExerciseDay, SetMetric } from '@/domain/progress/strength-charts';
+import { getMonthlyCutoffDate } from '@/domain/progress/timeline';
 
 // SQLite aggregates the sets, because reading five years of one exercise into JavaScript is too slow for a chart.
 // CROSS JOIN makes it start from the exercise index instead of visiting every saved session.
@@ -68,8 +69,22 @@ function matchSetsSince(database: Database, startDate: LocalDate | undefined): S
   return and(isInRange, gte(setEntries.completedAt, firstCompletedAt));
 }
 
-/** Returns one row for each date and metric, oldest first. */
-export function listExerciseDays(database: Database, exercise: string, startDate?: LocalDate): Promise<ExerciseDay[]> {
+/** Replaces each date before `cutoffDate` with the first of its month. */
+function truncateDatesBefore(cutoffDate: LocalDate): SQL<LocalDate> {
+  const { date } = workoutSessions;
+  return sql`case when ${date} < ${cutoffDate} then date(${date}, 'start of month') else ${date} end`;
+}
+
+/**
+ * Returns one row for each date and metric, oldest first. Without `startDate` it covers all time, and merges the days
+ * that a chart can show only as months.
+ */
+export function listExerciseDays(
+  database: Database,
+  exercise: ExerciseListing,
+  startDate?: LocalDate
+): Promise<ExerciseDay[]> {
+  const date = startDate ? workoutSessions.date : truncateDatesBefore(getMonthlyCutoffDate(exercise.lastDate));
   const metric = sql<SetMetric>`case
     when ${weightKg} > 0 and ${reps} > 0 then 'weight'
     when ${reps} > 0 then 'reps'
@@ -81,7 +96,7 @@ export function listExerciseDays(database: Database, exercise: string, startDate
 
   return database
     .select({
-      date: workoutSessions.date,
+      date,
       metric,
       bestValue: sql<number>`max(coalesce(${oneRepMaxKg}, ${unweightedValue}))`,
       // Beside a single max(), SQLite takes plain columns from the row that holds the maximum.
@@ -90,9 +105,9 @@ export function listExerciseDays(database: Database, exercise: string, startDate
     })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(eq(setEntries.exercise, exercise), matchSetsSince(database, startDate)))
-    .groupBy(workoutSessions.date, metric)
-    .orderBy(workoutSessions.date, metric);
+    .where(matchWorkingSets(eq(setEntries.exercise, exercise.name), matchSetsSince(database, startDate)))
+    .groupBy(date, metric)
+    .orderBy(date, metric);
 }
 
 /** Returns the totals of `exercises` for each date, oldest first. */

@@ -49,6 +49,11 @@ export function getEarliestDate({ today, weekStart, monthCount }: TimelineOption
   return monthCount === null ? undefined : getWeekRange(getRangeStartDate(today, monthCount), weekStart).startDate;
 }
 
+/** If a history has a day before the returned one, its all-time periods are months. */
+export function getMonthlyCutoffDate(latestDate: LocalDate): LocalDate {
+  return shiftDate(latestDate, -MAX_WEEKLY_DAY_COUNT);
+}
+
 /** The range that is shown until the member chooses one. It widens to all time instead of being empty. */
 export function selectDefaultMonthCount(latestDate: LocalDate, today: LocalDate): number | null {
   return latestDate >= getRangeStartDate(today, DEFAULT_MONTH_COUNT) ? DEFAULT_MONTH_COUNT : null;

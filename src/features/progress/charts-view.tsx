@@ -1,6 +1,6 @@
 import { useAtom } from 'jotai';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { UnitSystem } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { ChartCard } from '@/components/charts/chart-card';
@@ -30,6 +30,8 @@ export function ChartsView<Day>({ history, buildCharts, area, toolbarItem, child
   const [chosenMonthCount, setMonthCount] = useAtom(chosenMonthCountAtom);
   const monthCount = chosenMonthCount === undefined ? history?.monthCount : chosenMonthCount;
   const { units } = useProfile();
+  // Measuring it instead would draw the marks a frame after their axes.
+  const cardWidth = useWindowDimensions().width - 2 * GUTTER;
   const charts = history?.timeline ? buildCharts(history.timeline, units) : [];
 
   return (
@@ -41,7 +43,7 @@ export function ChartsView<Day>({ history, buildCharts, area, toolbarItem, child
       <TabScrollView contentContainerStyle={styles.content}>
         {!history && <ChartsSkeleton />}
         {charts.map((chart, index) => (
-          <ChartCard key={index} chart={chart} area={area} />
+          <ChartCard key={index} chart={chart} area={area} width={cardWidth} />
         ))}
         {history && charts.length === 0 && (
           <EmptyState

@@ -42,7 +42,7 @@ async function readStrengthProgress(
   if (!exercise) return null;
 
   const [history, personalBest] = await Promise.all([
-    readChartHistory(range, exercise.lastDate, (startDate) => listExerciseDays(database, exercise.name, startDate)),
+    readChartHistory(range, exercise.lastDate, (startDate) => listExerciseDays(database, exercise, startDate)),
     findBestSet(database, exercise.name),
   ]);
   return { exercises, exerciseName: exercise.name, history, personalBest };

@@ -6,10 +6,18 @@ import { useColors } from '@/hooks/use-colors';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-type Props = { fraction: number; size: number; strokeWidth: number; color: ColorName; trackColor?: ColorName };
+type Props = {
+  fraction: number;
+  size: number;
+  strokeWidth: number;
+  color: ColorName;
+  trackColor?: ColorName;
+  /** Moves the arc evenly between two seconds. That redraws it in every frame, which only a large ring shows. */
+  isAnimated?: boolean;
+};
 
-/** `fraction` changes once a second, and the arc moves evenly between its values. */
-export function CountdownRing({ fraction, size, strokeWidth, color, trackColor = color }: Props) {
+/** `fraction` changes once a second. */
+export function CountdownRing({ fraction, size, strokeWidth, color, trackColor = color, isAnimated }: Props) {
   const colors = useColors();
   const centre = size / 2;
   const ring = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
@@ -18,8 +26,8 @@ export function CountdownRing({ fraction, size, strokeWidth, color, trackColor =
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - shownFraction.get()) }));
 
   useEffect(() => {
-    shownFraction.set(withTiming(fraction, { duration: 1000, easing: Easing.linear }));
-  }, [fraction, shownFraction]);
+    shownFraction.set(isAnimated ? withTiming(fraction, { duration: 1000, easing: Easing.linear }) : fraction);
+  }, [fraction, isAnimated, shownFraction]);
 
   return (
     <Svg aria-hidden width={size} height={size} style={{ flexShrink: 0 }}>

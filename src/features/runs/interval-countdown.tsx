@@ -32,6 +32,7 @@ export function IntervalCountdown({ interval, remainingSec, caption, isRunning }
     <Card isPadded style={[styles.card, { backgroundColor: colors[background] }]}>
       {hasRing && (
         <CountdownRing
+          isAnimated
           size={ringSize}
           strokeWidth={14}
           fraction={remainingSec / interval.durationSec}

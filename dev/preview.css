@@ -5,6 +5,11 @@ textarea,
   outline: none;
 }
 
+/* A phone selects text only in a field. Chromium would keep a caret at each tap, and search the page for it. */
+body {
+  user-select: none;
+}
+
 /* Chromium starts to scroll before a drag without an activation delay can lock it. */
 [data-testid='drag-handle'] {
   touch-action: none;

@@ -23,7 +23,7 @@ type Props = {
 
 function AxisLabel({ label }: { label: string }) {
   return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} selectable={false}>
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {label}
     </Text>
   );

@@ -62,16 +62,23 @@ function selectRecipe(
     .filter((cell) => Math.abs(countDaysBetween(cell.date, date)) === 1)
     .flatMap(({ recipe }) => (recipe ? listMainIngredientNames(recipe) : []));
 
-  const scoredCandidates = candidates.map((candidate) => ({
-    recipe: candidate.recipe,
-    score: calculateScore(candidate, neededNames, slotRecipes),
-  }));
+  const rankedCandidates = candidates.map((candidate) => {
+    const { recipe } = candidate;
+    return {
+      recipe,
+      repeatCount: countOccurrences(repeatedIds, recipe.id),
+      replacementCount: countOccurrences(replacedRecipeIds, recipe.id),
+      isInOtherSlot: otherSlotIds.includes(recipe.id),
+      repeatsAdjacentIngredient: adjacentIngredientNames.some((name) => isMainIngredient(name, recipe)),
+      score: calculateScore(candidate, neededNames, slotRecipes),
+    };
+  });
   return firstBy(
-    scoredCandidates,
-    ({ recipe }) => countOccurrences(repeatedIds, recipe.id),
-    ({ recipe }) => countOccurrences(replacedRecipeIds, recipe.id),
-    ({ recipe }) => otherSlotIds.includes(recipe.id),
-    ({ recipe }) => adjacentIngredientNames.some((name) => isMainIngredient(name, recipe)),
-    [({ score }) => score, 'desc']
+    rankedCandidates,
+    (candidate) => candidate.repeatCount,
+    (candidate) => candidate.replacementCount,
+    (candidate) => candidate.isInOtherSlot,
+    (candidate) => candidate.repeatsAdjacentIngredient,
+    [(candidate) => candidate.score, 'desc']
   )?.recipe;
 }

@@ -8,8 +8,11 @@ import { formatNumber } from '@/domain/numbers';
 import type { PantryItem, PlanEntry } from '@/domain/records';
 import { buildShoppingList, isCoveredByPantry } from '@/domain/shopping/shopping-list';
 import { StatStrip } from '@/features/recipes/stat-strip';
+import { useDeferredItems } from '@/hooks/use-deferred-items';
 import { PreviewTile, type PreviewItem } from './preview-tile';
 import type { WeekData } from './use-week-data';
+
+const INITIAL_TILE_COUNT = 4;
 
 function buildStat(count: number, singular: string, plural: string) {
   return { value: formatNumber(count), label: count === 1 ? singular : plural };
@@ -42,9 +45,10 @@ export function WeekPreview({ items, data }: { items: PreviewItem[]; data: WeekD
 }
 
 function TileGrid({ items }: { items: PreviewItem[] }) {
+  const shownItems = useDeferredItems(items, INITIAL_TILE_COUNT);
   return (
     <View role="list" style={styles.grid}>
-      {items.map((item) => (
+      {shownItems.map((item) => (
         <View key={item.entry.id} style={styles.cell}>
           <PreviewTile {...item} />
         </View>

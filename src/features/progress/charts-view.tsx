@@ -11,10 +11,13 @@ import { GUTTER } from '@/constants/layout';
 import { formatDate } from '@/domain/date-format';
 import type { Chart } from '@/domain/progress/chart';
 import type { Timeline } from '@/domain/progress/timeline';
+import { useDeferredItems } from '@/hooks/use-deferred-items';
 import { useProfile } from '@/hooks/use-profile';
 import { chosenMonthCountAtom, type ChartHistory } from './chart-history';
 import { ChartsSkeleton } from './charts-skeleton';
 import { RangeSelect } from './range-select';
+
+const INITIAL_CHART_COUNT = 3;
 
 type Props<Day> = PropsWithChildren<{
   /** Undefined while loading. */
@@ -33,6 +36,7 @@ export function ChartsView<Day>({ history, buildCharts, area, toolbarItem, child
   // Measuring it instead would draw the marks a frame after their axes.
   const cardWidth = useWindowDimensions().width - 2 * GUTTER;
   const charts = history?.timeline ? buildCharts(history.timeline, units) : [];
+  const shownCharts = useDeferredItems(charts, INITIAL_CHART_COUNT);
 
   return (
     <>
@@ -42,7 +46,7 @@ export function ChartsView<Day>({ history, buildCharts, area, toolbarItem, child
       </View>
       <TabScrollView contentContainerStyle={styles.content}>
         {!history && <ChartsSkeleton />}
-        {charts.map((chart, index) => (
+        {shownCharts.map((chart, index) => (
           <ChartCard key={index} chart={chart} area={area} width={cardWidth} />
         ))}
         {history && charts.length === 0 && (

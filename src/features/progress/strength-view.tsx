@@ -24,44 +24,41 @@ import { ExerciseSelect } from './exercise-select';
 
 const selectedNameAtom = atom<string | null>(null);
 
-type StrengthProgress = {
-  exercises: ExerciseListing[];
-  exerciseName: string;
-  history: ChartHistory<ExerciseDay>;
-  personalBest: DatedSet | null;
-};
+type ExerciseProgress = { name: string; history: ChartHistory<ExerciseDay>; personalBest: DatedSet | null };
 
-/** Returns null if no strength exercise has been logged. */
-async function readStrengthProgress(
+async function readExerciseProgress(
   database: Database,
-  selectedName: string | null,
+  exercise: ExerciseListing,
   range: ChartRange
-): Promise<StrengthProgress | null> {
-  const exercises = (await listLoggedExercises(database)).filter(({ name }) => !isRunningExercise(name));
-  const exercise = exercises.find(({ name }) => name === selectedName) ?? exercises[0];
-  if (!exercise) return null;
-
+): Promise<ExerciseProgress> {
   const [history, personalBest] = await Promise.all([
     readChartHistory(range, exercise.lastDate, (startDate) => listExerciseDays(database, exercise, startDate)),
     findBestSet(database, exercise.name),
   ]);
-  return { exercises, exerciseName: exercise.name, history, personalBest };
+  return { name: exercise.name, history, personalBest };
 }
 
 export function StrengthView({ isFocused }: { isFocused: boolean }) {
   const { units } = useProfile();
   const range = useChartRange();
   const [selectedName, setSelectedName] = useAtom(selectedNameAtom);
-  const progress = useStoreQuery({
-    key: ['strengthProgress', selectedName, range],
+  const exercises = useStoreQuery({
+    key: ['loggedStrengthExercises'],
     topics: ['workoutSession', 'setEntry'],
-    read: (database) => readStrengthProgress(database, selectedName, range),
+    read: async (database) => (await listLoggedExercises(database)).filter(({ name }) => !isRunningExercise(name)),
     isEnabled: isFocused,
+  });
+  const exercise = exercises?.find(({ name }) => name === selectedName) ?? exercises?.[0];
+  const progress = useStoreQuery({
+    key: ['exerciseProgress', exercise, range],
+    topics: ['workoutSession', 'setEntry'],
+    read: async (database) => (exercise ? readExerciseProgress(database, exercise, range) : null),
+    isEnabled: isFocused && exercise !== undefined,
     keepsPreviousData: true,
   });
   const personalBest = progress?.personalBest;
 
-  if (progress === null) {
+  if (exercises?.length === 0) {
     return (
       <TabScrollView>
         <EmptyState
@@ -82,8 +79,8 @@ export function StrengthView({ isFocused }: { isFocused: boolean }) {
       buildCharts={buildStrengthCharts}
       area="workout"
       toolbarItem={
-        progress ? (
-          <ExerciseSelect exercises={progress.exercises} value={progress.exerciseName} onChange={setSelectedName} />
+        exercises && progress ? (
+          <ExerciseSelect exercises={exercises} value={progress.name} onChange={setSelectedName} />
         ) : (
           <SkeletonBlock width={100} height={MIN_TOUCH_SIZE} />
         )

@@ -9,6 +9,7 @@ import { listDates, type DateRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { PlanWeekButton, RepeatWeekButton } from '@/features/meal-plan/planner-buttons';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { useDeferredItems } from '@/hooks/use-deferred-items';
 import { useToday } from '@/hooks/use-today';
 import { DayRow } from './day-row';
 import { COLUMN_GAP, SlotHeadings } from './slot-columns';
@@ -16,12 +17,15 @@ import { useMealDrag } from './use-meal-drag';
 
 // The share of the window's height that the header and the floating controls leave for the grid.
 const VISIBLE_GRID_FRACTION = 0.45;
+const VISIBLE_DAY_COUNT = 4;
 
 export function WeekGrid({ week, meals }: { week: DateRange; meals: Meal[] }) {
   const offsets = useBottomOffsets();
   const drag = useMealDrag();
   const { scrollRef, touchPoint } = drag;
   const today = useToday();
+  const dates = listDates(week);
+  const shownDates = useDeferredItems(dates, Math.max(0, dates.indexOf(today)) + VISIBLE_DAY_COUNT);
   const { height: windowHeight } = useWindowDimensions();
   const [initialOffset, setInitialOffset] = useState<number | null>(null);
   // The button would cover cells that a dragged meal can be dropped on.
@@ -40,7 +44,7 @@ export function WeekGrid({ week, meals }: { week: DateRange; meals: Meal[] }) {
     <Sortable.PortalProvider>
       <SlotHeadings />
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={[styles.content, { paddingBottom: offsets.content }]}>
-        {listDates(week).map((date) => (
+        {shownDates.map((date) => (
           <DayRow
             key={date}
             date={date}

@@ -9,9 +9,12 @@ import { addExercises } from '@/database/repositories/logged-exercises';
 import { buildLoggedExercises, findCurrentExercise, type ExerciseChoice } from '@/domain/training/logged-exercises';
 import { MAX_EXERCISES_PER_SESSION } from '@/domain/training/set-limits';
 import type { Workout } from '@/domain/training/workout-sessions';
+import { useDeferredItems } from '@/hooks/use-deferred-items';
 import { useWrite } from '@/hooks/use-write';
 import { ExerciseCard } from './exercise-card';
 import { ExercisePickerSheet } from './exercise-picker-sheet';
+
+const INITIAL_CARD_COUNT = 3;
 
 type Props = {
   workout: Workout;
@@ -24,6 +27,7 @@ export function ExerciseList({ workout, firstSetNotice }: Props) {
   const openSheet = useSheet();
   const write = useWrite();
   const exercises = buildLoggedExercises(workout);
+  const shownExercises = useDeferredItems(exercises, INITIAL_CARD_COUNT);
   const currentExercise = findCurrentExercise(exercises);
   const firstSet = firstBy(sets, (set) => set.completedAt);
 
@@ -53,7 +57,7 @@ export function ExerciseList({ workout, firstSetNotice }: Props) {
 
   return (
     <View style={styles.list}>
-      {exercises.map((exercise) => (
+      {shownExercises.map((exercise) => (
         <Fragment key={exercise.exercise}>
           <ExerciseCard session={session} exercise={exercise} isCurrent={exercise === currentExercise} />
           {exercise.exercise === firstSet?.exercise && firstSetNotice}

@@ -69,13 +69,14 @@ describe('listEarlierWorkouts', () => {
 });
 
 describe('listUsedExercises', () => {
-  function savePlan(startedAt: number, prescription: Partial<Prescription>) {
-    return saveWorkout(store, { startedAt, plannedExercises: [createPrescription(prescription)] }, []);
+  function saveExercise(startedAt: number, fields: Partial<Prescription>) {
+    const prescription = createPrescription(fields);
+    return saveWorkout(store, { startedAt, plannedExercises: [prescription] }, [{ exercise: prescription.exercise }]);
   }
 
   it('lists the most recent exercise first', async () => {
-    await savePlan(10, { exercise: 'Atlas stone' });
-    await savePlan(20, { exercise: 'Deadlift' });
+    await saveExercise(10, { exercise: 'Atlas stone' });
+    await saveExercise(20, { exercise: 'Deadlift' });
 
     expect(await listUsedExercises(store.database)).toMatchObject([
       { exercise: 'Deadlift' },
@@ -84,10 +85,16 @@ describe('listUsedExercises', () => {
   });
 
   it('gives an exercise its latest measure type', async () => {
-    await savePlan(10, { exercise: 'Pull-up', measureType: 'reps' });
-    await savePlan(30, { exercise: 'Pull-up', measureType: 'weight_reps' });
-    await savePlan(20, { exercise: 'Pull-up', measureType: 'reps' });
+    await saveExercise(10, { exercise: 'Pull-up', measureType: 'reps' });
+    await saveExercise(30, { exercise: 'Pull-up', measureType: 'weight_reps' });
+    await saveExercise(20, { exercise: 'Pull-up', measureType: 'reps' });
 
     expect(await listUsedExercises(store.database)).toEqual([{ exercise: 'Pull-up', measureType: 'weight_reps' }]);
+  });
+
+  it('scans neither the sets nor the sessions', async () => {
+    expect(await explainQuery(listUsedExercises)).not.toContainEqual(
+      expect.stringMatching(/^SCAN (set_entries|workout_sessions)/)
+    );
   });
 });

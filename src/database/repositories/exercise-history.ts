@@ -6,6 +6,7 @@ import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import type { ExerciseChoice } from '@/domain/training/logged-exercises';
 import type { Workout } from '@/domain/training/workout-sessions';
+import { matchLatestSets } from './working-sets';
 import { findWorkout } from './workout-sessions';
 
 type SessionStart = Pick<WorkoutSession, 'id' | 'startedAt'>;
@@ -57,16 +58,17 @@ export async function listEarlierWorkouts(
     .map((workout) => ({ ...workout, sets: workout.sets.filter((set) => set.exercise === exercise) }));
 }
 
-/** Returns each exercise of the saved strength sessions with its latest measure type, most recent first. */
+/** Returns each exercise that was logged in a strength session, with its latest measure type, most recent first. */
 export function listUsedExercises(database: Database): Promise<ExerciseChoice[]> {
   const exercise = sql<string>`prescription.value ->> 'exercise'`;
   // Beside a single max(), SQLite takes plain columns from the row that holds the maximum.
   const measureType = sql<MeasureType>`prescription.value ->> 'measureType'`;
   return database
     .select({ exercise, measureType })
-    .from(workoutSessions)
+    .from(setEntries)
+    .crossJoin(workoutSessions)
     .crossJoin(sql`json_each(${workoutSessions.plannedExercises}) as prescription`)
-    .where(and(eq(workoutSessions.status, 'saved'), eq(workoutSessions.kind, 'strength')))
+    .where(and(matchLatestSets(database), eq(workoutSessions.kind, 'strength')))
     .groupBy(exercise)
     .orderBy(desc(max(workoutSessions.startedAt)), sql`prescription.key`);
 }

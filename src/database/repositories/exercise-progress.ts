@@ -1,6 +1,4 @@
-import { and, asc, desc, eq, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { sortBy } from 'remeda';
+import { and, desc, eq, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/database/database';
 import { buildOneRepMaxExpression } from '@/database/schema/set-order';
 import { setEntries, workoutSessions } from '@/database/schema/training';
@@ -8,53 +6,22 @@ import type { LocalDate } from '@/domain/dates';
 import type { RunDay } from '@/domain/progress/running-charts';
 import type { ExerciseDay, SetMetric } from '@/domain/progress/strength-charts';
 import { getMonthlyCutoffDate } from '@/domain/progress/timeline';
+import { matchLatestSets, matchWorkingSets } from './working-sets';
 
 // SQLite aggregates the sets, because reading five years of one exercise into JavaScript is too slow for a chart.
-// CROSS JOIN makes it start from the exercise index instead of visiting every saved session.
 
 export type ExerciseListing = { name: string; lastDate: LocalDate };
 
 const { weightKg, reps, distanceM, durationSec } = setEntries;
 
-export function matchWorkingSets(...conditions: (SQL | undefined)[]): SQL | undefined {
-  return and(
-    ...conditions,
-    eq(setEntries.isWarmup, false),
-    eq(workoutSessions.id, setEntries.sessionId),
-    eq(workoutSessions.status, 'saved')
-  );
-}
-
 /** Returns the exercises that have a working set in a saved session: latest day first, and a day's in the order done. */
-export async function listLoggedExercises(database: Database): Promise<ExerciseListing[]> {
-  // Jumps from each name to the next in the index. SELECT DISTINCT would visit every set.
-  const distinctNames = sql`(
-    with recursive steps(name) as (
-      select min(exercise) from ${setEntries}
-      union all
-      select (select min(exercise) from ${setEntries} where exercise > steps.name) from steps where name is not null
-    )
-    select name from steps where name is not null
-  ) as distinct_names`;
-  const names = database
-    .select({ name: sql<string>`distinct_names.name`.as('logged_name') })
-    .from(distinctNames)
-    .as('names');
-  const selectFromLatestSet = (column: SQLiteColumn) =>
-    database
-      .select({ column })
-      .from(setEntries)
-      .crossJoin(workoutSessions)
-      .where(matchWorkingSets(eq(setEntries.exercise, names.name)))
-      .orderBy(desc(setEntries.completedAt))
-      .limit(1);
-  const rows = await database
-    .select({ name: names.name, lastDate: sql<LocalDate | null>`${selectFromLatestSet(workoutSessions.date)}` })
-    .from(names)
-    .orderBy(sql`${selectFromLatestSet(setEntries.completedAt)}`, asc(names.name));
-
-  const exercises = rows.flatMap(({ name, lastDate }) => (lastDate ? [{ name, lastDate }] : []));
-  return sortBy(exercises, [({ lastDate }) => lastDate, 'desc']);
+export function listLoggedExercises(database: Database): Promise<ExerciseListing[]> {
+  return database
+    .select({ name: setEntries.exercise, lastDate: workoutSessions.date })
+    .from(setEntries)
+    .crossJoin(workoutSessions)
+    .where(matchLatestSets(database))
+    .orderBy(desc(workoutSessions.date), setEntries.completedAt, setEntries.exercise);
 }
 
 function matchSetsSince(database: Database, startDate: LocalDate | undefined): SQL | undefined {

@@ -6,7 +6,7 @@ import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { LocalDate } from '@/domain/dates';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { buildLoggedExercises } from '@/domain/training/logged-exercises';
-import { matchWorkingSets } from './exercise-progress';
+import { matchWorkingSets } from './working-sets';
 import { findWorkout } from './workout-sessions';
 
 /** `date` is that of the set's session. */

@@ -1,7 +1,9 @@
+import type { Database } from '@/database/database';
 import type { Store } from '@/database/store';
 import type { SetEntry } from '@/domain/records';
+import { createWorkoutSession } from '@test/factories/training';
 import { createStore, explainQuery, saveWorkout } from '@test/sqlite';
-import { findBestSet, listPersonalBests } from './personal-bests';
+import { findBestSet, findPreviousBest, listPersonalBests } from './personal-bests';
 
 let store: Store;
 
@@ -69,15 +71,16 @@ describe('findBestSet', () => {
 
     expect(await findBestSet(store.database, 'Back squat')).toMatchObject({ date: '2027-01-04' });
   });
+});
 
-  it('reads the sets in the order of an index instead of sorting them', async () => {
-    const queryPlan = await explainQuery((database) => findBestSet(database, 'Back squat'));
-
-    expect(queryPlan).toEqual([
-      'SEARCH set_entries USING INDEX set_entries_best_first (exercise=?)',
-      'SEARCH workout_sessions USING INDEX sqlite_autoindex_workout_sessions_1 (id=?)',
-    ]);
-  });
+it.each<[string, (database: Database) => Promise<unknown>]>([
+  ['findBestSet', (database) => findBestSet(database, 'Back squat')],
+  ['findPreviousBest', (database) => findPreviousBest(database, createWorkoutSession(), 'Back squat')],
+])('%s reads the sets in the order of an index instead of sorting them', async (_name, runQuery) => {
+  expect(await explainQuery(runQuery)).toEqual([
+    'SEARCH set_entries USING INDEX set_entries_best_first (exercise=?)',
+    'SEARCH workout_sessions USING INDEX sqlite_autoindex_workout_sessions_1 (id=?)',
+  ]);
 });
 
 describe('listPersonalBests', () => {

@@ -1,4 +1,4 @@
-import { and, eq, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { isNonNull } from 'remeda';
 import type { Database } from '@/database/database';
 import { buildBestFirstOrder } from '@/database/schema/set-order';
@@ -27,7 +27,8 @@ export async function findBestSet(database: Database, exercise: string, conditio
 }
 
 function matchSetsBefore(session: WorkoutSession): SQL | undefined {
-  return and(lt(setEntries.completedAt, session.startedAt), ne(setEntries.sessionId, session.id));
+  // The unary plus keeps SQLite from choosing the index by time, whose sets it would have to sort.
+  return and(lt(sql`+${setEntries.completedAt}`, session.startedAt), ne(setEntries.sessionId, session.id));
 }
 
 export function findPreviousBest(

@@ -11,11 +11,18 @@ const FUZZY_THRESHOLD = 0.3;
 const MAX_SCORE_ABOVE_BEST = 0.1;
 const STOP_WORDS = ['and', 'with'];
 
-/** The details of a recipe are its ingredients, cuisine, diet tags and meal slots. */
-type IndexedRecipe = { recipe: Recipe; nameWords: string[]; wordsPerDetail: string[][] };
+/** A recipe's details are its ingredients, cuisine, diet tags and meal slots. */
+type IndexedRecipe = { recipe: Recipe; nameWords: string[]; details: string[] };
 
-/** Fuse sees each distinct word once, and that vocabulary grows far more slowly than the catalog. */
-type RecipeIndex = { indexedRecipes: IndexedRecipe[]; words: string[]; fuse: Fuse<string> };
+/** Each distinct word and detail is held once, and their numbers grow far more slowly than the catalog. */
+type RecipeIndex = {
+  indexedRecipes: IndexedRecipe[];
+  indexedDetails: { detail: string; words: string[] }[];
+  words: string[];
+  fuse: Fuse<string>;
+};
+
+type TermMatches = { words: Set<string>; details: Set<string> };
 
 function splitWords(text: string): string[] {
   return normaliseName(text)
@@ -29,22 +36,25 @@ function listDetails({ ingredients, cuisine, dietTags, mealSlots }: Recipe): str
 
 /** An ingredient is also indexed under its aliases in `ingredientTable`, so "zucchini" finds courgette. */
 export function buildRecipeIndex(recipes: Recipe[], ingredientTable: IngredientTable): RecipeIndex {
-  const wordsByDetail = new Map(
-    [...new Set(recipes.flatMap(listDetails))].map((detail) => {
-      const aliases = findIngredient(ingredientTable, detail)?.aliases ?? [];
-      return [detail, unique([detail, ...aliases].flatMap(splitWords))];
-    })
-  );
   const indexedRecipes = recipes.map((recipe) => ({
     recipe,
     // "Stir-fry" is typed both as two words and as one.
     nameWords: [...new Set(splitWords(`${recipe.name} ${recipe.name.replaceAll('-', '')}`))],
-    wordsPerDetail: listDetails(recipe).map((detail) => wordsByDetail.get(detail) ?? []),
+    details: listDetails(recipe),
   }));
+  const indexedDetails = [...new Set(indexedRecipes.flatMap(({ details }) => details))].map((detail) => {
+    const aliases = findIngredient(ingredientTable, detail)?.aliases ?? [];
+    return { detail, words: unique([detail, ...aliases].flatMap(splitWords)) };
+  });
 
-  const wordLists = [...indexedRecipes.map(({ nameWords }) => nameWords), ...wordsByDetail.values()];
+  const wordLists = [...indexedRecipes.map(({ nameWords }) => nameWords), ...indexedDetails.map(({ words }) => words)];
   const words = [...new Set(wordLists.flat())];
-  return { indexedRecipes, words, fuse: new Fuse(words, { threshold: FUZZY_THRESHOLD, includeScore: true }) };
+  return {
+    indexedRecipes,
+    indexedDetails,
+    words,
+    fuse: new Fuse(words, { threshold: FUZZY_THRESHOLD, includeScore: true }),
+  };
 }
 
 function listTranspositions(term: string): string[] {
@@ -70,20 +80,26 @@ function findMatchingWords({ words, fuse }: RecipeIndex, term: string): string[]
   ];
 }
 
-function containsAnyWord(words: string[], searchedWords: Set<string>): boolean {
-  return words.some((word) => searchedWords.has(word));
+function containsAny(values: string[], searchedValues: Set<string>): boolean {
+  return values.some((value) => searchedValues.has(value));
+}
+
+function matchTerm(index: RecipeIndex, term: string): TermMatches {
+  const words = new Set(findMatchingWords(index, term));
+  const details = index.indexedDetails
+    .filter((indexed) => containsAny(indexed.words, words))
+    .map(({ detail }) => detail);
+  return { words, details: new Set(details) };
 }
 
 /** Returns the recipes that match every word of `query`. Matches in the name rank above the others. */
 export function searchRecipes(index: RecipeIndex, query: string): Recipe[] {
   const terms = splitWords(query).filter((term) => !STOP_WORDS.includes(term));
-  const wordsPerTerm = terms.map((term) => new Set(findMatchingWords(index, term)));
+  const matchesPerTerm = terms.map((term) => matchTerm(index, term));
 
-  const matches = index.indexedRecipes.flatMap(({ recipe, nameWords, wordsPerDetail }) => {
-    const termsOutsideName = wordsPerTerm.filter((termWords) => !containsAnyWord(nameWords, termWords));
-    const isMatch = termsOutsideName.every((termWords) =>
-      wordsPerDetail.some((detailWords) => containsAnyWord(detailWords, termWords))
-    );
+  const matches = index.indexedRecipes.flatMap(({ recipe, nameWords, details }) => {
+    const termsOutsideName = matchesPerTerm.filter((term) => !containsAny(nameWords, term.words));
+    const isMatch = termsOutsideName.every((term) => containsAny(details, term.details));
     return isMatch ? [{ recipe, rank: termsOutsideName.length }] : [];
   });
   return sortBy(matches, ({ rank }) => rank).map(({ recipe }) => recipe);

@@ -11,6 +11,7 @@ import { OfflineNotice } from '@/components/offline-notice';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheets/sheet';
 import { suitsSlot } from '@/domain/recipes/filters';
+import { useDeferredItems } from '@/hooks/use-deferred-items';
 import { RecipeFilterBar } from './recipe-filter-bar';
 import { RecipeRow, RecipeRowsSkeleton } from './recipe-row';
 import { useFavouriteIds } from './use-favourite-ids';
@@ -19,6 +20,7 @@ import { useRecipes } from './use-recipes';
 
 // A sheet's scroll view is not virtualised, so rows are rendered a page at a time.
 const PAGE_SIZE = 12;
+const INITIAL_ROW_COUNT = 6;
 
 /** A recipe, or a free-text meal: a null `recipe`, named by `note`. */
 export type PickedMeal = { recipe: Recipe | null; note: string };
@@ -42,6 +44,7 @@ export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
     results && typedText === ''
       ? sortBy(results, [(recipe) => suitsSlot(recipe, slot), 'desc'], [wasFavourite, 'desc'])
       : results;
+  const shownRecipes = useDeferredItems(rankedRecipes?.slice(0, rowCount) ?? [], INITIAL_ROW_COUNT);
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -70,7 +73,7 @@ export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
           </Card>
         )}
         {!rankedRecipes && <RecipeRowsSkeleton />}
-        {rankedRecipes?.slice(0, rowCount).map((recipe, index) => (
+        {shownRecipes.map((recipe, index) => (
           <RecipeRow key={index} recipe={recipe} isFavourite={isFavourite(recipe)} onPress={pickRecipe} />
         ))}
       </View>

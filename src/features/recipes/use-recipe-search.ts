@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Recipe } from '@/api/generated/schema';
 import { EMPTY_FILTERS, filterRecipes, type RecipeFilters } from '@/domain/recipes/filters';
 import { buildRecipeIndex, searchRecipes } from '@/domain/recipes/search';
 import { useIngredientTable } from '@/features/ingredients/use-ingredient-table';
 import { useProfile } from '@/hooks/use-profile';
+import { useValueAfterPaint } from './use-value-after-paint';
 
 type RecipeSearch = {
   /** Undefined while loading. */
@@ -27,12 +28,12 @@ export function useRecipeSearch(
   const [filterChanges, setFilterChanges] = useState<Partial<RecipeFilters>>({});
   const filters = useMemo(() => ({ ...EMPTY_FILTERS, dietTags, ...filterChanges }), [dietTags, filterChanges]);
   // The typed character or the tapped chip is painted first, and the rows follow.
-  const deferredQuery = useDeferredValue(query);
-  const deferredFilters = useDeferredValue(filters);
+  const appliedQuery = useValueAfterPaint(query);
+  const appliedFilters = useValueAfterPaint(filters);
 
   const index = useMemo(() => buildRecipeIndex(recipes ?? [], ingredientTable), [recipes, ingredientTable]);
-  const queryMatches = useMemo(() => searchRecipes(index, deferredQuery), [index, deferredQuery]);
-  const results = recipes && favouriteIds && filterRecipes(queryMatches, deferredFilters, favouriteIds);
+  const queryMatches = useMemo(() => searchRecipes(index, appliedQuery), [index, appliedQuery]);
+  const results = recipes && favouriteIds && filterRecipes(queryMatches, appliedFilters, favouriteIds);
 
   function updateFilters(changes: Partial<RecipeFilters>): void {
     setFilterChanges((previousChanges) => ({ ...previousChanges, ...changes }));

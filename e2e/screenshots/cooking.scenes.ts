@@ -2,6 +2,7 @@ import { createPlanEntry } from '@test/factories/meals';
 import { test } from '../support/fixtures';
 import { captureState } from './support/capture';
 import { scrollToHeading } from './support/meals';
+import { suspendDatabase } from './support/states';
 
 test('cooking a meal and adapting it', async ({ phone, member }) => {
   const recipe = await member.getCatalogRecipe('chickpea-curry');
@@ -24,4 +25,12 @@ test('cooking a meal and adapting it', async ({ phone, member }) => {
 
   await phone.sheet.getByRole('button', { name: /^Onion/ }).click();
   await captureState(phone, 'adapt-meal/substitutes');
+});
+
+test('a meal that is loading', async ({ phone, member }) => {
+  await member.saveRecords('planEntry', [createPlanEntry()]);
+  await phone.getButton(/Serves/).waitFor();
+  await suspendDatabase(phone);
+  await phone.getButton(/Serves/).click();
+  await captureState(phone, 'cooking/loading');
 });

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { captureState } from './support/capture';
-import { restartWithoutCatalog, saveDemoRecords } from './support/states';
+import { restartWithoutCatalog, saveDemoRecords, suspendDatabase } from './support/states';
 
 test('Plan my week', async ({ phone }) => {
   await phone.openTab('Meals');
@@ -26,4 +26,11 @@ test('a full week, and repeating it', async ({ createPhone, member }) => {
   await phone.getButton('Next week').click();
   await phone.getButton('Repeat last week').click();
   await captureState(phone, 'planner/repeat');
+});
+
+test('Plan my week while it loads', async ({ phone }) => {
+  await phone.getButton('Plan my week').waitFor();
+  await suspendDatabase(phone);
+  await phone.getButton('Plan my week').click();
+  await captureState(phone, 'planner/loading');
 });

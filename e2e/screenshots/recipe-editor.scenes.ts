@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { captureState } from './support/capture';
-import { openRecipes } from '../support/recipes';
+import { openRecipe, openRecipes } from '../support/recipes';
 import { scrollToHeading } from './support/meals';
 
 test('writing a recipe', async ({ phone }) => {
@@ -31,4 +31,16 @@ test('writing a recipe', async ({ phone }) => {
 
   await phone.getButton(/^Papayas, raw/).click();
   await captureState(phone, 'recipe-editor/weight');
+});
+
+test('a copy of a catalog recipe, without a connection', async ({ phone }) => {
+  await openRecipe(phone, 'Shakshuka');
+  await phone.getButton('Make my own copy').click();
+  await captureState(phone, 'recipe-editor/filled');
+
+  await phone.goOffline();
+  await phone.getField('New ingredient').fill('2 papaya\n');
+  await phone.getButton(/^Look up papaya/).click();
+  await phone.sheet.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureState(phone, 'recipe-editor/lookup-offline');
 });

@@ -8,6 +8,10 @@ test('the recipe list and its filters', async ({ phone }) => {
   await openRecipes(phone);
   await captureState(phone, 'recipes/filled');
 
+  await phone.getButton('Cuisine').click();
+  await captureState(phone, 'recipes/cuisine-filter');
+  await phone.getButton('Close').click();
+
   await phone.getButton('Diet').click();
   await phone.sheet.getByRole('checkbox', { name: 'Vegan' }).click();
   await captureState(phone, 'recipes/diet-filter');
@@ -24,6 +28,10 @@ test('recipe details', async ({ phone, member }) => {
 
   await scrollToHeading(phone, 'Steps');
   await captureState(phone, 'recipes/detail-steps');
+
+  await phone.getButton(/^Day and meal/).click();
+  await captureState(phone, 'recipes/cell-sheet');
+  await phone.getButton('Close').click();
 
   await phone.getButton('Back').click();
   await searchRecipes(phone, 'winter');

@@ -1,6 +1,9 @@
+import { createRunPrescriptions } from '@test/factories/programs';
+import { createWorkoutSession } from '@test/factories/training';
 import { test } from '../support/fixtures';
 import { getSessionCard, saveEnrollment } from '../support/programs';
 import { captureState } from './support/capture';
+import { suspendDatabase } from './support/states';
 
 test('a guided run', async ({ phone, member }) => {
   await saveEnrollment(member, 'first-5k');
@@ -28,4 +31,15 @@ test('a guided run', async ({ phone, member }) => {
   await phone.getButton('Save run').click();
   await phone.getButton('Edit').waitFor();
   await captureState(phone, 'runs/summary');
+});
+
+test('a run from another phone', async ({ phone, member }) => {
+  const fields = { name: 'Run and walk', endedAt: null, plannedExercises: createRunPrescriptions() };
+  await member.saveRecords('workoutSession', [createWorkoutSession({ ...fields, kind: 'run', status: 'in_progress' })]);
+  await phone.getButton('Resume').waitFor();
+  await captureState(phone, 'runs/still-open');
+
+  await suspendDatabase(phone);
+  await phone.getButton('Resume').click();
+  await captureState(phone, 'runs/loading');
 });

@@ -48,8 +48,11 @@ test('a list with long names', async ({ phone, member }) => {
   await captureState(phone, 'shopping/long');
 });
 
-test('the list while it loads', async ({ phone }) => {
+test('the list and pantry while they load', async ({ phone }) => {
   await suspendDatabase(phone);
   await phone.openTab('Shop');
   await captureState(phone, 'shopping/loading');
+
+  await phone.openTab('Pantry');
+  await captureState(phone, 'pantry/loading');
 });

@@ -19,14 +19,15 @@ type Programs = {
 };
 
 export function usePrograms(): Programs {
-  const { data: catalogPrograms, isPending, isError, refetch } = useCatalogPrograms();
+  // `isPending` would turn true again for each retry, and every component that mounts this hook starts one.
+  const { data: catalogPrograms, isFetched, refetch } = useCatalogPrograms();
   const enrollments = useStoreQuery({
     key: ['currentEnrollments'],
     topics: ['enrollment', 'workoutSession'],
     read: listCurrentEnrollments,
   });
-  const catalogState = { isCatalogUnavailable: isError && !catalogPrograms, reloadCatalog: () => refetch() };
-  if (!enrollments || (isPending && enrollments.length === 0)) return { ...catalogState, listings: undefined };
+  const catalogState = { isCatalogUnavailable: isFetched && !catalogPrograms, reloadCatalog: () => refetch() };
+  if (!enrollments || (!isFetched && enrollments.length === 0)) return { ...catalogState, listings: undefined };
 
   const programs = [...(catalogPrograms ?? []), ...enrollments.map(({ programSnapshot }) => programSnapshot)];
   const listings = uniqueBy(programs, ({ id }) => id).map((latestProgram) => ({

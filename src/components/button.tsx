@@ -73,6 +73,7 @@ export function Button(props: ButtonProps) {
             variant={size === 'small' ? 'bodySmall' : 'body'}
             weight="bold"
             color={contentColor}
+            maxFontSizeMultiplier={1.5}
             style={styles.label}
           >
             {label}

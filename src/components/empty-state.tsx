@@ -34,7 +34,7 @@ export function EmptyState({ illustration, title, message, isCompact, children }
       <Text role="heading" variant="headingSmall" align="center">
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -44,5 +44,6 @@ export function EmptyState({ illustration, title, message, isCompact, children }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 12 },
+  message: { alignSelf: 'center', maxWidth: 320, paddingHorizontal: 8 },
   actions: { alignSelf: 'center', minWidth: 200, maxWidth: '100%', gap: 8, marginTop: 8 },
 });

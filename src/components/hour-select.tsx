@@ -3,6 +3,7 @@ import { chunk, range } from 'remeda';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { formatHour } from '@/domain/date-format';
 import { createThemedStyles } from '@/hooks/use-colors';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -13,6 +14,8 @@ type Props = { label: string; value: number; onChange: (hour: number) => unknown
 /** Shows all 24 hours, so that any of them takes one tap. */
 export function HourSelect({ label, value, onChange }: Props) {
   const styles = useStyles();
+  // Six labels such as "10 AM" would touch in a narrow row.
+  const variant = useIsNarrowWindow() ? 'caption' : 'bodySmall';
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {HOUR_ROWS.map((hours) => (
@@ -25,7 +28,13 @@ export function HourSelect({ label, value, onChange }: Props) {
               onPress={() => onChange(hour)}
               style={[styles.cell, hour === value && styles.selected]}
             >
-              <Text variant="bodySmall" weight="bold" align="center" color={hour === value ? 'onPrimary' : 'text'}>
+              <Text
+                variant={variant}
+                maxFontSizeMultiplier={1.3}
+                weight="bold"
+                align="center"
+                color={hour === value ? 'onPrimary' : 'text'}
+              >
                 {formatHour(hour)}
               </Text>
             </Touchable>

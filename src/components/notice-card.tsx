@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 8 },
   header: { flexDirection: 'row' },
   text: { flex: 1 },
-  dismiss: { marginVertical: -2, marginRight: -10 },
+  dismiss: { marginTop: -11, alignSelf: 'flex-start', marginRight: -10 },
   action: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -26,5 +26,6 @@ export function ProgressBar({ label, fraction, color = 'primary' }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   track: { overflow: 'hidden', borderRadius: RADIUS.full, backgroundColor: colors.divider },
-  fill: { height: 10, borderRadius: RADIUS.full },
+  // An empty track would look like a bar that is stuck.
+  fill: { minWidth: 10, height: 10, borderRadius: RADIUS.full },
 }));

@@ -12,7 +12,7 @@ export function Section({ title, icon, area, trailing, children }: Props) {
     <View role="region" aria-label={title} style={styles.section}>
       <View style={styles.header}>
         {icon && <IconTile icon={icon} area={area} size={32} />}
-        <Text role="heading" variant="headingSmall" weight="bold" style={styles.title}>
+        <Text role="heading" variant="headingSmall" weight="bold" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
         {trailing}

@@ -27,7 +27,13 @@ export function SegmentedControl<Value>({ options, value, onChange }: Props<Valu
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="bodySmall" weight="bold" align="center" color={isSelected ? 'text' : 'textSecondary'}>
+              <Text
+                variant="bodySmall"
+                weight="bold"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
                 {option.label}
               </Text>
             </View>

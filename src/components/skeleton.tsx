@@ -5,7 +5,7 @@ import { RADIUS } from '@/constants/layout';
 import { useColors } from '@/hooks/use-colors';
 import { ListCard } from './card';
 
-type BlockProps = { width?: DimensionValue; height: number; style?: StyleProp<ViewStyle> };
+type BlockProps = { width?: DimensionValue; height?: number; style?: StyleProp<ViewStyle> };
 
 /** Announces its placeholder blocks as one loading indicator. */
 export function Skeleton({ children, style }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {

@@ -13,10 +13,12 @@ type Props = {
   max: number;
   step?: number;
   formatValue?: (value: number) => string;
+  /** Shows a dash instead of `value`, from which the first step starts. */
+  isEmpty?: boolean;
   onChange: (value: number) => void;
 };
 
-export function Stepper({ label, value, min, max, step = 1, formatValue = formatNumber, onChange }: Props) {
+export function Stepper({ label, value, min, max, step = 1, formatValue = formatNumber, isEmpty, onChange }: Props) {
   function changeValue(difference: number): void {
     onChange(Math.min(max, Math.max(min, value + difference)));
   }
@@ -32,8 +34,16 @@ export function Stepper({ label, value, min, max, step = 1, formatValue = format
         disabled={value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Text variant="headingSmall" align="center" isTabular aria-live="polite" style={styles.value}>
-        {formatValue(value)}
+      <Text
+        variant="headingSmall"
+        weight={isEmpty ? 'medium' : 'black'}
+        color={isEmpty ? 'textSecondary' : 'text'}
+        align="center"
+        isTabular
+        aria-live="polite"
+        style={styles.value}
+      >
+        {isEmpty ? '–' : formatValue(value)}
       </Text>
       <Button
         label={`Increase ${label}`}
@@ -50,5 +60,5 @@ export function Stepper({ label, value, min, max, step = 1, formatValue = format
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  value: { minWidth: 44 },
+  value: { minWidth: 44, paddingHorizontal: 4 },
 });

@@ -15,7 +15,7 @@ export function WeekPager() {
 
 export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate }: SelectedWeek) {
   const title = (
-    <Text role="heading" variant="bodyLarge" weight="black" align="center">
+    <Text role="heading" variant="bodyLarge" weight="black" align="center" maxFontSizeMultiplier={1.3}>
       {formatDateRange(week)}
     </Text>
   );
@@ -28,7 +28,7 @@ export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate
       ) : (
         <Touchable onPress={() => selectDate(null)} style={styles.title}>
           {title}
-          <Text variant="caption" weight="bold" color="mealAccent" align="center">
+          <Text variant="caption" weight="bold" color="mealAccent" align="center" maxFontSizeMultiplier={1.3}>
             Back to this week
           </Text>
         </Touchable>

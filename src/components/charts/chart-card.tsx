@@ -35,7 +35,7 @@ export function ChartCard({ chart, area, width }: Props) {
         {/* One line, so that the plot does not move under the finger. */}
         <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
           {selectedPoint.text}{' '}
-          <Text variant="bodySmall" color="textSecondary" style={styles.remark}>
+          <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.remark}>
             {selectedPoint.remark}
           </Text>
         </Text>

@@ -2,7 +2,6 @@ import { reverse } from 'remeda';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
-import { Text } from '@/components/text';
 import type { Chart } from '@/domain/progress/chart';
 import { formatPeriod } from '@/domain/progress/chart-text';
 
@@ -15,12 +14,7 @@ export function ChartValuesSheet({ chart }: { chart: Chart }) {
           <ListRow
             key={startDate}
             title={text}
-            subtitle={remark}
-            trailing={
-              <Text variant="bodySmall" color="textSecondary">
-                {formatPeriod(startDate, chart)}
-              </Text>
-            }
+            subtitle={[remark, formatPeriod(startDate, chart)].filter(Boolean).join(' · ')}
           />
         ))}
       </ListCard>

@@ -15,6 +15,11 @@ export const useInputStyles = createThemedStyles((colors) => ({
   },
   text: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, color: colors.text },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
-  focused: { borderColor: colors.primaryBorder },
-  invalid: { borderColor: colors.mealAccent },
+  focused: {
+    borderColor: colors.primaryBorder,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.primaryBorder,
+  },
+  invalid: { borderColor: colors.mealAccent, backgroundColor: colors.mealTint },
 }));

@@ -30,7 +30,7 @@ export function StackScreen({ title, subtitle, backIcon = ChevronLeft, headerAct
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="textSecondary" isTabular>
+            <Text variant="bodySmall" color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           )}

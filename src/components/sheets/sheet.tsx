@@ -44,7 +44,7 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={4} maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           )}
@@ -63,7 +63,7 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
     <View
       style={[
         styles.footer,
-        { paddingBottom: insets.bottom + 12, backgroundColor: colors.background },
+        { paddingBottom: insets.bottom + 12, backgroundColor: colors.background, borderColor: colors.divider },
         isClosing && styles.inert,
       ]}
     >
@@ -94,7 +94,7 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         style={isClosing && styles.inert}
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? 8 : insets.bottom + 16 }]}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? 16 : insets.bottom + 16 }]}
       >
         {children}
       </ScrollView>
@@ -103,11 +103,11 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 24, paddingBottom: 12 },
+  header: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 12 },
   titleRow: { flexDirection: 'row', marginRight: -10 },
-  title: { flex: 1, justifyContent: 'center' },
+  title: { flex: 1, paddingTop: 8 },
   content: { gap: 16, paddingHorizontal: GUTTER },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 12 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 12, borderTopWidth: 1 },
   // A second tap during the closing animation must not repeat the action.
   inert: { pointerEvents: 'none' },
 });

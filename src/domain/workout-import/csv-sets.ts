@@ -87,7 +87,7 @@ function readValue(row: CsvRow, field: keyof typeof VALUE_RULES, format: CsvForm
     const value = field === 'weight' || field === 'distance' ? number * readUnitFactor(row, field, format) : number;
     if (isValid(value)) return value;
   }
-  throw new CsvRowError(`${label} is “${text}”, but can be ${expected}`);
+  throw new CsvRowError(`${label} is “${text}”, but must be ${expected}`);
 }
 
 /** Throws a `CsvRowError` if the row is not a set that the app can store. */

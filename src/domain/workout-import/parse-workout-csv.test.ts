@@ -93,9 +93,9 @@ describe('a file that a spreadsheet saved again', () => {
 
 describe('invalid input', () => {
   it.each([
-    ['2026-03-02,Row,50,150', 'Reps is “150”, but can be a whole number from 1 to 100'],
-    ['2026-03-02,Row,2956,5', 'Weight is “2956”, but can be 0 to 500 kg'],
-    ['2026-03-02,Row,50,5,11', 'RPE is “11”, but can be 1 to 10, in steps of 0.5'],
+    ['2026-03-02,Row,50,150', 'Reps is “150”, but must be a whole number from 1 to 100'],
+    ['2026-03-02,Row,2956,5', 'Weight is “2956”, but must be 0 to 500 kg'],
+    ['2026-03-02,Row,50,5,11', 'RPE is “11”, but must be 1 to 10, in steps of 0.5'],
     ['2026-03-02,Row,0,0', 'No reps, distance or time'],
     ['2026-03-02,,50,5', 'No exercise name'],
     ['soon,Row,50,5', '“soon” is not a date like 2026-03-25'],

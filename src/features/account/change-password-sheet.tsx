@@ -5,12 +5,12 @@ import { ErrorMessage } from '@/components/form/error-message';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { FormSheet } from '@/components/sheets/form-sheet';
 import { CURRENT_PASSWORD_FIELD, NEW_PASSWORD_FIELD } from '@/features/auth/credential-fields';
-import { passwordSchema } from '@/features/auth/credential-schemas';
+import { currentPasswordSchema, newPasswordSchema } from '@/features/auth/credential-schemas';
 import { useAuthRequest } from '@/features/auth/use-auth-request';
 import { useAccount } from '@/hooks/use-account';
 import { useToast } from '@/hooks/use-toast';
 
-const formSchema = z.object({ currentPassword: passwordSchema, newPassword: passwordSchema });
+const formSchema = z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema });
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
   const { apiClient } = useAccount();

@@ -40,16 +40,22 @@ export function PasskeysScreen() {
     <StackScreen title="Passkeys">
       <StackScrollView
         footer={
-          <>
-            <ErrorMessage message={errorMessage} />
-            <Button label="Add a passkey" icon={Plus} onPress={() => changePasskeys(() => createPasskey(apiClient))} />
-          </>
+          !isError && (
+            <>
+              <ErrorMessage message={errorMessage} />
+              <Button
+                label="Add a passkey"
+                icon={Plus}
+                onPress={() => changePasskeys(() => createPasskey(apiClient))}
+              />
+            </>
+          )
         }
       >
         {isPending && <ListSkeleton rowCount={1} />}
         {isError && (
           <EmptyState illustration="offline" title={OFFLINE_MESSAGE} message="Managing passkeys needs a connection.">
-            <Button label="Retry" variant="outline" onPress={() => refetch()} />
+            <Button label="Retry" onPress={() => refetch()} />
           </EmptyState>
         )}
         {isSuccess && <PasskeyList passkeys={passkeys} onRemove={confirmRemoval} />}

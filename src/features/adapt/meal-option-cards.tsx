@@ -18,8 +18,11 @@ const CARD_GAP = 8;
 export type MealOption = RecipeOption & { laterMeal: Meal | undefined };
 
 function useCardWidth(): number {
-  const { width } = useWindowDimensions();
-  return Math.max(MIN_CARD_WIDTH, (width - 2 * GUTTER + CARD_GAP) / VISIBLE_CARD_COUNT - CARD_GAP);
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(
+    MIN_CARD_WIDTH * Math.min(fontScale, 2),
+    (width - 2 * GUTTER + CARD_GAP) / VISIBLE_CARD_COUNT - CARD_GAP
+  );
 }
 
 export function MealOptionCards({

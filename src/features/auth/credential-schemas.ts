@@ -8,9 +8,14 @@ export const emailSchema = z
   .trim()
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email like name@example.com');
 
-export const passwordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+function createPasswordSchema(tooShortMessage: string): z.ZodString {
+  return z
+    .string()
+    .min(MIN_PASSWORD_LENGTH, tooShortMessage)
+    .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+}
 
-export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const newPasswordSchema = createPasswordSchema(`Use at least ${MIN_PASSWORD_LENGTH} characters`);
+export const currentPasswordSchema = createPasswordSchema(
+  `Your password has at least ${MIN_PASSWORD_LENGTH} characters`
+);

@@ -1,10 +1,14 @@
+import * as z from 'zod/v3';
 import type { Credentials } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { AuthFormLayout } from './auth-form-layout';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD } from './credential-fields';
-import { credentialsSchema } from './credential-schemas';
+import { currentPasswordSchema, emailSchema, newPasswordSchema } from './credential-schemas';
 import { useAuthRequest } from './use-auth-request';
+
+const SIGN_UP_SCHEMA = z.object({ email: emailSchema, password: newPasswordSchema });
+const SIGN_IN_SCHEMA = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 type Props = {
   introduction: string;
@@ -17,6 +21,7 @@ type Props = {
 
 export function CredentialsForm({ introduction, submitLabel, isNewPassword, onSubmit, link }: Props) {
   const { errorMessage, runRequest } = useAuthRequest();
+  const credentialsSchema = isNewPassword ? SIGN_UP_SCHEMA : SIGN_IN_SCHEMA;
   const form = useAppForm({
     ...FORM_BEHAVIOUR,
     defaultValues: { email: '', password: '' },

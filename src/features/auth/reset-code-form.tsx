@@ -4,7 +4,7 @@ import { Button } from '@/components/button';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { AuthFormLayout } from './auth-form-layout';
 import { NEW_PASSWORD_FIELD } from './credential-fields';
-import { passwordSchema } from './credential-schemas';
+import { newPasswordSchema } from './credential-schemas';
 import { useAuthRequest } from './use-auth-request';
 
 const formSchema = z.object({
@@ -12,7 +12,7 @@ const formSchema = z.object({
     .string()
     .trim()
     .regex(/^\d{8}$/, 'Enter the 8 digits from the email'),
-  newPassword: passwordSchema,
+  newPassword: newPasswordSchema,
 });
 
 type Props = {

@@ -1,10 +1,11 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Moon from 'lucide-react-native/icons/moon';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/icon-button';
 import { IconTile } from '@/components/icon-tile';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { AMOUNT_LIMITS, MEASURE_LABELS, type AmountMeasure } from '@/domain/check-in/measures';
 
@@ -18,41 +19,28 @@ export function AmountRow({ measure, value, onChange }: Props) {
   const label = name.toLowerCase();
   const isEmpty = value === null;
 
-  const description = (
-    <>
-      <IconTile icon={ICONS[measure]} area="checkIn" />
-      <View style={styles.text}>
-        <Text weight="bold">{name}</Text>
-        <View style={styles.captions}>
-          <Text variant="caption" color="textSecondary">
-            {scale}
-          </Text>
-          {!isEmpty && (
-            <Text variant="caption" weight="bold" color="checkInAccent">
-              Clear
-            </Text>
-          )}
-        </View>
-      </View>
-    </>
-  );
-
   return (
     <View style={styles.row}>
-      {isEmpty ? (
-        <View style={styles.description}>{description}</View>
-      ) : (
-        <Touchable aria-label={`Clear ${label}`} onPress={() => onChange(null)} style={styles.description}>
-          {description}
-        </Touchable>
-      )}
+      <View style={styles.icon}>
+        {isEmpty ? (
+          <IconTile icon={ICONS[measure]} area="checkIn" />
+        ) : (
+          <IconButton icon={CircleX} label={`Clear ${label}`} color="checkInAccent" onPress={() => onChange(null)} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <Text weight="bold">{name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {scale}
+        </Text>
+      </View>
       <Stepper
         label={label}
         value={value ?? firstValue}
         min={0}
         max={max}
         step={step}
-        formatValue={isEmpty ? () => '–' : undefined}
+        isEmpty={isEmpty}
         onChange={(steppedValue) => onChange(isEmpty ? Math.min(steppedValue, firstValue) : steppedValue)}
       />
     </View>
@@ -60,8 +48,7 @@ export function AmountRow({ measure, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10, paddingVertical: 8 },
-  description: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 6, paddingRight: 10, paddingVertical: 8 },
+  icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
   text: { flex: 1 },
-  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -39,7 +39,6 @@ export function FeedbackSheet({ onClose }: { onClose: () => void }) {
   return (
     <FormSheet
       title="Send feedback"
-      subtitle={`${formatNumber(length)} of ${formatNumber(MAX_LENGTH)} characters`}
       hasUnsavedChanges={length > 0}
       onClose={onClose}
       footer={
@@ -53,6 +52,7 @@ export function FeedbackSheet({ onClose }: { onClose: () => void }) {
           <field.TextField
             label="What would make your week easier?"
             placeholder="A feature you need, or something that gets in your way"
+            hint={`${formatNumber(length)} of ${formatNumber(MAX_LENGTH)} characters`}
             multiline
             numberOfLines={6}
             autoFocus

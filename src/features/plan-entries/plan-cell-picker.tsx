@@ -68,6 +68,7 @@ export function PlanCellPicker({ range, selectedCell, isCellDisabled, onSelect }
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
             style={styles.column}
           >
             {MEAL_SLOT_LABELS[slot]}

@@ -60,7 +60,7 @@ export function NextSessionCard({ nextSession, onSwap }: Props) {
         >
           {(isDueLater || version.isShort || version.isNoEquipment) && (
             <View style={styles.badges}>
-              {isDueLater && <Badge label={capitaliseName(dueDateText)} size="small" />}
+              {isDueLater && <Badge label={capitaliseName(dueDateText)} tone="workout" size="small" />}
               {version.isShort && <Badge label="Short version" tone="workout" size="small" />}
               {version.isNoEquipment && <Badge label="No equipment" tone="workout" size="small" />}
             </View>
@@ -71,7 +71,7 @@ export function NextSessionCard({ nextSession, onSwap }: Props) {
         <Button
           label="Start"
           icon={Play}
-          variant="workout"
+          variant={isDueLater ? 'outline' : 'workout'}
           size="small"
           onPress={() => startSession(nextSession)}
           style={styles.start}

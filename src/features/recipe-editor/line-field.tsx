@@ -47,6 +47,7 @@ export function LineField({ itemName, placeholder, findError, onAdd, children }:
           label={`New ${itemName}`}
           placeholder={placeholder}
           multiline
+          maxFontSizeMultiplier={1.3}
           value={text}
           onChangeText={handleChangeText}
           isInvalid={Boolean(errorMessage)}

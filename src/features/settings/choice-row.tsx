@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 import { ListCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
@@ -9,6 +9,8 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { Touchable } from '@/components/touchable';
 import type { Area } from '@/constants/colors';
+import { RADIUS } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/use-colors';
 
 export type Choice<Value> = Option<Value> & { description?: string };
 
@@ -54,10 +56,11 @@ export function ChoiceRow<Value>({ title, explanation, icon, area, choices, valu
 type RadioRowProps = { choice: Choice<unknown>; isSelected: boolean; onPress: () => void };
 
 function RadioRow({ choice, isSelected, onPress }: RadioRowProps) {
-  const indicator = isSelected ? (
-    <Icon icon={CircleCheck} size={26} color="onPrimary" fill="primary" />
-  ) : (
-    <Icon icon={Circle} size={26} color="borderMuted" />
+  const styles = useStyles();
+  const indicator = (
+    <View style={[styles.indicator, isSelected && styles.selected]}>
+      {isSelected && <Icon icon={Check} size={14} color="onPrimary" />}
+    </View>
   );
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
@@ -65,3 +68,16 @@ function RadioRow({ choice, isSelected, onPress }: RadioRowProps) {
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  indicator: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    borderWidth: 2,
+    borderColor: colors.borderMuted,
+  },
+  selected: { borderColor: colors.primaryBorder, backgroundColor: colors.primary },
+}));

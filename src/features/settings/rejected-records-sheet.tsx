@@ -3,6 +3,7 @@ import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
 import { ListSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { capitaliseName } from '@/domain/names';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { listRejectedRecords } from './rejected-records';
 
@@ -21,7 +22,7 @@ export function RejectedRecordsSheet() {
       {records ? (
         <ListCard>
           {records.map(({ key, typeLabel, name }) => (
-            <ListRow key={key} title={typeLabel} subtitle={name} />
+            <ListRow key={key} title={typeLabel} subtitle={name && capitaliseName(name)} />
           ))}
         </ListCard>
       ) : (

@@ -30,7 +30,7 @@ export function SyncCard() {
   const syncState = useSyncState();
   const dirtyCount = useRecordCount('dirty');
   const rejectedCount = useRecordCount('rejected');
-  const { title, detail } = describeSyncStatus(syncState, dirtyCount);
+  const { title, detail } = describeSyncStatus(syncState, dirtyCount, rejectedCount);
   const isStopped = syncState.status === 'offline' || syncState.status === 'error';
 
   return (

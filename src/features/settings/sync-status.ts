@@ -4,7 +4,11 @@ import type { SyncState } from '@/sync/sync-engine';
 
 type SyncStatus = { title: string; detail: string };
 
-export function describeSyncStatus({ status, lastSyncedAt }: SyncState, dirtyCount: number): SyncStatus {
+export function describeSyncStatus(
+  { status, lastSyncedAt }: SyncState,
+  dirtyCount: number,
+  rejectedCount: number
+): SyncStatus {
   const changes = formatCount(dirtyCount, 'change');
   const waitingDetail = dirtyCount > 0 ? `${changes} waiting` : 'Nothing waiting';
 
@@ -14,5 +18,8 @@ export function describeSyncStatus({ status, lastSyncedAt }: SyncState, dirtyCou
   if (lastSyncedAt === null) return { title: 'Syncing', detail: 'Looking for changes' };
 
   const syncTime = new Date(lastSyncedAt);
-  return { title: 'Up to date', detail: `Synced at ${formatClockTime(syncTime.getHours(), syncTime.getMinutes())}` };
+  return {
+    title: rejectedCount > 0 ? 'Partly synced' : 'Up to date',
+    detail: `Synced at ${formatClockTime(syncTime.getHours(), syncTime.getMinutes())}`,
+  };
 }

@@ -16,7 +16,7 @@ export function FirstPullScreen() {
       <EmptyState
         illustration="offline"
         title={status === 'offline' ? OFFLINE_MESSAGE : 'The download stopped'}
-        message="This phone needs your plans once. It continues where it stopped."
+        message="Your plans download to this phone once. Retry picks up where it stopped."
       >
         <Button label="Retry" onPress={syncEngine.syncNow} />
         <Button label="Sign out" variant="plain" onPress={signOut} />

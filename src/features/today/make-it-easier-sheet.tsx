@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { OFFLINE_MESSAGE } from '@/api/errors';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -34,8 +35,9 @@ function hasChanges({ shortWorkouts, dinner }: LowEffortDay): boolean {
 
 export function MakeItEasierSheet({ onAccept, onSwap }: Props) {
   const proposal = useLowEffortDay();
-  const { isCatalogOffline, refetchCatalog } = useRecipes();
+  const { hasCatalog, refetchCatalog } = useRecipes();
   const [omittedPartIds, setOmittedPartIds] = useState<string[]>([]);
+  const hasParts = proposal !== undefined && hasChanges(proposal);
 
   function getSwitchProps(partId: string): SwitchProps {
     const otherIds = omittedPartIds.filter((id) => id !== partId);
@@ -54,6 +56,17 @@ export function MakeItEasierSheet({ onAccept, onSwap }: Props) {
   }
 
   function renderParts(day: LowEffortDay) {
+    if (!hasChanges(day) && !hasCatalog) {
+      return (
+        <EmptyState
+          illustration="offline"
+          title={OFFLINE_MESSAGE}
+          message="Easier dinners need the recipes, which download once you are online."
+        >
+          <Button label="Retry" onPress={refetchCatalog} />
+        </EmptyState>
+      );
+    }
     if (!hasChanges(day)) {
       return (
         <EmptyState
@@ -80,10 +93,10 @@ export function MakeItEasierSheet({ onAccept, onSwap }: Props) {
   return (
     <Sheet
       title="Make it easier"
-      subtitle={proposal && hasChanges(proposal) ? 'Keep only the parts that help.' : undefined}
+      subtitle={hasParts ? 'Keep only the parts that help.' : undefined}
       footer={proposal && renderFooter(proposal)}
     >
-      {isCatalogOffline && !proposal?.dinner && <OfflineNotice onRetry={refetchCatalog} />}
+      {!hasCatalog && hasParts && !proposal.dinner && <OfflineNotice onRetry={refetchCatalog} />}
       {proposal ? renderParts(proposal) : <ListSkeleton rowCount={3} />}
     </Sheet>
   );

@@ -16,11 +16,13 @@ export function TodaySkeleton() {
 export function MealCardSkeleton() {
   return (
     <Skeleton>
-      <Card isPadded>
-        <SkeletonBlock height={104} />
-        <SkeletonBlock width="65%" height={24} />
-        <SkeletonBlock width="45%" height={18} />
-        <SkeletonBlock height={MIN_TOUCH_SIZE} style={styles.actions} />
+      <Card>
+        <SkeletonBlock style={styles.cover} />
+        <View style={styles.details}>
+          <SkeletonBlock width="65%" height={24} />
+          <SkeletonBlock width="45%" height={18} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} style={styles.actions} />
+        </View>
       </Card>
     </Skeleton>
   );
@@ -39,6 +41,8 @@ function CompactCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  cover: { aspectRatio: 3, borderRadius: 0 },
+  details: { gap: 14, padding: 14 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   actions: { borderRadius: RADIUS.full },
 });

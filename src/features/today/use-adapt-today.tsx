@@ -11,9 +11,11 @@ import type { Area } from '@/constants/colors';
 import { MEAL_SLOT_LABELS } from '@/domain/labels';
 import { getMealName, type Meal } from '@/domain/meal-plan/meals';
 import type { NextSession } from '@/domain/programs/next-session';
+import { formatDueDate } from '@/domain/programs/program-format';
 import { useAdaptMeal } from '@/features/adapt/use-adapt-meal';
 import { useAdaptWorkout } from '@/features/adapt/use-adapt-workout';
 import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
+import { useToday } from '@/hooks/use-today';
 
 type Choice = { id: string; title: string; subtitle: string; icon: LucideIcon; area: Area; open: () => void };
 
@@ -38,6 +40,7 @@ const FALLBACK_CHOICES: Choice[] = [
 
 /** Returns the function that opens Adapt for one of today's open cards, and first asks which if there are several. */
 export function useAdaptToday(meals: Meal[], nextSessions: NextSession[]): () => void {
+  const today = useToday();
   const openSheet = useSheet();
   const adaptMeal = useAdaptMeal();
   const adaptWorkout = useAdaptWorkout();
@@ -57,7 +60,7 @@ export function useAdaptToday(meals: Meal[], nextSessions: NextSession[]): () =>
     .map((nextSession): Choice => ({
       id: nextSession.enrollment.id,
       title: nextSession.programDay.name,
-      subtitle: nextSession.enrollment.programSnapshot.name,
+      subtitle: `${nextSession.enrollment.programSnapshot.name}, ${formatDueDate(nextSession.dueDate, today)}`,
       icon: WORKOUT_ICONS[nextSession.programDay.kind],
       area: 'workout',
       open: () => adaptWorkout(nextSession),

@@ -1,4 +1,4 @@
-import { firstBy } from 'remeda';
+import { findLast, firstBy } from 'remeda';
 import { Badge } from '@/components/badge';
 import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -13,13 +13,13 @@ const SAMPLE_EXERCISE_COUNT = 3;
 /** Shows the heaviest set of a few exercises, so that a wrong unit is noticed before the import. */
 export function SampleSection({ sessions }: { sessions: ImportedSession[] }) {
   const { units } = useProfile();
-  const latestSession = sessions.at(-1);
+  const sampleSession = findLast(sessions, ({ sets }) => sets.some((set) => set.weightKg)) ?? sessions.at(-1);
 
   return (
-    <Section title="From your latest workout">
+    <Section title="From your file">
       <ListCard>
-        {latestSession?.plannedExercises.slice(0, SAMPLE_EXERCISE_COUNT).map(({ exercise, sets }) => {
-          const exerciseSets = latestSession.sets.filter((set) => set.exercise === exercise);
+        {sampleSession?.plannedExercises.slice(0, SAMPLE_EXERCISE_COUNT).map(({ exercise, sets }) => {
+          const exerciseSets = sampleSession.sets.filter((set) => set.exercise === exercise);
           const heaviestSet = firstBy(exerciseSets, [({ weightKg }) => weightKg ?? 0, 'desc']);
           return (
             <ListRow

@@ -63,11 +63,11 @@ export function MealTile({ meal, today, onPress }: MealTileProps) {
           </View>
         )}
       </View>
-      <Text variant="caption" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {getMealName(meal)}
       </Text>
       {!isCounted(meal) && (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
           not counted
         </Text>
       )}

@@ -37,6 +37,7 @@ export function SlotHeadings() {
             color="mealAccent"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
             style={styles.label}
           >
             {MEAL_SLOT_LABELS[slot]}

@@ -42,15 +42,14 @@ export function AddToPlanBar({ recipe, servings, cell, onCellChange }: Props) {
         variant="outline"
         trailingIcon={ChevronDown}
         onPress={() => void selectCell()}
-        style={styles.cell}
+        style={styles.button}
       />
-      <Button label="Add to plan" onPress={addToPlan} style={styles.add} />
+      <Button label="Add to plan" onPress={addToPlan} style={styles.button} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 8 },
-  cell: { flexShrink: 1, paddingHorizontal: 14 },
-  add: { flexGrow: 1, maxWidth: '60%', paddingHorizontal: 12 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -15,9 +15,13 @@ async function confirmImport(phone: Phone) {
   await expect(phone.getHeading('2 workouts imported')).toBeVisible();
 }
 
-test('a Strong export is previewed, imported in the chosen unit and charted', async ({ phone }) => {
+test('the preview names a row that is left out', async ({ phone }) => {
   await chooseFile(phone, getCsvFixturePath('strong'));
   await expect(phone.page.getByRole('region', { name: '1 row left out' })).toContainText('Row 7 · Jump Rope');
+});
+
+test('a Strong export is charted in the chosen unit', async ({ phone }) => {
+  await chooseFile(phone, getCsvFixturePath('strong'));
 
   await phone.page.getByRole('radio', { name: 'lb' }).click();
   await expect(phone.getButton('Import 2 workouts')).not.toHaveAttribute('aria-busy', 'true');

@@ -2,9 +2,9 @@ import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
-import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
+import { FOOTER_CLEARANCE, MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { toastAtom } from '@/hooks/use-toast';
 import { Text } from './text';
@@ -12,10 +12,10 @@ import { Touchable } from './touchable';
 
 const TOAST_DURATION_MS = 6000;
 
-/** `isRaised` keeps the toast clear of a floating bar or a pinned footer. */
-export function ToastHost({ isRaised }: { isRaised?: boolean }) {
+/** `offset` is the distance from the bottom of the window that clears the screen's own controls. */
+export function ToastHost({ offset = 0 }: { offset?: number }) {
   const styles = useStyles();
-  const offsets = useBottomOffsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const [toast, setToast] = useAtom(toastAtom);
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function ToastHost({ isRaised }: { isRaised?: boolean }) {
   }
 
   if (!toast) return null;
-  const bottom = isRaised ? offsets.content : offsets.floatingBar;
+  const bottom = keyboardHeight > 0 ? keyboardHeight + FOOTER_CLEARANCE : offset;
   return (
     <TrueSheetOverlay>
       <Animated.View role="status" entering={FadeIn.duration(120)} style={[styles.toast, { bottom }]}>

@@ -6,6 +6,8 @@ import { useToast, type Toast } from './use-toast';
 type WriteOptions = {
   /** Shows this message in a toast whose Undo restores every record that the operation wrote. */
   undoMessage?: string;
+  /** Runs after Undo has restored the records, to restore state that is not stored. */
+  onUndo?: () => void;
 };
 
 /** Resolves to whether the write was stored. It never rejects: an error is shown in a toast. */
@@ -21,13 +23,15 @@ async function writeWithFeedback(
   store: Store,
   showToast: (toast: Toast) => void,
   operation: WriteOperation,
-  { undoMessage }: WriteOptions = {}
+  { undoMessage, onUndo }: WriteOptions = {}
 ): Promise<boolean> {
   try {
     const undoOperation = await writeRecords(store, operation);
     if (undoMessage) {
-      const undoWrite = () => void writeWithFeedback(store, showToast, undoOperation);
-      showToast({ message: undoMessage, action: { label: 'Undo', onPress: undoWrite } });
+      const undoWrite = async () => {
+        if (await writeWithFeedback(store, showToast, undoOperation)) onUndo?.();
+      };
+      showToast({ message: undoMessage, action: { label: 'Undo', onPress: () => void undoWrite() } });
     }
     return true;
   } catch (error) {

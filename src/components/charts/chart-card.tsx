@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import type { Area } from '@/constants/colors';
 import type { Chart, ChartPoint } from '@/domain/progress/chart';
 import { formatPeriod } from '@/domain/progress/chart-text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { ChartPlot } from './chart-plot';
 import { ChartValuesSheet } from './chart-values-sheet';
 
@@ -16,6 +17,7 @@ type Props = { chart: Chart; area: Area; width: number };
 /** A chart beneath the reading of its selected point, which is the latest until the member touches another. */
 export function ChartCard({ chart, area, width }: Props) {
   const openSheet = useSheet();
+  const isNarrow = useIsNarrowWindow();
   const [touchedPoint, setTouchedPoint] = useState<ChartPoint>();
   // Another range or exercise has other points, so the selection returns to the latest.
   const selectedPoint = chart.points.find((point) => point === touchedPoint) ?? chart.points.at(-1);
@@ -33,7 +35,12 @@ export function ChartCard({ chart, area, width }: Props) {
           </Text>
         </View>
         {/* One line, so that the plot does not move under the finger. */}
-        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={isNarrow ? 'heading' : 'headingLarge'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {selectedPoint.text}{' '}
           <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.remark}>
             {selectedPoint.remark}

@@ -3,7 +3,7 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_create_records.sql';
 import m0001 from './0001_cover_exercise_history.sql';
-import m0002 from './0002_index_best_sets.sql';
+import m0002 from './0002_order_sets_best_first.sql';
 
   export default {
     journal,

@@ -92,6 +92,12 @@ describe('listUsedExercises', () => {
     expect(await listUsedExercises(store.database)).toEqual([{ exercise: 'Pull-up', measureType: 'weight_reps' }]);
   });
 
+  it('lists an exercise that has only warm-up sets', async () => {
+    await saveWorkout(store, {}, [{ isWarmup: true }]);
+
+    expect(await listUsedExercises(store.database)).toMatchObject([{ exercise: 'Back squat' }]);
+  });
+
   it('scans neither the sets nor the sessions', async () => {
     expect(await explainQuery(listUsedExercises)).not.toContainEqual(
       expect.stringMatching(/^SCAN (set_entries|workout_sessions)/)

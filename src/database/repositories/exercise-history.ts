@@ -6,19 +6,17 @@ import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import type { ExerciseChoice } from '@/domain/training/logged-exercises';
 import type { Workout } from '@/domain/training/workout-sessions';
-import { matchLatestSets } from './working-sets';
+import { matchLatestSets, matchSavedSets } from './saved-sets';
 import { findWorkout } from './workout-sessions';
 
 type SessionStart = Pick<WorkoutSession, 'id' | 'startedAt'>;
 
 // The queries use CROSS JOIN, which makes SQLite start from the exercise's index instead of from every saved session.
 function matchEarlierSets(session: SessionStart, exercise: string): SQL | undefined {
-  return and(
+  return matchSavedSets(
     eq(setEntries.exercise, exercise),
     lt(setEntries.completedAt, session.startedAt),
-    ne(setEntries.sessionId, session.id),
-    eq(workoutSessions.id, setEntries.sessionId),
-    eq(workoutSessions.status, 'saved')
+    ne(setEntries.sessionId, session.id)
   );
 }
 

@@ -1,8 +1,7 @@
 import type { Store } from '@/database/store';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
-import { calculateOneRepMax, calculateVolumeKg } from '@/domain/training/set-metrics';
 import { createStore, explainQuery, saveWorkout } from '@test/sqlite';
-import { listExerciseDays, listLoggedExercises, listRunDays } from './exercise-progress';
+import { listExerciseDays, listChartedExercises, listRunDays } from './exercise-progress';
 
 const SQUAT = { name: 'Back squat', lastDate: '2027-01-11' };
 
@@ -12,16 +11,24 @@ beforeEach(async () => {
   store = await createStore();
 });
 
-it('ranks and totals sets as the workout log does', async () => {
-  const { sets } = await saveWorkout(store, {}, [
-    { weightKg: 100, reps: 1 },
-    { weightKg: 90, reps: 8 },
-    { weightKg: 60, reps: 12 },
-  ]);
+describe('a day of weighted sets', () => {
+  beforeEach(() =>
+    saveWorkout(store, {}, [
+      { weightKg: 100, reps: 1 },
+      { weightKg: 90, reps: 8 },
+      { weightKg: 60, reps: 12 },
+    ])
+  );
 
-  expect(await listExerciseDays(store.database, SQUAT)).toMatchObject([
-    { bestSet: { weightKg: 90, reps: 8 }, bestValue: calculateOneRepMax(sets[1]), totalValue: calculateVolumeKg(sets) },
-  ]);
+  it('has the set with the highest estimated 1RM as its best', async () => {
+    expect(await listExerciseDays(store.database, SQUAT)).toMatchObject([
+      { bestSet: { weightKg: 90 }, bestValue: 114 },
+    ]);
+  });
+
+  it('has the sum of weight × reps as its total', async () => {
+    expect(await listExerciseDays(store.database, SQUAT)).toMatchObject([{ totalValue: 1540 }]);
+  });
 });
 
 it('ranks sets without weight by reps', async () => {
@@ -77,7 +84,7 @@ describe.each<[string, Partial<SetEntry>, Partial<WorkoutSession>]>([
   });
 
   it('does not list its exercise', async () => {
-    expect(await listLoggedExercises(store.database)).toEqual([]);
+    expect(await listChartedExercises(store.database)).toEqual([]);
   });
 });
 
@@ -88,7 +95,7 @@ it('lists the most recently logged exercise first', async () => {
   ]);
   await saveWorkout(store, { date: '2027-01-11' }, [{ exercise: 'Deadlift', completedAt: 2 }]);
 
-  expect(await listLoggedExercises(store.database)).toEqual([
+  expect(await listChartedExercises(store.database)).toEqual([
     { name: 'Deadlift', lastDate: '2027-01-11' },
     { name: 'Back squat', lastDate: '2027-01-04' },
   ]);
@@ -111,5 +118,5 @@ it('lists the exercises of one day in the order in which they were done', async 
     { exercise: 'Barbell curl', completedAt: 2 },
   ]);
 
-  expect(await listLoggedExercises(store.database)).toMatchObject([{ name: 'Deadlift' }, { name: 'Barbell curl' }]);
+  expect(await listChartedExercises(store.database)).toMatchObject([{ name: 'Deadlift' }, { name: 'Barbell curl' }]);
 });

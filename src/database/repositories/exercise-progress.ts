@@ -6,7 +6,7 @@ import type { LocalDate } from '@/domain/dates';
 import type { RunDay } from '@/domain/progress/running-charts';
 import type { ExerciseDay, SetMetric } from '@/domain/progress/strength-charts';
 import { getMonthlyCutoffDate } from '@/domain/progress/timeline';
-import { matchLatestSets, matchWorkingSets } from './working-sets';
+import { IS_WORKING_SET, matchLatestSets, matchSavedSets } from './saved-sets';
 
 // SQLite aggregates the sets, because reading five years of one exercise into JavaScript is too slow for a chart.
 
@@ -15,12 +15,12 @@ export type ExerciseListing = { name: string; lastDate: LocalDate };
 const { weightKg, reps, distanceM, durationSec } = setEntries;
 
 /** Returns the exercises that have a working set in a saved session: latest day first, and a day's in the order done. */
-export function listLoggedExercises(database: Database): Promise<ExerciseListing[]> {
+export function listChartedExercises(database: Database): Promise<ExerciseListing[]> {
   return database
     .select({ name: setEntries.exercise, lastDate: workoutSessions.date })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchLatestSets(database))
+    .where(matchLatestSets(database, IS_WORKING_SET))
     .orderBy(desc(workoutSessions.date), setEntries.completedAt, setEntries.exercise);
 }
 
@@ -32,7 +32,7 @@ function matchSetsSince(database: Database, startDate: LocalDate | undefined): S
     .select({ completedAt: min(setEntries.completedAt) })
     .from(workoutSessions)
     .crossJoin(setEntries)
-    .where(matchWorkingSets(isInRange));
+    .where(matchSavedSets(IS_WORKING_SET, isInRange));
   return and(isInRange, gte(setEntries.completedAt, firstCompletedAt));
 }
 
@@ -72,7 +72,7 @@ export function listExerciseDays(
     })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(eq(setEntries.exercise, exercise.name), matchSetsSince(database, startDate)))
+    .where(matchSavedSets(IS_WORKING_SET, eq(setEntries.exercise, exercise.name), matchSetsSince(database, startDate)))
     .groupBy(date, metric)
     .orderBy(date, metric);
 }
@@ -89,7 +89,7 @@ export function listRunDays(database: Database, exercises: string[], startDate?:
     })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(inArray(setEntries.exercise, exercises), matchSetsSince(database, startDate)))
+    .where(matchSavedSets(IS_WORKING_SET, inArray(setEntries.exercise, exercises), matchSetsSince(database, startDate)))
     .groupBy(workoutSessions.date)
     .orderBy(workoutSessions.date);
 }

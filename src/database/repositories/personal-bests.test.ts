@@ -44,6 +44,12 @@ describe('findBestSet', () => {
     expect(await findBestAmong(sets)).toMatchObject({ reps: 12 });
   });
 
+  it('ranks carries by weight', async () => {
+    const sets = [20, 40].map((weightKg) => ({ weightKg, reps: null, distanceM: 40 }));
+
+    expect(await findBestAmong(sets)).toMatchObject({ weightKg: 40 });
+  });
+
   it('ranks holds by duration', async () => {
     const sets = [30, 45].map((durationSec) => ({ weightKg: null, reps: null, durationSec }));
 

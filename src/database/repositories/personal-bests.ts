@@ -6,7 +6,7 @@ import { setEntries, workoutSessions } from '@/database/schema/training';
 import type { LocalDate } from '@/domain/dates';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { buildLoggedExercises } from '@/domain/training/logged-exercises';
-import { matchWorkingSets } from './working-sets';
+import { IS_WORKING_SET, matchSavedSets } from './saved-sets';
 import { findWorkout } from './workout-sessions';
 
 /** `date` is that of the set's session. */
@@ -20,7 +20,7 @@ export async function findBestSet(database: Database, exercise: string, conditio
     .select({ set: setEntries, date: workoutSessions.date })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(eq(setEntries.exercise, exercise), condition))
+    .where(matchSavedSets(IS_WORKING_SET, eq(setEntries.exercise, exercise), condition))
     .orderBy(...buildBestFirstOrder(setEntries))
     .limit(1);
   return row ? { ...row.set, date: row.date } : null;

@@ -31,7 +31,7 @@ export async function updateRunClock(
 }
 
 /**
- * Returns the whole outing as one set. The time includes the walks, because the distance does and pace divides the two.
+ * Returns the whole session as one set. The time includes the walks, because the distance does and pace divides the two.
  * A run with neither has no set.
  */
 export async function buildRunSet(

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { findRecord } from '@/database/record-tables';
 import { writeRecords } from '@/database/record-writer';
 import { setEntries, workoutSessions } from '@/database/schema/training';
@@ -85,4 +86,14 @@ it('imports the file again after Undo', async () => {
   await importFixture();
 
   expect(await listSessionNames()).toEqual(['Legs', 'Café run']);
+});
+
+it('removes both parts of an interrupted import on Undo', async () => {
+  const [, runSession] = sessions;
+  await store.database.delete(workoutSessions).where(eq(workoutSessions.id, runSession.id));
+  await importSessions(store, { fileName: 'strong.csv', sessions: [runSession] });
+
+  await undoLastImport(store);
+
+  expect(await listSessionNames()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { chunk, omit } from 'remeda';
+import { chunk, intersection, omit, unique } from 'remeda';
 import * as z from 'zod/v3';
 import { MAX_ROWS_PER_STATEMENT, type Database } from '@/database/database';
 import { readLocalValue, saveLocalValue, type LocalValue } from '@/database/local-values';
@@ -101,7 +101,11 @@ export async function importSessions(
   { fileName, sessions }: { fileName: string; sessions: ImportedSession[] },
   onProgress?: ProgressListener
 ): Promise<void> {
-  const sessionIds = sessions.map(({ id }) => id);
+  const newIds = sessions.map(({ id }) => id);
+  const previousIds = (await readLocalValue(store.database, LAST_IMPORT))?.sessionIds ?? [];
+  // Sessions of the last import are still new only if it was interrupted, and Undo then covers both parts.
+  const isResumed = intersection(previousIds, newIds).length > 0;
+  const sessionIds = isResumed ? unique([...previousIds, ...newIds]) : newIds;
   await store.runTransaction((transaction) => saveLocalValue(transaction, LAST_IMPORT, { fileName, sessionIds }));
   await writeInBatches(store, sessions, saveNewSessions, onProgress);
 }

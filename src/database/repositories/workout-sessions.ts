@@ -4,10 +4,11 @@ import type { Database } from '@/database/database';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { setEntries, workoutSessions } from '@/database/schema/training';
+import type { LocalDate } from '@/domain/dates';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { listFinishedPrescriptions } from '@/domain/training/logged-exercises';
 import { applyWorkoutDetails, type WorkoutDetails } from '@/domain/training/workout-details';
-import { selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
+import { isWorkoutIdle, selectEndedAt, type Workout } from '@/domain/training/workout-sessions';
 import { advanceEnrollment, rewindEnrollment } from './enrollments';
 import { buildRunSet, type RunEnd } from './runs';
 
@@ -59,6 +60,17 @@ export async function saveWorkoutSession(writer: RecordWriter, session: WorkoutS
   const savedSession: WorkoutSession = { ...session, status: 'saved' };
   await writer.saveRecord('workoutSession', savedSession);
   await advanceEnrollment(writer, savedSession);
+}
+
+/** Before its first set, moves a workout that was opened hours ago to the present. */
+export async function restartIdleWorkout(
+  writer: RecordWriter,
+  session: WorkoutSession,
+  { today, now }: { today: LocalDate; now: number }
+): Promise<void> {
+  if (session.status !== 'in_progress' || !isWorkoutIdle({ session, sets: [] }, now)) return;
+  const sets = await listSets(writer.database, [session.id]);
+  if (sets.length === 0) await writer.updateRecord('workoutSession', session.id, { date: today, startedAt: now });
 }
 
 /** A run ends with its clock, however much later it is saved. */

@@ -80,7 +80,8 @@ function defineMetricCharts(
       if (!bestDay) return null;
       return {
         value: convertValue(bestDay.bestValue, units),
-        text: formatSet(bestDay.bestSet, units),
+        // Sets of equal distance differ in their time, which this chart does not rank.
+        text: isWeighted ? formatSet(bestDay.bestSet, units) : formatValue(bestDay.bestValue, units),
         remark: isWeighted ? `est. 1RM ${formatValue(bestDay.bestValue, units)}` : undefined,
       };
     },

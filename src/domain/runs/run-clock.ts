@@ -3,7 +3,7 @@ import { listEndOffsetsSec, sumDurationSec, type Interval } from './intervals';
 
 export const runClockSchema = z.object({
   sessionId: z.string(),
-  /** Time on the move before `resumedAtSec`. */
+  /** Unpaused seconds before `resumedAtSec`. */
   elapsedSec: z.number(),
   /** Time that Skip removed from the plan. It moves the position, but is not part of the saved time. */
   skippedSec: z.number(),

@@ -75,10 +75,10 @@ export function buildSetEntries({ exercise, slots }: LoggedExercise): SetEntry[]
 
 /**
  * A finished workout keeps the rows that were logged, without targets, so that a repeat is prefilled from its results.
- * One without sets keeps its plan, as does a run.
+ * One without sets keeps its plan.
  */
 export function listFinishedPrescriptions(workout: Workout): Prescription[] {
-  if (workout.sets.length === 0 || workout.session.kind === 'run') return workout.session.plannedExercises;
+  if (workout.sets.length === 0) return workout.session.plannedExercises;
   return buildLoggedExercises(workout)
     .map((exercise) => buildPrescription({ ...exercise, ...NO_TARGETS, slots: listSavedSets(exercise) }))
     .filter(({ sets }) => sets > 0);

@@ -14,7 +14,7 @@ export function getBarWeightKg(units: UnitSystem): number {
   return convertToKilograms(BAR_WEIGHTS[units], units);
 }
 
-/** Returns "each side: 2 × 20 + 5 kg", ending with any remainder, or null for less than the bar. */
+/** Returns "each side: 2 × 20 + 5 kg", with "about" if the plates leave a remainder, or null for less than the bar. */
 export function formatPlatesPerSide(weightKg: number, units: UnitSystem): string | null {
   let sideWeight = roundToHundredths((convertFromKilograms(weightKg, units) - BAR_WEIGHTS[units]) / 2);
   if (sideWeight < 0) return null;
@@ -27,6 +27,6 @@ export function formatPlatesPerSide(weightKg: number, units: UnitSystem): string
     if (plateCount > 1) terms.push(`${plateCount} × ${formatNumber(plateWeight)}`);
     sideWeight = roundToHundredths(sideWeight - plateCount * plateWeight);
   }
-  if (sideWeight > 0) terms.push(formatNumber(sideWeight));
-  return `each side: ${terms.join(' + ')} ${WEIGHT_UNITS[units]}`;
+  if (terms.length === 0) return `each side: ${formatNumber(sideWeight)} ${WEIGHT_UNITS[units]}`;
+  return `each side: ${sideWeight > 0 ? 'about ' : ''}${terms.join(' + ')} ${WEIGHT_UNITS[units]}`;
 }

@@ -33,6 +33,13 @@ describe('prefill', () => {
     expect(row.values.reps).toBe(8);
   });
 
+  it('leaves the weight empty for a set that had none last time', () => {
+    const exercise = { ...squat, exercise: 'Pull-up' };
+    const lastSets = [createSetEntry({ weightKg: 20 }), createSetEntry({ weightKg: null })];
+
+    expect(buildRows({ exercise, lastSets })[1].values.weightKg).toBeNull();
+  });
+
   it('starts a new barbell exercise with the empty bar', () => {
     expect(buildRows()[0].values.weightKg).toBe(20);
   });
@@ -65,10 +72,15 @@ describe('typed text', () => {
     expect(buildRows({ drafts: [{ texts: { weightKg: text } }] })[0].values.weightKg).toBe(65.5);
   });
 
-  it('reports the invalid field alone, and keeps the text of every field', () => {
+  it('reports the invalid field alone', () => {
     const [row] = buildRows({ drafts: [{ texts: { weightKg: '60', reps: '5', effortValue: '11' } }] });
 
     expect(row.errors).toEqual([{ field: 'effortValue', message: 'RPE goes from 1 to 10, in steps of 0.5' }]);
+  });
+
+  it('keeps the text of every field beside an invalid one', () => {
+    const [row] = buildRows({ drafts: [{ texts: { weightKg: '60', reps: '5', effortValue: '11' } }] });
+
     expect(row.cells.map((cell) => cell.text)).toEqual(['60', '5', '11']);
   });
 
@@ -83,6 +95,12 @@ describe('typed text', () => {
     const [row] = buildRows({ exercise, drafts: [{ texts: { reps: '6' } }] });
 
     expect(formatSet(row.values, 'imperial')).toBe('233 lb × 6');
+  });
+
+  it('reads the effort of an unticked set on the current scale', () => {
+    const drafts = [{ values: { effortType: 'rpe', effortValue: 8 }, texts: { effortValue: '2' } } as const];
+
+    expect(buildRows({ effortType: 'rir', drafts })[0].values).toMatchObject({ effortType: 'rir', effortValue: 2 });
   });
 
   it('keeps the effort scale of a saved set', () => {

@@ -13,6 +13,8 @@ export type SetDraft = {
   values?: Partial<SetValues>;
 };
 
+export type RowState = 'saved' | 'active' | 'upcoming';
+
 export type SetRow = {
   index: number;
   /** Counts warm-up sets and working sets separately, from 1. */
@@ -53,7 +55,8 @@ function prefillField(field: MeasureField, { exercise, units }: RowSources, posi
 
   if (previousRow) {
     const previousExpectedValue = target ?? previousRow.lastSet?.[field];
-    if (expectedValue === null || expectedValue === previousExpectedValue) return previousRow.values[field];
+    const hasNoExpectation = expectedValue === null && !lastSet;
+    if (hasNoExpectation || expectedValue === previousExpectedValue) return previousRow.values[field];
   }
   if (expectedValue === null && field === 'weightKg' && isBarbellExercise(exercise.exercise))
     return getBarWeightKg(units);
@@ -70,6 +73,11 @@ function prefillValues(sources: RowSources, position: RowPosition): SetValues {
 function readSavedValues(set: SetEntry, defaultEffortType: EffortType): SetValues {
   const { weightKg, reps, distanceM, durationSec, effortValue, effortType, isWarmup } = set;
   return { weightKg, reps, distanceM, durationSec, effortValue, effortType: effortType ?? defaultEffortType, isWarmup };
+}
+
+/** An unticked set loses its effort when the exercise changes to the other scale. */
+function readDraftValues(values: SetDraft['values'], effortType: EffortType): Partial<SetValues> {
+  return values?.effortType === effortType ? values : { ...values, effortType, effortValue: null };
 }
 
 function applyTypedTexts(
@@ -108,7 +116,10 @@ export function buildSetRows(sources: RowSources): SetRow[] {
     const lastSet = sources.lastSets.filter((set) => set.isWarmup === isWarmup)[sameKindRows.length];
     const baseValues = savedSet
       ? readSavedValues(savedSet, sources.effortType)
-      : { ...prefillValues(sources, { isWarmup, lastSet, previousRow: sameKindRows.at(-1) }), ...draft?.values };
+      : {
+          ...prefillValues(sources, { isWarmup, lastSet, previousRow: sameKindRows.at(-1) }),
+          ...readDraftValues(draft?.values, sources.effortType),
+        };
 
     rows.push({
       index,
@@ -125,4 +136,9 @@ export function buildSetRows(sources: RowSources): SetRow[] {
 /** Returns "set 2" or "warm-up 1". */
 export function formatRowName({ values, setNumber }: SetRow): string {
   return `${values.isWarmup ? 'warm-up' : 'set'} ${setNumber}`;
+}
+
+export function getRowState({ savedSet, isEdited }: SetRow, isNext: boolean): RowState {
+  if (isEdited || isNext) return 'active';
+  return savedSet ? 'saved' : 'upcoming';
 }

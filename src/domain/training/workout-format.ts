@@ -3,7 +3,7 @@ import { sumBy, unique } from 'remeda';
 import type { UnitSystem } from '@/api/generated/schema';
 import { formatRelativeDate } from '@/domain/date-format';
 import { parseLocalDate, type LocalDate } from '@/domain/dates';
-import { formatNumber } from '@/domain/numbers';
+import { formatCount, formatNumber } from '@/domain/numbers';
 import type { WorkoutSession } from '@/domain/records';
 import { formatClockDuration, formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
 import { convertFromMetres, DISTANCE_UNITS } from './measure-units';
@@ -39,6 +39,12 @@ export function formatSessionTime(session: WorkoutSession, today: LocalDate): st
   const dateText = formatRelativeDate(session.date, today, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear');
   const durationMin = calculateDurationMin(session);
   return durationMin ? `${dateText} · ${formatDuration(durationMin * 60)}` : dateText;
+}
+
+/** Returns "Yesterday · 3 sets logged", or the date alone without sets. */
+export function formatOpenWorkout({ session, sets }: Workout, today: LocalDate): string {
+  const dateText = formatRelativeDate(session.date, today, 'weekdayDayMonth');
+  return sets.length > 0 ? `${dateText} · ${formatCount(sets.length, 'set')} logged` : dateText;
 }
 
 export function formatExerciseNames({ plannedExercises }: WorkoutSession): string {

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/domain/dates';
 import { detectDateOrder, needsDateOrder, type DateOrder } from './csv-dates';
 import { hasDecimalComma, type DecimalSeparator } from './csv-numbers';
 import { readCell, type CsvRow } from './csv-table';
@@ -5,11 +6,16 @@ import { AmbiguousDateError } from './import-errors';
 
 const NUMERIC_FIELDS = ['weight', 'distance', 'duration', 'rpe'] as const;
 
-/** Each option applies only where the file does not settle it. */
-export type CsvOptions = { weightUnit: 'kg' | 'lb'; distanceUnit: 'km' | 'mi'; dateOrder?: DateOrder };
+/** The units and the date order apply only where the file does not settle them. Rows after `today` are rejected. */
+export type CsvOptions = {
+  weightUnit: 'kg' | 'lb';
+  distanceUnit: 'km' | 'mi';
+  dateOrder?: DateOrder;
+  today?: LocalDate;
+};
 
 /** How every row of one file is read. */
-export type CsvFormat = Required<CsvOptions> & { decimalSeparator: DecimalSeparator };
+export type CsvFormat = CsvOptions & { dateOrder: DateOrder; decimalSeparator: DecimalSeparator };
 
 function resolveDateOrder(rows: CsvRow[], options: CsvOptions): DateOrder {
   const dependentRow = rows.find((row) => needsDateOrder(readCell(row, 'start')));
@@ -22,7 +28,14 @@ function resolveDateOrder(rows: CsvRow[], options: CsvOptions): DateOrder {
   );
 }
 
+function detectDecimalSeparator(rows: CsvRow[]): DecimalSeparator {
+  const hasNumber = (isMatch: (text: string) => boolean) =>
+    rows.some((row) => NUMERIC_FIELDS.some((field) => isMatch(readCell(row, field))));
+  if (hasNumber(hasDecimalComma)) return ',';
+  // "5,125" could be either. Spreadsheets delimit with semicolons in the locales that have a decimal comma.
+  return rows[0]?.header.delimiter === ';' && !hasNumber((text) => text.includes('.')) ? ',' : '.';
+}
+
 export function detectCsvFormat(rows: CsvRow[], options: CsvOptions): CsvFormat {
-  const hasDecimalCommas = rows.some((row) => NUMERIC_FIELDS.some((field) => hasDecimalComma(readCell(row, field))));
-  return { ...options, dateOrder: resolveDateOrder(rows, options), decimalSeparator: hasDecimalCommas ? ',' : '.' };
+  return { ...options, dateOrder: resolveDateOrder(rows, options), decimalSeparator: detectDecimalSeparator(rows) };
 }

@@ -48,6 +48,7 @@ export function readSession(row: CsvRow, format: CsvFormat): WorkoutSession {
   const startText = readCell(row, 'start');
   const start = parseCsvDateTime(startText, format.dateOrder);
   if (!start) throw new CsvRowError(startText === '' ? 'No date' : `“${startText}” is not a date like 2026-03-25`);
+  if (format.today && start.date > format.today) throw new CsvRowError(`“${startText}” is in the future`);
 
   const name = readName(row, 'workoutName');
   return {

@@ -79,12 +79,13 @@ function readValue(row: CsvRow, field: keyof typeof VALUE_RULES, format: CsvForm
   const text = readCell(row, field);
   if (text === '') return null;
   const parseText = field === 'duration' ? parseCsvDuration : parseCsvNumber;
-  const number = parseText(text, format.decimalSeparator);
-  if (number === 0) return null;
+  const parsedValue = parseText(text, format.decimalSeparator);
+  if (parsedValue === 0) return null;
 
   const { label, isValid, expected } = VALUE_RULES[field];
-  if (number !== null) {
-    const value = field === 'weight' || field === 'distance' ? number * readUnitFactor(row, field, format) : number;
+  if (parsedValue !== null) {
+    const value =
+      field === 'weight' || field === 'distance' ? parsedValue * readUnitFactor(row, field, format) : parsedValue;
     if (isValid(value)) return value;
   }
   throw new CsvRowError(`${label} is “${text}”, but must be ${expected}`);

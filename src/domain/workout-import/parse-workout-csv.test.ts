@@ -89,9 +89,19 @@ describe('a file that a spreadsheet saved again', () => {
   it('reads ambiguous dates in the chosen order', () => {
     expect(parseRows(['02/03/2026,Row,50,5'], { dateOrder: 'monthFirst' }).sessions[0].date).toBe('2026-02-03');
   });
+
+  it('reads three digits after a comma as decimals in a file with semicolons', () => {
+    expect(parseText('Date;Exercise;Weight;Reps\n2026-03-02;Row;61,235;5').sessions[0].sets[0].weightKg).toBe(61.235);
+  });
 });
 
 describe('invalid input', () => {
+  it('lists a row that is dated after today', () => {
+    const { rejectedRows } = parseRows(['2062-03-02,Row,50,5'], { today: '2027-01-12' });
+
+    expect(rejectedRows).toMatchObject([{ reason: '“2062-03-02” is in the future' }]);
+  });
+
   it.each([
     ['2026-03-02,Row,50,150', 'Reps is “150”, but must be a whole number from 1 to 100'],
     ['2026-03-02,Row,2956,5', 'Weight is “2956”, but must be 0 to 500 kg'],

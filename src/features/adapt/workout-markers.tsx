@@ -64,7 +64,7 @@ function WorkoutMarker({ date, programDay, nextSession }: MarkerProps) {
         footer={
           <>
             <Text variant="bodySmall" color="textSecondary" align="center">
-              Sessions go in order. Your next is {formatDueDate(nextSession.dueDate, today)}.
+              Sessions go in order. Your next one is {formatDueDate(nextSession.dueDate, today)}.
             </Text>
             <Button
               label="Change the next session"

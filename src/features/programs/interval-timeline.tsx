@@ -29,9 +29,9 @@ export function IntervalTimeline({ intervals, positionSec = Infinity }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   timeline: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  bar: { flexDirection: 'row', overflow: 'hidden', borderRadius: 4 },
-  runBar: { height: 36, backgroundColor: colors.workoutTint },
-  walkBar: { height: 16, backgroundColor: colors.mealTint },
+  bar: { flexDirection: 'row', overflow: 'hidden', borderRadius: 4, borderWidth: 1 },
+  runBar: { height: 36, borderColor: colors.workoutAccent, backgroundColor: colors.workoutTint },
+  walkBar: { height: 16, borderColor: colors.primaryBorder, backgroundColor: colors.mealTint },
   runFill: { backgroundColor: colors.workoutAccent },
   walkFill: { backgroundColor: colors.primary },
 }));

@@ -10,13 +10,13 @@ import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { countCompletedDays, getProgramKind, isOngoing } from '@/domain/programs/enrollments';
 import { formatProgramLength } from '@/domain/programs/program-format';
+import { WorkoutCover } from '@/features/workouts/workout-cover';
 import { EnrollmentProgress } from './enrollment-progress';
 import { EnrollmentSettings } from './enrollment-settings';
 import { ProgramActions } from './program-actions';
 import { ProgramWeeks } from './program-weeks';
 import { useNextSessions } from './use-next-sessions';
 import { usePrograms } from './use-programs';
-import { WorkoutCover } from './workout-cover';
 
 export function ProgramView({ programId }: { programId: string }) {
   const { listings } = usePrograms();

@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { IconTile } from '@/components/icon-tile';
 import { OfflineNotice } from '@/components/offline-notice';
 import { Section } from '@/components/section';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
@@ -11,10 +10,9 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { getProgramKind } from '@/domain/programs/enrollments';
 import { formatProgramLength } from '@/domain/programs/program-format';
-import { WORKOUT_ICONS } from '@/features/workouts/workout-icons';
+import { WorkoutCover, WorkoutThumbnail } from '@/features/workouts/workout-cover';
 import { EnrollmentProgress } from './enrollment-progress';
 import { usePrograms, type ProgramListing } from './use-programs';
-import { WorkoutCover } from './workout-cover';
 
 /** With `hasCovers`, a program that the member is not following shows its illustration. */
 export function ProgramsSection({ hasCovers }: { hasCovers: boolean }) {
@@ -48,7 +46,7 @@ function ProgramCard({ latestProgram, enrollment, hasCover }: ProgramListing & {
         {showsCover && <WorkoutCover kind={kind} height={108} />}
         <View style={styles.body}>
           <View style={styles.header}>
-            {!showsCover && <IconTile icon={WORKOUT_ICONS[kind]} area="workout" />}
+            {!showsCover && <WorkoutThumbnail kind={kind} />}
             <View style={styles.title}>
               <Text variant="headingSmall">{program.name}</Text>
               <Text variant="bodySmall" color="textSecondary">

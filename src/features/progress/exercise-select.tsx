@@ -16,12 +16,14 @@ import type { ExerciseListing } from '@/database/repositories/exercise-progress'
 import { formatRelativeDate } from '@/domain/date-format';
 import { normaliseExerciseName } from '@/domain/training/exercise-library';
 import { createThemedStyles } from '@/hooks/use-colors';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useToday } from '@/hooks/use-today';
 
 type Props = { exercises: ExerciseListing[]; value: string; onChange: (name: string) => void };
 
 export function ExerciseSelect({ exercises, value, onChange }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const openSheet = useSheet();
 
   function openExercises(): void {
@@ -39,7 +41,13 @@ export function ExerciseSelect({ exercises, value, onChange }: Props) {
 
   return (
     <Touchable aria-label={`Exercise: ${value}`} onPress={openExercises} style={styles.select}>
-      <Text variant="bodySmall" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <Text
+        variant={isNarrow ? 'caption' : 'bodySmall'}
+        weight="bold"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {value}
       </Text>
       <Icon icon={ChevronDown} size={16} />
@@ -94,9 +102,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    paddingLeft: 14,
-    paddingRight: 10,
+    gap: 2,
+    paddingLeft: 12,
+    paddingRight: 6,
     borderRadius: RADIUS.full,
     borderWidth: 1,
     borderBottomWidth: 2,

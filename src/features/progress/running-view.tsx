@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/empty-state';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { Text } from '@/components/text';
 import type { Database } from '@/database/database';
-import { listLoggedExercises, listRunDays } from '@/database/repositories/exercise-progress';
+import { listChartedExercises, listRunDays } from '@/database/repositories/exercise-progress';
 import { buildRunningCharts, isRunningExercise, type RunDay } from '@/domain/progress/running-charts';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { readChartHistory, useChartRange, type ChartHistory, type ChartRange } from './chart-history';
@@ -12,7 +12,7 @@ import { ChartsView } from './charts-view';
 
 /** Returns null if no run has been logged. */
 async function readRunHistory(database: Database, range: ChartRange): Promise<ChartHistory<RunDay> | null> {
-  const exercises = (await listLoggedExercises(database)).filter(({ name }) => isRunningExercise(name));
+  const exercises = (await listChartedExercises(database)).filter(({ name }) => isRunningExercise(name));
   const [latestExercise] = exercises;
   if (!latestExercise) return null;
 
@@ -35,7 +35,7 @@ export function RunningView({ isFocused }: { isFocused: boolean }) {
     return (
       <TabScrollView>
         <EmptyState
-          illustration="workout"
+          illustration="progress"
           title="No runs yet"
           message="Follow First 5K or log a run to see your distance and pace."
         >

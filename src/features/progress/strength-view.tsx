@@ -10,7 +10,11 @@ import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { SkeletonBlock } from '@/components/skeleton';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { Database } from '@/database/database';
-import { listExerciseDays, listLoggedExercises, type ExerciseListing } from '@/database/repositories/exercise-progress';
+import {
+  listExerciseDays,
+  listChartedExercises,
+  type ExerciseListing,
+} from '@/database/repositories/exercise-progress';
 import { findBestSet, type DatedSet } from '@/database/repositories/personal-bests';
 import { formatDate } from '@/domain/date-format';
 import { isRunningExercise } from '@/domain/progress/running-charts';
@@ -45,7 +49,7 @@ export function StrengthView({ isFocused }: { isFocused: boolean }) {
   const exercises = useStoreQuery({
     key: ['loggedStrengthExercises'],
     topics: ['workoutSession', 'setEntry'],
-    read: async (database) => (await listLoggedExercises(database)).filter(({ name }) => !isRunningExercise(name)),
+    read: async (database) => (await listChartedExercises(database)).filter(({ name }) => !isRunningExercise(name)),
     isEnabled: isFocused,
   });
   const exercise = exercises?.find(({ name }) => name === selectedName) ?? exercises?.[0];

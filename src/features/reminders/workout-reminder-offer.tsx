@@ -30,7 +30,7 @@ export function WorkoutReminderOffer() {
       icon={BellRing}
       area="workout"
       title="Alerts on a locked screen"
-      message={`They need a reminder, such as the workout one (${formatReminderSchedule(reminder, weekStart)}).`}
+      message={`To get them, turn on your workout reminder (${formatReminderSchedule(reminder, weekStart)}).`}
       action={{
         label: reminder.enabled ? 'Show on this phone' : 'Turn on reminder',
         onPress: () => saveReminder({ ...reminder, enabled: true }),

@@ -3,8 +3,8 @@ import { Card } from '@/components/card';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { Text } from '@/components/text';
 import { RunPlan } from '@/features/programs/run-plan';
-import { WorkoutCover } from '@/features/programs/workout-cover';
 import { WorkoutReminderOffer } from '@/features/reminders/workout-reminder-offer';
+import { WorkoutCover } from '@/features/workouts/workout-cover';
 import { RunControls } from './run-controls';
 import type { GuidedRun } from './use-guided-run';
 

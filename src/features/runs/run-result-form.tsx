@@ -1,4 +1,5 @@
 import { atom, useAtom } from 'jotai';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as z from 'zod/v3';
 import { Button } from '@/components/button';
@@ -11,7 +12,7 @@ import type { RunProgress } from '@/domain/runs/run-clock';
 import { formatClockDuration } from '@/domain/training/measure-format';
 import { DISTANCE_UNITS } from '@/domain/training/measure-units';
 import { IntervalTimeline } from '@/features/programs/interval-timeline';
-import { WorkoutCover } from '@/features/programs/workout-cover';
+import { WorkoutCover } from '@/features/workouts/workout-cover';
 import { useProfile } from '@/hooks/use-profile';
 import type { GuidedRun } from './use-guided-run';
 import { useRunActions } from './use-run-actions';
@@ -72,7 +73,7 @@ export function RunResultForm({ run, progress, onContinue, onDiscard }: Props) {
       </form.AppField>
       <View style={styles.actions}>
         {progress.remainingSec > 0 && <Button label="Keep going" variant="outline" size="small" onPress={onContinue} />}
-        <Button label="Discard run" variant="plain" size="small" onPress={onDiscard} />
+        <Button label="Discard run" icon={Trash} variant="destructive" size="small" onPress={onDiscard} />
       </View>
     </StackScrollView>
   );

@@ -23,7 +23,7 @@ export function RunScreen() {
           <SkeletonBlock height={100} />
         </Skeleton>
       ) : (
-        <EmptyState illustration="workout" title="This run is closed" message="Your next session is on Today.">
+        <EmptyState illustration="workout" title="This run is closed" message="Find your next session in Train.">
           <Button label="Go back" onPress={navigateBack} />
         </EmptyState>
       )}

@@ -117,7 +117,7 @@ it('cancels the alerts on a pause', async () => {
   await waitFor(() => expect(alerts.size).toBe(0));
 });
 
-it('saves the time of the whole outing as one set', async () => {
+it('saves the time of the whole session as one set', async () => {
   const { store, startedAt } = await startRun({ sets: 1 });
 
   await jumpToSecond(startedAt, 900);

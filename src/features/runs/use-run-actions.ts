@@ -27,7 +27,7 @@ export function useRunActions({ session, intervals }: GuidedRun): RunActions {
   function startRun(): Promise<boolean> {
     const startedAt = Date.now();
     return write(async (writer) => {
-      // The session was created when its screen opened, which can be long before the member set off.
+      // The session was created when its screen opened, which can be long before the member started the clock.
       await writer.updateRecord('workoutSession', session.id, { date: today, startedAt });
       await updateRunClock(writer, session.id, (clock) => resumeClock(clock, getUnixTime(startedAt)));
     });

@@ -1,8 +1,7 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack } from 'expo-router';
 import { Provider as AtomProvider } from 'jotai';
 import { View } from 'react-native';
 import { SheetHost } from '@/components/sheets/sheet-host';
-import { ToastHost } from '@/components/toast-host';
 import { findProfile } from '@/database/repositories/profiles';
 import { useSession } from '@/features/auth/session/session-provider';
 import { SetupScreen } from '@/features/profile/setup-screen';
@@ -16,8 +15,7 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { HAS_COMPLETED_FIRST_PULL } from '@/sync/sync-values';
 import { BackgroundTasks } from './background-tasks';
 import { FirstPullScreen } from './first-pull-screen';
-
-const PATHS_WITHOUT_BOTTOM_ACTIONS = ['/', '/progress'];
+import { RouteToastHost } from './route-toast-host';
 
 /** Everything beneath this layout, atoms included, is discarded when the account signs out. */
 export function AccountLayout() {
@@ -54,11 +52,6 @@ function AccountContent() {
       <SheetHost />
     </ProfileContext>
   );
-}
-
-function RouteToastHost() {
-  const pathname = usePathname();
-  return <ToastHost isRaised={!PATHS_WITHOUT_BOTTOM_ACTIONS.includes(pathname)} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -9,6 +9,7 @@ import { countSets } from '@/domain/workout-import/imported-sessions';
 import { useAccount } from '@/hooks/use-account';
 import { useProfile } from '@/hooks/use-profile';
 import { useToast } from '@/hooks/use-toast';
+import { useToday } from '@/hooks/use-today';
 import { useServices } from '@/services/services-context';
 import { buildImportPreview, type ImportPreview, type ImportSource } from './import-preview';
 
@@ -35,6 +36,7 @@ export function useWorkoutImport() {
   const { store } = useAccount();
   const { files } = useServices();
   const { units } = useProfile();
+  const today = useToday();
   const showToast = useToast();
   const [state, setState] = useState<ImportState>({ step: 'start' });
   const [writingState, setWritingState] = useAtom(writingStateAtom);
@@ -75,7 +77,11 @@ export function useWorkoutImport() {
         `This file is over ${MAX_FILE_SIZE_MB} MB. Split it into parts, each with the header row.`
       );
     }
-    await showPreview({ fileName: asset.name, text: await files.readText(asset.uri), options: DEFAULT_OPTIONS[units] });
+    await showPreview({
+      fileName: asset.name,
+      text: await files.readText(asset.uri),
+      options: { ...DEFAULT_OPTIONS[units], today },
+    });
   }
 
   function chooseFile(): Promise<void> {

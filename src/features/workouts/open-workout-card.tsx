@@ -3,24 +3,25 @@ import Play from 'lucide-react-native/icons/play';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { discardWorkoutSession, finishWorkoutSession } from '@/database/repositories/workout-sessions';
-import { formatRelativeDate } from '@/domain/date-format';
-import { formatCount } from '@/domain/numbers';
+import { formatOpenWorkout } from '@/domain/training/workout-format';
 import { isWorkoutIdle, type Workout } from '@/domain/training/workout-sessions';
 import { useClock } from '@/hooks/use-clock';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
+import { useUnsavedSetsCheck } from './sets/set-drafts';
 import { WorkoutCard } from './workout-card';
 import { getWorkoutHref } from './workout-href';
 
 export function OpenWorkoutCard({ workout }: { workout: Workout }) {
-  const { session, sets } = workout;
+  const { session } = workout;
   const today = useToday();
   const write = useWrite();
   const isIdle = useClock((now) => isWorkoutIdle(workout, now.getTime()));
-  const dateLabel = formatRelativeDate(session.date, today, 'weekdayDayMonth');
+  const checkUnsavedSets = useUnsavedSetsCheck();
 
-  function saveWorkout(): Promise<boolean> {
-    return write((writer) => finishWorkoutSession(writer, session.id, Date.now()), { undoMessage: 'Workout saved' });
+  async function saveWorkout(): Promise<void> {
+    if (!(await checkUnsavedSets(session))) return;
+    await write((writer) => finishWorkoutSession(writer, session.id, Date.now()), { undoMessage: 'Workout saved' });
   }
 
   function discardWorkout(): Promise<boolean> {
@@ -32,7 +33,7 @@ export function OpenWorkoutCard({ workout }: { workout: Workout }) {
       kind={session.kind}
       overline={isIdle ? 'Still open' : 'In progress'}
       title={session.name}
-      subtitle={sets.length > 0 ? `${dateLabel} · ${formatCount(sets.length, 'set')} logged` : dateLabel}
+      subtitle={formatOpenWorkout(workout, today)}
     >
       <Button
         label="Resume"

@@ -23,7 +23,7 @@ export function StartWorkoutSheet({ recentSessions, onChoose }: Props) {
           onPress={() => onChoose(BLANK_WORKOUT)}
         />
       </Card>
-      <Section title="Repeat a recent one">
+      <Section title="Repeat one of your own">
         <ListCard>
           {recentSessions.map((session) => (
             <SessionRow

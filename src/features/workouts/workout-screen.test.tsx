@@ -62,6 +62,30 @@ it('keeps the values of a set that is unticked', async () => {
   expect(screen.getByLabelText('Set 1 RPE')).toHaveDisplayValue('8');
 });
 
+it('dates a workout that stood open for days by its first set', async () => {
+  act(() => {
+    jest.setSystemTime(Date.parse('2027-01-15T12:00:00Z'));
+    jest.advanceTimersByTime(60_000);
+  });
+
+  await saveFirstSet();
+
+  expect(await findWorkout(store.database, session.id)).toMatchObject({ session: { date: '2027-01-15' } });
+});
+
+it('returns typed text to its row when a deleted set is restored', async () => {
+  await saveFirstSet();
+  fireEvent.changeText(screen.getByLabelText('Set 2 weight in kg'), '70');
+  await pressButton('Options for set 1');
+  await pressButton('Delete set');
+  fireEvent(screen.getByText('Delete set'), 'didDismiss');
+
+  await pressButton('Undo');
+
+  await screen.findByRole('button', { name: 'Undo set 1' });
+  expect(screen.getByLabelText('Set 2 weight in kg')).toHaveDisplayValue('70');
+});
+
 it('asks before finishing drops typed text', async () => {
   fireEvent.changeText(screen.getByLabelText('Set 2 reps'), '6');
 
@@ -117,8 +141,13 @@ describe('the stopwatch', () => {
 describe('the rest alert', () => {
   beforeEach(saveFirstSet);
 
-  it('is scheduled for the end of the rest without asking for permission', async () => {
+  it('is scheduled for the end of the rest', async () => {
     await waitFor(async () => expect(await listAlertDelaysSec()).toEqual([90]));
+  });
+
+  it('does not ask for permission', async () => {
+    await waitFor(() => expect(notifier.scheduledReminders.size).toBe(1));
+
     expect(notifier.promptCount).toBe(0);
   });
 

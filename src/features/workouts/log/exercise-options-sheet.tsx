@@ -41,16 +41,28 @@ export function ExerciseOptionsSheet({ session, exercise, previousBest, onChoose
             icon={ListChecks}
             area="workout"
             title="Recent sets"
-            subtitle={`Best so far: ${formatSet(previousBest, units)}`}
+            subtitle={`Previous best: ${formatSet(previousBest, units)}`}
             onPress={() => onChoose('history')}
           />
         )}
-        <ListRow icon={Sunrise} area="workout" title="Add a warm-up set" onPress={() => onChoose('warmup')} />
+        <ListRow
+          icon={Sunrise}
+          area="workout"
+          title="Add a warm-up set"
+          trailing={false}
+          onPress={() => onChoose('warmup')}
+        />
         <ListRow icon={ArrowLeftRight} area="workout" title="Replace exercise" onPress={() => onChoose('replace')} />
         {session.plannedExercises.length > 1 && (
           <ListRow icon={ArrowUpDown} area="workout" title="Reorder exercises" onPress={() => onChoose('reorder')} />
         )}
-        <ListRow icon={Trash} title="Remove exercise" isDestructive onPress={() => onChoose('remove')} />
+        <ListRow
+          icon={Trash}
+          title="Remove exercise"
+          isDestructive
+          trailing={false}
+          onPress={() => onChoose('remove')}
+        />
       </ListCard>
       {measureTypes.length > 1 && (
         <LabelledField label="What to log">

@@ -26,7 +26,11 @@ type Props = {
 };
 
 export function ExercisePickerSheet({ subtitle, sessionId, replacedName, onPick }: Props) {
-  const recentChoices = useStoreQuery({ key: ['usedExercises'], topics: ['workoutSession'], read: listUsedExercises });
+  const recentChoices = useStoreQuery({
+    key: ['usedExercises'],
+    topics: ['workoutSession', 'setEntry'],
+    read: listUsedExercises,
+  });
   const usedNames = useExerciseNames(sessionId);
   const [searchText, setSearchText] = useState('');
   const [selectedGroupIndex, setSelectedGroupIndex] = useState<number>();

@@ -15,7 +15,7 @@ type EndActions = { finishWorkout: () => Promise<void>; discardWorkout: () => vo
 export function useEndWorkout({ session, sets }: Workout): EndActions {
   const openSheet = useSheet();
   const write = useWrite();
-  const checkUnsavedSets = useUnsavedSetsCheck(session);
+  const checkUnsavedSets = useUnsavedSetsCheck();
 
   async function saveWorkout(): Promise<void> {
     await write((writer) => finishWorkoutSession(writer, session.id, Date.now()), { undoMessage: 'Workout finished' });
@@ -27,14 +27,20 @@ export function useEndWorkout({ session, sets }: Workout): EndActions {
   }
 
   async function finishWorkout(): Promise<void> {
-    if (!(await checkUnsavedSets())) return;
+    if (!(await checkUnsavedSets(session))) return;
     if (sets.length > 0) return saveWorkout();
 
     const choice = await openSheet<'save' | 'discard'>((close) => (
       <Sheet title="No sets logged" subtitle="You can still keep this workout in your history.">
         <ListCard>
-          <ListRow icon={Check} area="workout" title="Save it without sets" onPress={() => close('save')} />
-          <ListRow icon={Trash} title="Discard it" isDestructive onPress={() => close('discard')} />
+          <ListRow
+            icon={Check}
+            area="workout"
+            title="Save it without sets"
+            trailing={false}
+            onPress={() => close('save')}
+          />
+          <ListRow icon={Trash} title="Discard it" isDestructive trailing={false} onPress={() => close('discard')} />
         </ListCard>
       </Sheet>
     ));

@@ -29,10 +29,13 @@ export function useExerciseOptions(
   const openSheet = useSheet();
   const write = useWrite();
   const name = exercise.exercise;
-  const [, updateDrafts] = useExerciseDrafts(session, name);
+  const [drafts, updateDrafts] = useExerciseDrafts(session, name);
 
   async function writeEdit(edit: ExerciseEdit, undoMessage?: string): Promise<void> {
-    const isStored = await write((writer) => editExercise(writer, session.id, name, edit), { undoMessage });
+    const isStored = await write((writer) => editExercise(writer, session.id, name, edit), {
+      undoMessage,
+      onUndo: () => updateDrafts(() => drafts),
+    });
     if (isStored) updateDrafts(() => []);
   }
 

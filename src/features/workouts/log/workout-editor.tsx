@@ -16,10 +16,10 @@ import { WorkoutDetailsSheet } from './workout-details-sheet';
 export function WorkoutEditor({ workout, onDone }: { workout: Workout; onDone: () => void }) {
   const { session } = workout;
   const openSheet = useSheet();
-  const checkUnsavedSets = useUnsavedSetsCheck(session);
+  const checkUnsavedSets = useUnsavedSetsCheck();
 
   async function closeEditor(): Promise<void> {
-    if (await checkUnsavedSets()) onDone();
+    if (await checkUnsavedSets(session)) onDone();
   }
 
   // The editor shares its route with the summary, which is where Back leads.

@@ -38,7 +38,7 @@ export function WorkoutOptions({ session, onDiscard }: { session: WorkoutSession
         title="Rename workout"
         onPress={() => openSheet((close) => <WorkoutDetailsSheet session={session} onClose={close} />)}
       />
-      <ListRow icon={Trash} title="Discard workout" isDestructive onPress={onDiscard} />
+      <ListRow icon={Trash} title="Discard workout" isDestructive trailing={false} onPress={onDiscard} />
     </ListCard>
   );
 }

@@ -1,6 +1,7 @@
 import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useMemo } from 'react';
 import { partition } from 'remeda';
+import type { UnitSystem } from '@/api/generated/schema';
 import { useConfirm } from '@/components/sheets/use-confirm';
 import type { WorkoutSession } from '@/domain/records';
 import type { SetDraft } from '@/domain/training/set-rows';
@@ -14,20 +15,20 @@ const UNSAVED_SETS_QUESTION = {
   title: 'Some sets are not ticked',
   message: 'A set is only saved once you tick it.',
   confirmLabel: 'Finish without them',
-  cancelLabel: 'Back to the workout',
+  cancelLabel: 'Keep it open',
 };
 
 // Typed text lives outside the screen, so that it is still there after a visit to another tab.
 const draftsByKeyAtom = atom(new Map<string, Drafts>());
 
 /** Text is read only in the unit system that it was typed in, and never carries over from the log to the editor. */
-function useKeyPrefix({ id, status }: WorkoutSession): string {
-  return `${id}/${status}/${useProfile().units}/`;
+function buildKeyPrefix({ id, status }: WorkoutSession, units: UnitSystem): string {
+  return `${id}/${status}/${units}/`;
 }
 
 /** The drafts of one exercise, by row index. */
 export function useExerciseDrafts(session: WorkoutSession, exerciseName: string): [Drafts, UpdateDrafts] {
-  const key = useKeyPrefix(session) + exerciseName;
+  const key = buildKeyPrefix(session, useProfile().units) + exerciseName;
   const drafts = useAtomValue(useMemo(() => atom((get) => get(draftsByKeyAtom).get(key) ?? NO_DRAFTS), [key]));
   const setDraftsByKey = useSetAtom(draftsByKeyAtom);
   const updateDrafts: UpdateDrafts = (update) =>
@@ -36,14 +37,14 @@ export function useExerciseDrafts(session: WorkoutSession, exerciseName: string)
 }
 
 /** Returns the function that asks before typed text is dropped, drops it, and resolves to whether to continue. */
-export function useUnsavedSetsCheck(session: WorkoutSession): () => Promise<boolean> {
-  const keyPrefix = useKeyPrefix(session);
+export function useUnsavedSetsCheck(): (session: WorkoutSession) => Promise<boolean> {
+  const { units } = useProfile();
   const atomStore = useStore();
   const confirm = useConfirm();
 
-  return async () => {
+  return async (session) => {
     const [sessionEntries, otherEntries] = partition([...atomStore.get(draftsByKeyAtom)], ([key]) =>
-      key.startsWith(keyPrefix)
+      key.startsWith(buildKeyPrefix(session, units))
     );
     const hasTypedText = sessionEntries.some(([, drafts]) => drafts.some((draft) => draft?.texts));
     if (hasTypedText && !(await confirm(UNSAVED_SETS_QUESTION))) return false;

@@ -20,10 +20,11 @@ export function SetOptionsSheet({ row, exerciseName, onChoose }: Props) {
           icon={isWarmup ? Dumbbell : Sunrise}
           area="workout"
           title={isWarmup ? 'Make it a working set' : 'Mark as a warm-up'}
-          subtitle="Bests and volume leave warm-ups out"
+          subtitle="Warm-ups do not count towards bests or volume"
+          trailing={false}
           onPress={() => onChoose('warmup')}
         />
-        <ListRow icon={Trash} title="Delete set" isDestructive onPress={() => onChoose('delete')} />
+        <ListRow icon={Trash} title="Delete set" isDestructive trailing={false} onPress={() => onChoose('delete')} />
       </ListCard>
     </Sheet>
   );

@@ -1,21 +1,14 @@
 import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
-import type { SetRow } from '@/domain/training/set-rows';
+import type { RowState } from '@/domain/training/set-rows';
 import { createThemedStyles } from '@/hooks/use-colors';
-
-type RowState = 'saved' | 'active' | 'upcoming';
 
 export const CHECK_ICON_COLORS: Record<RowState, ColorName> = {
   saved: 'background',
   active: 'onPrimary',
   upcoming: 'textSecondary',
 };
-
-export function getRowState({ savedSet, isEdited }: SetRow, isNext: boolean): RowState {
-  if (isEdited || isNext) return 'active';
-  return savedSet ? 'saved' : 'upcoming';
-}
 
 export const useSetRowStyles = createThemedStyles((colors) => ({
   row: { gap: 4, paddingVertical: 5 },

@@ -11,11 +11,11 @@ import { capitaliseName } from '@/domain/names';
 import { formatSet, formatSetWithoutUnits } from '@/domain/training/measure-format';
 import { getFieldLabel } from '@/domain/training/set-fields';
 import { maskClockDuration } from '@/domain/training/set-input';
-import { formatRowName, type SetRow } from '@/domain/training/set-rows';
+import { formatRowName, getRowState, type SetRow } from '@/domain/training/set-rows';
 import { useOptimisticValue } from '@/hooks/use-optimistic-value';
 import { useProfile } from '@/hooks/use-profile';
 import { SetOptionsSheet, type SetOption } from './set-options-sheet';
-import { CHECK_ICON_COLORS, getRowState, useSetRowStyles } from './set-row-styles';
+import { CHECK_ICON_COLORS, useSetRowStyles } from './set-row-styles';
 import { columnStyles, MAX_TABLE_FONT_SCALE, useHasLastTimeColumn } from './set-table-layout';
 import type { SetRowActions } from './use-set-rows';
 

@@ -2,6 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { splice } from 'remeda';
 import type { EffortType } from '@/api/generated/schema';
 import { editExercise, saveSet } from '@/database/repositories/logged-exercises';
+import { restartIdleWorkout } from '@/database/repositories/workout-sessions';
 import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { insertSlot, removeSlot, replaceSlot, type ExerciseEdit } from '@/domain/training/exercise-edits';
 import { listSavedSets, type LoggedExercise } from '@/domain/training/logged-exercises';
@@ -10,6 +11,7 @@ import type { SetField } from '@/domain/training/set-fields';
 import { buildSetRows, type SetDraft, type SetRow } from '@/domain/training/set-rows';
 import { REST_TIMER } from '@/features/rest-timer/stored-rest-timer';
 import { useProfile } from '@/hooks/use-profile';
+import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
 import { useExerciseDrafts } from './set-drafts';
 
@@ -28,6 +30,7 @@ type SetRows = { rows: SetRow[]; effortType: EffortType; actions: SetRowActions 
 
 export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, lastSets: SetEntry[]): SetRows {
   const profile = useProfile();
+  const today = useToday();
   const write = useWrite();
   const exerciseName = exercise.exercise;
   const [drafts, updateDrafts] = useExerciseDrafts(session, exerciseName);
@@ -43,7 +46,7 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
   }
 
   /** Whether an unsaved row is a warm-up depends on its index, so it is stored before the indexes change. */
-  function listPinnedDrafts(): SetDraft[] {
+  function buildDraftsWithWarmupFlags(): SetDraft[] {
     return rows.map(({ index, savedSet, values: { isWarmup } }) => ({
       texts: drafts[index]?.texts,
       values: savedSet ? undefined : { ...drafts[index]?.values, isWarmup },
@@ -51,7 +54,10 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
   }
 
   function writeEdit(edit: ExerciseEdit, undoMessage?: string): Promise<boolean> {
-    return write((writer) => editExercise(writer, session.id, exerciseName, edit), { undoMessage });
+    return write((writer) => editExercise(writer, session.id, exerciseName, edit), {
+      undoMessage,
+      onUndo: () => updateDrafts(() => drafts),
+    });
   }
 
   const actions: SetRowActions = {
@@ -61,6 +67,7 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
     async saveRow(row) {
       const isStored = await write(async (writer) => {
         const now = Date.now();
+        await restartIdleWorkout(writer, session, { today, now });
         await saveSet(writer, { session, exerciseName, rowIndex: row.index, values: row.values }, now);
         if (session.status !== 'in_progress' || row.savedSet) return;
         await writer.saveLocalValue(REST_TIMER, buildRestTimer(session.id, now, profile.restDurationSec));
@@ -83,11 +90,11 @@ export function useSetRows(session: WorkoutSession, exercise: LoggedExercise, la
     },
     async insertRow(rowIndex, isWarmup) {
       const isStored = await writeEdit((current) => insertSlot(current, rowIndex));
-      if (isStored) updateDrafts(() => splice(listPinnedDrafts(), rowIndex, 0, [{ values: { isWarmup } }]));
+      if (isStored) updateDrafts(() => splice(buildDraftsWithWarmupFlags(), rowIndex, 0, [{ values: { isWarmup } }]));
     },
     async deleteRow(row) {
       const isStored = await writeEdit((current) => removeSlot(current, row.index), 'Set deleted');
-      if (isStored) updateDrafts(() => splice(listPinnedDrafts(), row.index, 1, []));
+      if (isStored) updateDrafts(() => splice(buildDraftsWithWarmupFlags(), row.index, 1, []));
     },
   };
 

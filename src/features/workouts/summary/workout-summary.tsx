@@ -59,9 +59,9 @@ export function WorkoutSummary({ workout, onEdit }: { workout: Workout; onEdit: 
         {personalBests ? (
           <>
             {personalBests.length > 0 && <PersonalBests personalBests={personalBests} />}
-            <ExerciseResults workout={workout} />
+            {session.kind === 'strength' && <ExerciseResults workout={workout} />}
             <Button
-              label="Delete workout"
+              label={session.kind === 'run' ? 'Delete run' : 'Delete workout'}
               icon={Trash}
               variant="destructive"
               size="small"

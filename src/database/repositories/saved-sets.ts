@@ -5,23 +5,20 @@ import { setEntries, workoutSessions } from '@/database/schema/training';
 // These conditions are for `setEntries` CROSS JOIN `workoutSessions`, which makes SQLite start from an index of the sets
 // instead of visiting every saved session.
 
-/** Matches the sets of saved sessions that are no warm-ups, and joins each to its session. */
-export function matchWorkingSets(...conditions: (SQL | undefined)[]): SQL | undefined {
-  return and(
-    ...conditions,
-    eq(setEntries.isWarmup, false),
-    eq(workoutSessions.id, setEntries.sessionId),
-    eq(workoutSessions.status, 'saved')
-  );
+/** Matches the sets of saved sessions, and joins each to its session. */
+export function matchSavedSets(...conditions: (SQL | undefined)[]): SQL | undefined {
+  return and(...conditions, eq(workoutSessions.id, setEntries.sessionId), eq(workoutSessions.status, 'saved'));
 }
 
-/** Matches the latest working set of each exercise, and joins it to its session. */
-export function matchLatestSets(database: Database): SQL | undefined {
+export const IS_WORKING_SET = eq(setEntries.isWarmup, false);
+
+/** Of the saved sets that meet `condition`, matches each exercise's latest, and joins it to its session. */
+export function matchLatestSets(database: Database, condition?: SQL): SQL | undefined {
   const latestSetId = database
     .select({ id: setEntries.id })
     .from(setEntries)
     .crossJoin(workoutSessions)
-    .where(matchWorkingSets(eq(setEntries.exercise, sql`names.name`)))
+    .where(matchSavedSets(eq(setEntries.exercise, sql`names.name`), condition))
     .orderBy(desc(setEntries.completedAt))
     .limit(1);
   // Jumps from each name to the next in the index. SELECT DISTINCT would visit every set.

@@ -1,1 +1,0 @@
-CREATE INDEX `set_entries_best_first` ON `set_entries` (`exercise`,round(case when "weight_kg" > 0 then "weight_kg" * (30 + "reps") / 30.0 end * 100) desc,"reps" desc,"distance_m" desc,case when "distance_m" > 0 then -"duration_sec" else "duration_sec" end desc,`completed_at`);

@@ -47,21 +47,34 @@ test('Undo removes the whole proposed week', async ({ phone }) => {
   await expect(phone.getHeading('Nothing planned yet')).toBeVisible();
 });
 
-test('a vegan, gluten-free member with three busy days gets a full week', async ({ createPhone, member }) => {
-  await member.updateProfile({ dietTags: ['vegan', 'gluten_free'] });
-  const phone = await createPhone();
-  await phone.signIn(member);
-  await openPlanner(phone);
+test.describe('a vegan, gluten-free member with three busy days', () => {
+  test.beforeEach(async ({ createPhone, member }) => {
+    await member.updateProfile({ dietTags: ['vegan', 'gluten_free'] });
+    const phone = await createPhone();
+    await phone.signIn(member);
+    await openPlanner(phone);
 
-  for (const weekday of ['Tue', 'Wed', 'Thu']) await getChip(phone, weekday).click();
-  await phone.getButton('Add 7 meals to plan').click();
+    for (const weekday of ['Tue', 'Wed', 'Thu']) await getChip(phone, weekday).click();
+    await phone.getButton('Add 7 meals to plan').click();
+  });
 
-  const entries = await waitForEntries(member, 7);
-  expect(new Set(entries.map(({ recipeId }) => recipeId)).size).toBe(7);
-  for (const { date, recipeSnapshot } of entries) {
-    expect(recipeSnapshot?.dietTags).toEqual(expect.arrayContaining(['vegan', 'gluten_free']));
-    if (date <= '2027-01-14') expect(recipeSnapshot?.prepMinutes).toBeLessThanOrEqual(20);
-  }
+  test('gets seven different recipes', async ({ member }) => {
+    const entries = await waitForEntries(member, 7);
+
+    expect(new Set(entries.map(({ recipeId }) => recipeId)).size).toBe(7);
+  });
+
+  test('gets only recipes of that diet', async ({ member }) => {
+    for (const { recipeSnapshot } of await waitForEntries(member, 7)) {
+      expect(recipeSnapshot?.dietTags).toEqual(expect.arrayContaining(['vegan', 'gluten_free']));
+    }
+  });
+
+  test('cooks for at most 20 minutes on a busy day', async ({ member }) => {
+    const busyEntries = (await waitForEntries(member, 7)).filter(({ date }) => date <= '2027-01-14');
+
+    for (const { recipeSnapshot } of busyEntries) expect(recipeSnapshot?.prepMinutes).toBeLessThanOrEqual(20);
+  });
 });
 
 test('replacing one proposal offline leaves the others', async ({ phone }) => {

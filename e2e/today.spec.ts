@@ -49,25 +49,31 @@ test('one tap opens a meal at its planned servings, with its substitute', async 
   await expect(getCard(phone, 'Ingredients')).toContainText('Leek Instead of onion 3', { useInnerText: true });
 });
 
-test('Make it easier shortens the workout and moves a slow dinner, and Undo reverses both', async ({
-  phone,
-  member,
-}) => {
-  await member.saveRecords('planEntry', [createPlanEntry({ recipe: await member.getCatalogRecipe('cottage-pie') })]);
-  await member.saveRecords('enrollment', [createEnrollment()]);
-  const workoutCard = getCard(phone, 'Strength basics');
-  await expect(workoutCard).toBeVisible();
+test.describe('Make it easier', () => {
+  test.beforeEach(async ({ phone, member }) => {
+    await member.saveRecords('planEntry', [createPlanEntry({ recipe: await member.getCatalogRecipe('cottage-pie') })]);
+    await member.saveRecords('enrollment', [createEnrollment()]);
+    await getCard(phone, 'Strength basics').waitFor();
+    await phone.getButton('Make it easier').click();
+    await expect(phone.sheet).toContainText('Moves to Wednesday');
+    await phone.getButton('Lighten today').click();
+  });
 
-  await phone.getButton('Make it easier').click();
-  await expect(phone.sheet).toContainText('Moves to Wednesday');
-  await phone.getButton('Lighten today').click();
+  test('shortens the workout', async ({ phone }) => {
+    await expect(getCard(phone, 'Strength basics')).toContainText('Short version');
+  });
 
-  await expect(workoutCard).toContainText('Short version');
-  await expect(getCard(phone, 'Cottage pie')).toBeHidden();
-  await expect(phone.page.getByText('Dinner · Serves 2')).toBeVisible();
+  test('replaces a slow dinner', async ({ phone }) => {
+    await expect(getCard(phone, 'Cottage pie')).toBeHidden();
+    await expect(phone.page.getByText('Dinner · Serves 2')).toBeVisible();
+  });
 
-  await phone.getButton('Undo').click();
+  test('is reversed as a whole by Undo', async ({ phone }) => {
+    await getCard(phone, 'Strength basics').getByText('Short version').waitFor();
 
-  await expect(workoutCard).not.toContainText('Short version');
-  await expect(getCard(phone, 'Cottage pie')).toBeVisible();
+    await phone.getButton('Undo').click();
+
+    await expect(getCard(phone, 'Strength basics')).not.toContainText('Short version');
+    await expect(getCard(phone, 'Cottage pie')).toBeVisible();
+  });
 });

@@ -8,7 +8,7 @@ type Props<Value, Selection> = {
   options: Option<Value>[];
   value: Selection;
   onChange: (value: Selection) => unknown;
-  /** Shares one row equally between short options, such as weekdays. */
+  /** Fits short options into one row, such as weekdays. */
   isSingleRow?: boolean;
 };
 

@@ -10,7 +10,7 @@ type Props = Omit<TouchableProps, 'children' | 'role'> & {
   label: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  /** Takes an equal share of its row instead of the width of its label. */
+  /** Shares the spare width of its row with its siblings, instead of having padding. */
   isStretched?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  stretchedTarget: { flex: 1, paddingHorizontal: 2 },
+  stretchedTarget: { flexGrow: 1, paddingHorizontal: 2 },
   stretchedPill: { paddingHorizontal: 0 },
   selected: { borderColor: colors.primaryBorder, backgroundColor: colors.primary },
   label: { flexShrink: 1 },

@@ -46,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     borderWidth: 2,
     borderBottomWidth: 3,
-    borderColor: colors.border,
+    borderColor: colors.text,
     backgroundColor: colors.surface,
   },
   input: {

@@ -28,7 +28,14 @@ export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate
       ) : (
         <Touchable onPress={() => selectDate(null)} style={styles.title}>
           {title}
-          <Text variant="caption" weight="bold" color="mealAccent" align="center" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            weight="bold"
+            color="mealAccent"
+            align="center"
+            style={styles.link}
+            maxFontSizeMultiplier={1.3}
+          >
             Back to this week
           </Text>
         </Touchable>
@@ -40,5 +47,6 @@ export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate
 
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', paddingHorizontal: 10 },
+  link: { textDecorationLine: 'underline' },
   title: { flex: 1, justifyContent: 'center' },
 });

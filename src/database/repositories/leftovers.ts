@@ -4,7 +4,13 @@ import { createRecordId } from '@/database/record-id';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { planEntries } from '@/database/schema/meals';
-import { buildPlanEntry, detachLeftovers, isInLeftoverRange, type PlanCell } from '@/domain/meal-plan/meals';
+import {
+  buildPlanEntry,
+  detachLeftovers,
+  isEatenAtHome,
+  isInLeftoverRange,
+  type PlanCell,
+} from '@/domain/meal-plan/meals';
 import type { PlanEntry } from '@/domain/records';
 
 type LeftoverLink = { source: PlanEntry; leftovers: PlanEntry };
@@ -23,7 +29,7 @@ export async function addLeftovers(
 }
 
 /** Returns the links between the entry `entryId` and other entries, in either direction. */
-async function listLinks(database: Database, entryId: string): Promise<LeftoverLink[]> {
+export async function listLinks(database: Database, entryId: string): Promise<LeftoverLink[]> {
   const entry = await findRecord(database, 'planEntry', entryId);
   if (!entry || entry.sourceEntryId === entryId) return [];
 
@@ -50,4 +56,13 @@ export async function detachLinksOutOfRange(writer: RecordWriter, entryId: strin
   const links = await listLinks(writer.database, entryId);
   const brokenLinks = links.filter((link) => !isInLeftoverRange(getNextCell(link.source), getNextCell(link.leftovers)));
   await detachLinks(writer, brokenLinks);
+}
+
+/** Detaches the links with a skipped or eaten-out end. Once a meal is cooked without them, they must not apply again. */
+export async function detachInactiveLinks(writer: RecordWriter, entryId: string): Promise<void> {
+  const links = await listLinks(writer.database, entryId);
+  const detachedEntries = links
+    .filter(({ source, leftovers }) => !isEatenAtHome(source) || !isEatenAtHome(leftovers))
+    .map(({ leftovers }) => ({ ...leftovers, sourceEntryId: null }));
+  await writer.saveRecords('planEntry', detachedEntries);
 }

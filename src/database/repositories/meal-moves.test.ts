@@ -84,3 +84,19 @@ it.each([
 
   expect(await findRecord(store.database, 'planEntry', entry.id)).toMatchObject({ status: expectedStatus });
 });
+
+it('leaves the checks behind when a meal that was eaten out moves', async () => {
+  await saveRecords(store, 'planEntry', [{ ...entry, status: 'eaten_out' }]);
+
+  await moveEntryTo(NEXT_MONDAY);
+
+  expect(await readLines(SUNDAY)).toMatchObject([{ checkedQty: 3 }]);
+});
+
+it('gives leftovers in the next week their share of the checks when their source moves out of range', async () => {
+  await saveRecords(store, 'planEntry', [createPlanEntry({ recipe, date: NEXT_MONDAY, sourceEntryId: entry.id })]);
+
+  await moveEntryTo('2027-01-12');
+
+  expect(await readLines(NEXT_MONDAY)).toMatchObject([{ checked: true, checkedQty: 2 }]);
+});

@@ -10,7 +10,7 @@ import {
   createShoppingItem,
 } from '@test/factories/meals';
 import { createStore, saveRecords } from '@test/sqlite';
-import { setMealStatus } from './meal-status';
+import { setMealServings, setMealStatus } from './meal-status';
 
 const recipe = createRecipe({ ingredients: [createIngredient({ name: 'rice', qty: 750, unit: 'g' })] });
 const entry = createPlanEntry({ recipe, date: '2027-01-12' });
@@ -78,6 +78,24 @@ describe('Done', () => {
   });
 });
 
+it('keeps the current version of an own recipe when its meal is skipped', async () => {
+  await saveRecords(store, 'ownRecipe', [{ ...recipe, ownerId: 'account', name: 'Edited name' }]);
+
+  await setStatus('skipped');
+
+  expect(await findRecord(store.database, 'planEntry', entry.id)).toMatchObject({
+    recipeSnapshot: { name: 'Edited name' },
+  });
+});
+
+it('deducts for the corrected servings of a meal that is done', async () => {
+  await setStatus('done');
+
+  await writeRecords(store, (writer) => setMealServings(writer, { entryId: entry.id, servings: 1, weekStart: 1 }));
+
+  expect(await readQuantities()).toEqual({ pantryQty: 0.125, checkedQty: 400 });
+});
+
 describe('with leftovers', () => {
   const leftovers = createPlanEntry({ recipe, date: '2027-01-13', sourceEntryId: entry.id });
 
@@ -87,6 +105,24 @@ describe('with leftovers', () => {
   });
 
   it('deducts their servings with the source', async () => {
+    await setStatus('done');
+
+    expect(await readQuantities()).toMatchObject({ pantryQty: 0.5 });
+  });
+
+  it('deducts for leftovers that were skipped while their source was cooked', async () => {
+    await setStatus('skipped', leftovers.id);
+    await setStatus('done');
+
+    await setStatus('done', leftovers.id);
+
+    expect(await readQuantities()).toMatchObject({ pantryQty: 0.5 });
+  });
+
+  it('does not deduct again for leftovers that were cooked while their source was skipped', async () => {
+    await setStatus('skipped');
+    await setStatus('done', leftovers.id);
+
     await setStatus('done');
 
     expect(await readQuantities()).toMatchObject({ pantryQty: 0.5 });

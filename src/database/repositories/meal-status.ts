@@ -2,9 +2,11 @@ import type { Deduction, Unit } from '@/api/generated/schema';
 import { findRecord, findRecords } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { getWeekRange } from '@/domain/dates';
+import type { Meal } from '@/domain/meal-plan/meals';
 import type { PlanEntry } from '@/domain/records';
 import { QTY_TOLERANCE } from '@/domain/shopping/coverage';
 import { calculateDeductions, sumDeductions } from '@/domain/shopping/deductions';
+import { detachInactiveLinks } from './leftovers';
 import { listPantryItems } from './pantry-items';
 import { findMeal } from './plan-entries';
 import { listShoppingItems } from './shopping-items';
@@ -39,18 +41,16 @@ async function adjustStock(writer: RecordWriter, deductions: Deduction[], sign: 
   );
 }
 
-async function completeMeal(writer: RecordWriter, entryId: string, weekStart: number): Promise<void> {
-  const meal = await findMeal(writer.database, entryId);
-  if (!meal) return;
-
+async function deductIngredients(writer: RecordWriter, meal: Meal, weekStart: number): Promise<void> {
   const pantryItems = await listPantryItems(writer.database);
   const shoppingItems = await listShoppingItems(writer.database, getWeekRange(meal.date, weekStart).startDate);
   const deductions = calculateDeductions(meal, pantryItems, shoppingItems);
   await adjustStock(writer, deductions, -1);
-  await writer.updateRecord('planEntry', entryId, { status: 'done', deductions, recipeSnapshot: meal.recipeSnapshot });
+  await detachInactiveLinks(writer, meal.id);
+  await writer.updateRecord('planEntry', meal.id, { deductions });
 }
 
-/** Becoming `done` deducts the meal's ingredients and refreshes its snapshot. Leaving `done` returns them. */
+/** Becoming `done` deducts the meal's ingredients, and leaving it returns them. Each change refreshes the snapshot. */
 export async function setMealStatus(writer: RecordWriter, { entryId, status, weekStart }: StatusChange): Promise<void> {
   const entry = await findRecord(writer.database, 'planEntry', entryId);
   if (!entry || entry.status === status) return;
@@ -60,6 +60,20 @@ export async function setMealStatus(writer: RecordWriter, { entryId, status, wee
     await adjustStock(writer, entry.deductions, 1);
     await writer.updateRecord('planEntry', entryId, { status: 'planned', deductions: [] });
   }
-  if (status === 'done') await completeMeal(writer, entryId, weekStart);
-  else if (status !== 'planned') await writer.updateRecord('planEntry', entryId, { status });
+  const meal = await findMeal(writer.database, entryId);
+  if (!meal) return;
+
+  if (status === 'done') await deductIngredients(writer, meal, weekStart);
+  await writer.updateRecord('planEntry', entryId, { status, recipeSnapshot: meal.recipeSnapshot });
+}
+
+/** A meal that is done deducts its ingredients again, for the new servings. */
+export async function setMealServings(
+  writer: RecordWriter,
+  { entryId, servings, weekStart }: { entryId: string; servings: number; weekStart: number }
+): Promise<void> {
+  const isDone = (await findRecord(writer.database, 'planEntry', entryId))?.status === 'done';
+  if (isDone) await setMealStatus(writer, { entryId, status: 'planned', weekStart });
+  await writer.updateRecord('planEntry', entryId, { servings });
+  if (isDone) await setMealStatus(writer, { entryId, status: 'done', weekStart });
 }

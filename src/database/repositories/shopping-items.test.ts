@@ -88,6 +88,15 @@ it('moves an item without an amount to the pantry without a quantity', async () 
   expect(await listPantryItems(store.database)).toMatchObject([{ name: 'onion', qty: null, unit: null }]);
 });
 
+it('keeps a counted pantry quantity when an item without an amount is moved', async () => {
+  await saveRecords(store, 'pantryItem', [createPantryItem({ qty: 2 })]);
+  await saveRecords(store, 'shoppingItem', [createShoppingItem({ source: 'manual', qty: 0, checkedQty: 0 })]);
+
+  await moveListToPantry();
+
+  expect(await listPantryItems(store.database)).toMatchObject([{ name: 'onion', qty: 2 }]);
+});
+
 it('merges two moved lines of one ingredient into one pantry item', async () => {
   await saveRecords(store, 'shoppingItem', [
     createShoppingItem({ source: 'plan' }),

@@ -5,6 +5,7 @@ import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
 import { shoppingItems } from '@/database/schema/meals';
 import { getWeekRange, shiftDate, type DateRange, type LocalDate } from '@/domain/dates';
+import { normaliseName } from '@/domain/names';
 import type { ShoppingItem } from '@/domain/records';
 import { listCheckedStock } from '@/domain/shopping/checked-items';
 import { buildCheckId, buildShoppingList, getLineKey, type ShoppingLine } from '@/domain/shopping/shopping-list';
@@ -83,7 +84,15 @@ export async function moveLinesToPantry(
     .filter(({ source }) => source === 'plan')
     .map((check) => ({ ...check, ...UNCHECKED }));
 
-  await addPantryItems(writer, listCheckedStock(checkedItems));
+  const countedNames = (await listPantryItems(writer.database)).flatMap(({ name, qty }) =>
+    qty ? normaliseName(name) : []
+  );
+  // An item without an amount would replace the counted quantity, and no meal would use it up.
+  const additions = listCheckedStock(checkedItems).filter(
+    ({ name, qty }) => qty !== null || !countedNames.includes(normaliseName(name))
+  );
+
+  await addPantryItems(writer, additions);
   await writer.deleteRecords('shoppingItem', manualIds);
   await writer.saveRecords('shoppingItem', clearedChecks);
 }

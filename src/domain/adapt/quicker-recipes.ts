@@ -1,6 +1,6 @@
 import { sortBy } from 'remeda';
 import type { DietTag, Recipe } from '@/api/generated/schema';
-import type { Meal } from '@/domain/meal-plan/meals';
+import { hasLeftoverLink, type Meal } from '@/domain/meal-plan/meals';
 import { matchesDiet } from '@/domain/recipes/diet';
 import { suitsSlot } from '@/domain/recipes/filters';
 import { scaleIngredients } from '@/domain/recipes/scaling';
@@ -26,7 +26,8 @@ export function listPrepLimits(entry: PlanEntry): [number, number, number] {
 
 /** Ranks the recipes that could replace `entry` by fewest things to buy. Time and slot can give way; diet never does. */
 export function rankQuickerRecipes(entry: PlanEntry, criteria: Criteria): QuickerRecipes {
-  const { recipes, pantryItems, dietTags, maxPrepMinutes } = criteria;
+  const { recipes, pantryItems, dietTags } = criteria;
+  const maxPrepMinutes = Math.min(criteria.maxPrepMinutes, entry.recipeSnapshot?.prepMinutes ?? Infinity);
   const allowedRecipes = recipes.filter((recipe) => recipe.id !== entry.recipeId && matchesDiet(recipe, dietTags));
   const slotRecipes = allowedRecipes.filter((recipe) => suitsSlot(recipe, entry.slot));
   const quickRecipes = slotRecipes.filter((recipe) => recipe.prepMinutes <= maxPrepMinutes);
@@ -48,11 +49,10 @@ export function rankQuickerRecipes(entry: PlanEntry, criteria: Criteria): Quicke
 /** Returns the later meal that already cooks `recipe`. Exchanging days with it needs its ingredients only once. */
 export function findExchangeableMeal(meal: Meal, recipe: Recipe, laterMeals: Meal[]): Meal | undefined {
   // Moving either end of a leftover link can break it, which would add shopping.
-  const isUnlinked = ({ servings, cookedServings }: Meal) => servings === cookedServings;
-  if (!isUnlinked(meal)) return undefined;
+  if (hasLeftoverLink(meal)) return undefined;
 
   return laterMeals.find(
     (other) =>
-      other.recipeId === recipe.id && other.slot === meal.slot && other.status === 'planned' && isUnlinked(other)
+      other.recipeId === recipe.id && other.slot === meal.slot && other.status === 'planned' && !hasLeftoverLink(other)
   );
 }

@@ -3,7 +3,7 @@ import { buildIngredientTable } from '@/domain/ingredients/ingredient-table';
 import type { PantryItem } from '@/domain/records';
 import { createTableIngredient } from '@test/factories/ingredient-table';
 import { createIngredient, createPantryItem } from '@test/factories/meals';
-import { buildSubstitution, suggestSubstitutes } from './substitutes';
+import { buildSubstitution, suggestSubstitutes, mergeIngredientRows } from './substitutes';
 
 const table = buildIngredientTable([
   createTableIngredient({ name: 'onion', gramsPerUnit: { piece: 130 }, substitutes: ['shallot', 'leek'] }),
@@ -70,4 +70,13 @@ describe('suggestSubstitutes', () => {
   it('does not apply tags that describe a whole recipe', () => {
     expect(listNames({ dietTags: ['high_protein', 'low_carb'] })).toEqual(['shallot', 'leek']);
   });
+});
+
+it('merges the rows of one ingredient in the unit of the first', () => {
+  const rows = [
+    createIngredient({ name: 'butter', qty: 200, unit: 'g' }),
+    createIngredient({ name: 'Butter', qty: 0.05, unit: 'kg' }),
+  ];
+
+  expect(mergeIngredientRows(rows)).toMatchObject([{ name: 'butter', qty: 250, unit: 'g' }]);
 });

@@ -1,4 +1,4 @@
-import { sortBy, uniqueBy } from 'remeda';
+import { sortBy, sumBy, uniqueBy } from 'remeda';
 import type { DietTag, Ingredient, RecipeIngredient, Substitution, Unit } from '@/api/generated/schema';
 import { findIngredient, resolveIngredientName, type IngredientTable } from '@/domain/ingredients/ingredient-table';
 import { convertQuantity, type Amount } from '@/domain/ingredients/units';
@@ -7,7 +7,7 @@ import { collectPantryNames } from '@/domain/planner/ingredient-names';
 import { matchesDiet } from '@/domain/recipes/diet';
 import type { PantryItem } from '@/domain/records';
 
-// These describe a whole serving, so no single ingredient has them.
+// These describe a whole serving, so they never rule out a substitute, even one that is not in the table.
 const RECIPE_ONLY_TAGS: DietTag[] = ['high_protein', 'low_carb'];
 // A dried spice seasons about as much as six times its weight of the fresh food.
 const SPICE_STRENGTH = 6;
@@ -66,4 +66,12 @@ export function suggestSubstitutes(
     .map((name) => buildSubstitution(table, ingredient, name));
   const uniqueSubstitutions = uniqueBy(substitutions, ({ name }) => normaliseName(name));
   return sortBy(uniqueSubstitutions, ({ name }) => !pantryNames.has(normaliseName(name)));
+}
+
+/** Returns one row for each name, with the amounts that convert to the unit of its first row. */
+export function mergeIngredientRows(ingredients: RecipeIngredient[]): RecipeIngredient[] {
+  return uniqueBy(ingredients, ({ name }) => normaliseName(name)).map((firstRow) => {
+    const rows = ingredients.filter(({ name }) => normaliseName(name) === normaliseName(firstRow.name));
+    return { ...firstRow, qty: sumBy(rows, (row) => convertQuantity(row, firstRow.unit) ?? 0) };
+  });
 }

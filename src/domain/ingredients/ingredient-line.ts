@@ -19,14 +19,14 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   // "1 (400 g) can" becomes "1 can".
   [/ ?\([^)]*\)/g, ''],
   // "half a lemon" becomes "0.5 lemon", and "a pinch" becomes "1 pinch".
-  [/^half an? /i, '0.5 '],
+  [/^half (?!and )(?:an? )?/i, '0.5 '],
   [/^an? (?!few|little|couple)/i, '1 '],
-  // "1 000 g" becomes "1000 g", "1-1/2 cups" becomes "1 1/2 cups", and "100-200ml" becomes "100ml".
-  [/^(\d) 000/, '$1000'],
-  [/^(\d+)-(\d\/\d)/, '$1 $2'],
+  // "1 500 g" becomes "1500 g", "1-1/2 cups" becomes "1 1/2 cups", and "100-200ml" becomes "100ml".
+  [new RegExp(`^(\\d) (000|\\d{3}(?= (?:g|ml) (?!${CONTAINER})))`, 'i'), '$1$2'],
+  [/^(\d+)(?:-| and )(\d\/\d)/, '$1 $2'],
   [new RegExp(`(${NUMBER})[-–]${NUMBER}(?=[a-z])`, 'gi'), '$1'],
   // A second measure is dropped: "475g/1lb 1oz flour" becomes "475g flour".
-  [new RegExp(`([a-z])(?: ?/ ?| plus )${MEASURE}(?: ${MEASURE})?`, 'gi'), '$1'],
+  [new RegExp(`([a-z])(?: ?/ ?| plus | \\+ )${MEASURE}(?: ${MEASURE})?`, 'gi'), '$1'],
   // "2 x 400g tins" becomes "2 tins". A fraction after the count is a mixed number, as in "1 1/2 cups".
   [new RegExp(`^(${NUMBER})(?: ?[x×] ?| (?=[\\d.]+[^\\d./]))${MEASURE}`, 'i'), '$1'],
   // "2 x eggs" becomes "2 eggs".
@@ -41,11 +41,28 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
 ];
 const TRAILING_COUNT_UNIT = new RegExp(`^(.+) (${COUNT_UNIT})$`, 'i');
 
+const MULTIPLE = new RegExp(`^(\\d+) ?[x×] ?(\\d+)(?= ?(?:g|ml) (?!${CONTAINER}))`, 'i');
+const POUNDS_AND_OUNCES = /^(\d+) ?lbs? (\d+) ?oz\b/i;
+const OUNCES_PER_POUND = 16;
+
+/** "2 x 250ml cream" becomes "500ml cream", and "1 lb 2 oz" becomes "18 oz". */
+function evaluateAmount(line: string): string {
+  return line
+    .replace(MULTIPLE, (_match, count: string, size: string) => String(Number(count) * Number(size)))
+    .replace(
+      POUNDS_AND_OUNCES,
+      (_match, pounds: string, ounces: string) => `${Number(pounds) * OUNCES_PER_POUND + Number(ounces)} oz`
+    );
+}
+
 function normaliseLine(text: string): string {
   const line = normaliseSeparators(text.replace(/\s+/g, ' ').replaceAll('⁄', '/').trim())
     .replace(/^(?:about|approx\.?|approximately) /i, '')
     .replace(/^[a-z]+(?= (?!spice))/i, (word) => String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || word));
-  return REWRITE_RULES.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), line);
+  return REWRITE_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    evaluateAmount(line)
+  );
 }
 
 /** Drops the notes around the food: "onions, finely chopped" and "salt to taste" give "onions" and "salt". */

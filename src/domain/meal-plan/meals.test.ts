@@ -58,3 +58,11 @@ describe('listMealIngredients', () => {
     expect(listMealIngredients(createMeal({ recipe, substitutions: { onion: null } }))).toEqual([]);
   });
 });
+
+it('replaces two rows of one ingredient with one substitute', () => {
+  const recipe = createRecipe({ ingredients: [200, 10].map((qty) => createIngredient({ name: 'butter', qty })) });
+  const substitutions = { butter: { name: 'margarine', qty: 210, unit: 'g', aisle: 'dairy' } } as const;
+  const [meal] = buildMeals([createPlanEntry({ recipe, substitutions })]);
+
+  expect(listMealIngredients(meal)).toMatchObject([{ name: 'margarine', qty: 210 }]);
+});

@@ -1,4 +1,4 @@
-import { sumBy } from 'remeda';
+import { sumBy, uniqueBy } from 'remeda';
 import { mealSlotValues, type MealSlot, type Recipe, type RecipeIngredient } from '@/api/generated/schema';
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 import { normaliseName } from '@/domain/names';
@@ -84,13 +84,21 @@ export function buildMeals(entries: PlanEntry[]): Meal[] {
   });
 }
 
+export function hasLeftoverLink({ servings, cookedServings }: Meal): boolean {
+  return servings !== cookedServings;
+}
+
 /** Returns what cooking `meal` takes: substituted, and scaled to its cooked servings. */
 export function listMealIngredients(meal: Meal): MealIngredient[] {
   const recipe = meal.recipeSnapshot;
   if (!recipe || meal.isLeftovers) return [];
 
   const substitutions = new Map(Object.entries(meal.substitutions));
-  const ingredients = recipe.ingredients.flatMap((ingredient) => {
+  // One substitute replaces every row of its ingredient.
+  const rows = uniqueBy(recipe.ingredients, (row) =>
+    substitutions.has(normaliseName(row.name)) ? normaliseName(row.name) : row
+  );
+  const ingredients = rows.flatMap((ingredient) => {
     const substitution = substitutions.get(normaliseName(ingredient.name));
     if (substitution === null) return [];
     const { name, qty, unit, aisle } = substitution ?? ingredient;

@@ -1,11 +1,11 @@
-import type { Ingredient } from '@/api/generated/schema';
 import { buildIngredientTable } from '@/domain/ingredients/ingredient-table';
+import { createTableIngredient } from '@test/factories/ingredient-table';
 import { createIngredient, createMeal, createPantryItem, createRecipe } from '@test/factories/meals';
 import { createCells, createPlanRequest } from '@test/factories/planner';
 import type { PlanRequest } from './plan-request';
 import { explainProposals } from './reasons';
 
-const ingredientTable = buildIngredientTable([{ name: 'egg', aliases: ['eggs'] } as Ingredient]);
+const ingredientTable = buildIngredientTable([createTableIngredient({ name: 'egg', aliases: ['eggs'] })]);
 const recipe = createRecipe({
   ingredients: [
     createIngredient({ name: 'salt', aisle: 'spices' }),

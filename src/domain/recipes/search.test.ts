@@ -1,5 +1,5 @@
-import type { Ingredient } from '@/api/generated/schema';
 import { buildIngredientTable } from '@/domain/ingredients/ingredient-table';
+import { createTableIngredient } from '@test/factories/ingredient-table';
 import { createIngredient, createRecipe } from '@test/factories/meals';
 import { buildRecipeIndex, searchRecipes } from './search';
 
@@ -13,7 +13,7 @@ const INGREDIENTS_BY_RECIPE = {
   Shakshuka: ['egg', 'tomato'],
   Борщ: ['свёкла'],
 };
-const courgette = { name: 'courgette', aliases: ['zucchini'] } as Ingredient;
+const courgette = createTableIngredient({ name: 'courgette', aliases: ['zucchini'] });
 const recipes = Object.entries(INGREDIENTS_BY_RECIPE).map(([name, ingredientNames]) =>
   createRecipe({ name, ingredients: ingredientNames.map((name) => createIngredient({ name })) })
 );

@@ -26,6 +26,11 @@ export function formatLineAmount(line: ShoppingLine, unitSystem: UnitSystem): st
   return formatAmount({ qty, unit: line.unit }, unitSystem);
 }
 
+/** Returns "Shakshuka", or "Shakshuka and 2 more". */
+export function formatRecipeNames({ recipeNames: [firstName = '', ...otherNames] }: ShoppingLine): string {
+  return otherNames.length > 0 ? `${firstName} and ${otherNames.length} more` : firstName;
+}
+
 /** Returns the text under the name, such as "Need 2, have 1 · Shakshuka". It can be empty. */
 export function formatLineDetail(line: ShoppingLine, unitSystem: UnitSystem): string {
   const formatQty = (qty: number) => formatAmount({ qty, unit: line.unit }, unitSystem);
@@ -41,7 +46,7 @@ export function formatLineDetail(line: ShoppingLine, unitSystem: UnitSystem): st
     capitaliseName(formatWholeCount(line)),
     coveredQty > 0 && `Need ${formatQty(line.qty)}, have ${formatQty(coveredQty)}`,
     line.reservedQty > 0 && `Earlier meals use ${coveredQty > 0 ? 'the rest' : 'what you have'}`,
-    line.recipeNames.join(', '),
+    formatRecipeNames(line),
   ];
   return parts.filter(Boolean).join(' · ');
 }

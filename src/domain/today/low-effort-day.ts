@@ -3,6 +3,7 @@ import type { Recipe } from '@/api/generated/schema';
 import { listDates, shiftDate, type DateRange, type LocalDate } from '@/domain/dates';
 import { findFreeCell } from '@/domain/meal-plan/cells';
 import { listMealIngredients, type Meal, type PlanCell } from '@/domain/meal-plan/meals';
+import { hasLeftoverLink } from '@/domain/meal-plan/meals';
 import type { NextSession } from '@/domain/programs/next-session';
 import { buildWorkoutVersion, hasShortVersion, type WorkoutVersion } from '@/domain/programs/workout-versions';
 import { matchesDiet } from '@/domain/recipes/diet';
@@ -108,7 +109,7 @@ function proposeDinner(input: LowEffortInput): Omit<LowEffortDay, 'shortWorkouts
   if (!canProposeDinner) return { dinner: null, displacedDinner: null };
 
   // A later dinner is often bought already. One that provides leftovers stays, so that they keep their source.
-  const movableDinners = laterDinners.filter((meal) => meal.cookedServings === meal.servings);
+  const movableDinners = laterDinners.filter((meal) => !hasLeftoverLink(meal));
   const options = [
     ...listPlannedOptions(movableDinners, availableItems),
     ...listUnplannedOptions(input, current?.servings ?? profile.defaultServings),

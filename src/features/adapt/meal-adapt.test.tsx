@@ -8,6 +8,7 @@ import type { PlanEntry } from '@/domain/records';
 import { MoveMealSheet } from '@/features/plan-entries/move-meal-sheet';
 import { createTableIngredient } from '@test/factories/ingredient-table';
 import { createIngredient, createPlanEntry, createRecipe } from '@test/factories/meals';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { MealAdaptSheet } from './meal-adapt-sheet';
@@ -43,10 +44,6 @@ async function renderSheet(
     await screen.findByRole('button', { name: 'Undo' });
     return findRecord(store.database, 'planEntry', entry.id);
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('swaps to a quicker recipe', async () => {

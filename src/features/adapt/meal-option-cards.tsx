@@ -4,6 +4,7 @@ import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { GUTTER } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import type { RecipeOption } from '@/domain/adapt/quicker-recipes';
 import { formatDate } from '@/domain/date-format';
 import type { Meal } from '@/domain/meal-plan/meals';
@@ -43,7 +44,7 @@ export function MealOptionCards({
       {options.slice(0, MAX_CARD_COUNT).map(({ recipe, missingCount, laterMeal }) => (
         <Touchable key={recipe.id} onPress={() => onSelect({ recipe, missingCount, laterMeal })} style={{ width }}>
           <RecipeImage recipe={recipe} isOutlined style={styles.image} />
-          <Text variant="bodySmall" weight="bold" numberOfLines={2}>
+          <Text variant="bodySmall" weight="bold" numberOfLines={2} style={styles.name}>
             {recipe.name}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
   scroller: { marginHorizontal: -GUTTER },
   content: { gap: CARD_GAP, paddingHorizontal: GUTTER },
   image: { aspectRatio: 1, marginBottom: 6 },
+  name: { minHeight: 2 * TEXT_VARIANTS.bodySmall.lineHeight },
   skeleton: { flexDirection: 'row', gap: CARD_GAP },
   skeletonCard: { gap: 6 },
 });

@@ -4,6 +4,7 @@ import type { RecipeIngredient } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { Sheet } from '@/components/sheets/sheet';
+import { mergeIngredientRows } from '@/domain/adapt/substitutes';
 import { getMealName, type Meal } from '@/domain/meal-plan/meals';
 import { normaliseName } from '@/domain/names';
 import { scaleIngredients } from '@/domain/recipes/scaling';
@@ -18,7 +19,7 @@ export function MealSubstituteSheet({ meal, onClose }: { meal: Meal; onClose: ()
   return (
     <Sheet
       title={ingredient ? `Instead of ${ingredient.name}` : 'What is missing?'}
-      subtitle={ingredient ? 'This meal only. Macros stay the recipe’s.' : getMealName(meal)}
+      subtitle={ingredient ? 'This meal only. The macros do not change.' : getMealName(meal)}
     >
       {ingredient ? (
         <>
@@ -43,7 +44,10 @@ function IngredientList({ meal, onSelect }: { meal: Meal; onSelect: (ingredient:
   if (!meal.recipeSnapshot) return null;
 
   const substitutions = new Map(Object.entries(meal.substitutions));
-  const ingredients = meal.recipeSnapshot.ingredients.map((ingredient) => ({ ...ingredient, unscaled: ingredient }));
+  const ingredients = mergeIngredientRows(meal.recipeSnapshot.ingredients).map((ingredient) => ({
+    ...ingredient,
+    unscaled: ingredient,
+  }));
   const scaledIngredients = scaleIngredients({ ...meal.recipeSnapshot, ingredients }, meal.cookedServings);
 
   function describeSubstitution(name: string): string | undefined {

@@ -4,6 +4,7 @@ import type { Profile } from '@/domain/records';
 import { NextSessionCard } from '@/features/programs/next-session-card';
 import { useNextSessions } from '@/features/programs/use-next-sessions';
 import { createEnrollment, createProgram, createRunDay, createStrengthDay } from '@test/factories/programs';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { useAdaptWorkout } from './use-adapt-workout';
@@ -19,10 +20,6 @@ function getCard() {
   return within(screen.getByLabelText('Strength basics'));
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function openAdaptSheet(day: ProgramDay = createStrengthDay(), profile: Partial<Profile> = {}) {
   const store = await createStore();
   await saveRecords(store, 'enrollment', [createEnrollment({ programSnapshot: createProgram({ days: [day] }) })]);
@@ -36,7 +33,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 12, 9), advanceTime
 it('selects the short version', async () => {
   await openAdaptSheet();
 
-  pressButton('4 sets instead of 6');
+  await pressButton('4 sets instead of 6');
 
   expect(await getCard().findByText('Short version')).toBeOnTheScreen();
 });
@@ -44,7 +41,7 @@ it('selects the short version', async () => {
 it('selects the no-equipment version', async () => {
   await openAdaptSheet();
 
-  pressButton('Bodyweight squat, Push-up');
+  await pressButton('Bodyweight squat, Push-up');
 
   expect(await getCard().findByText('No equipment')).toBeOnTheScreen();
 });
@@ -52,7 +49,7 @@ it('selects the no-equipment version', async () => {
 it('selects short and no equipment together', async () => {
   await openAdaptSheet();
 
-  pressButton('Short, no equipment');
+  await pressButton('Short, no equipment');
 
   expect(await getCard().findByText('Short version')).toBeOnTheScreen();
   expect(getCard().getByText('No equipment')).toBeOnTheScreen();
@@ -60,21 +57,21 @@ it('selects short and no equipment together', async () => {
 
 it('returns to the full version', async () => {
   await openAdaptSheet();
-  pressButton('Short version');
+  await pressButton('Short version');
   await getCard().findByText('Short version');
 
-  pressButton('Swap');
-  pressButton('Full version');
+  await pressButton('Swap');
+  await pressButton('Full version');
 
   expect(await getCard().findByText('2 exercises · about 20 min')).toBeOnTheScreen();
 });
 
 it('restores the previous version on Undo', async () => {
   await openAdaptSheet();
-  pressButton('Short version');
+  await pressButton('Short version');
   await getCard().findByText('Short version');
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   await waitFor(() => expect(getCard().queryByText('Short version')).not.toBeOnTheScreen());
 });
@@ -82,7 +79,7 @@ it('restores the previous version on Undo', async () => {
 it('keeps the alternatives when a member without gym access shortens', async () => {
   await openAdaptSheet(createStrengthDay(), { gymAccess: false });
 
-  pressButton('Short version');
+  await pressButton('Short version');
 
   await getCard().findByText('Short version');
   expect(getCard().getByText('No equipment')).toBeOnTheScreen();
@@ -91,7 +88,7 @@ it('keeps the alternatives when a member without gym access shortens', async () 
 it('halves the intervals of a run', async () => {
   await openAdaptSheet(createRunDay({ sets: 8 }));
 
-  pressButton('4 runs instead of 8');
+  await pressButton('4 runs instead of 8');
 
   expect(await getCard().findByText('4 runs · 19 min with walks')).toBeOnTheScreen();
 });
@@ -106,7 +103,7 @@ it('offers an early finish instead of a short version for a continuous run', asy
 it('moves the session to another day', async () => {
   await openAdaptSheet();
 
-  pressButton('Move to Friday');
+  await pressButton('Move to Friday');
 
   expect(await getCard().findByText('Friday')).toBeOnTheScreen();
 });
@@ -114,7 +111,7 @@ it('moves the session to another day', async () => {
 it('leaves the session until the next training day on the last day of the week', async () => {
   await openAdaptSheet(createStrengthDay(), { weekStart: 3 });
 
-  pressButton('Leave it until Thursday');
+  await pressButton('Leave it until Thursday');
 
   expect(await screen.findByText('Next: Full body A, Thursday')).toBeOnTheScreen();
 });
@@ -129,14 +126,14 @@ describe('a marker in the week plan', () => {
   });
 
   it('follows the next session to the day that is chosen in its Adapt sheet', async () => {
-    pressButton('Full body A, workout on Tuesday');
-    pressButton('Move to Wednesday');
+    await pressButton('Full body A, workout on Tuesday');
+    await pressButton('Move to Wednesday');
 
     expect(await screen.findByRole('button', { name: 'Full body A, workout on Wednesday' })).toBeOnTheScreen();
   });
 
   it('previews a later session', () => {
-    pressButton('Full body B, workout on Thursday');
+    await pressButton('Full body B, workout on Thursday');
 
     expect(screen.getByText('Sessions go in order. Your next is today.')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listCheckIns } from '@/database/repositories/check-ins';
 import type { Store } from '@/database/store';
 import type { CheckIn, Profile } from '@/domain/records';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { CheckInCard } from './check-in-card';
 
@@ -10,10 +11,6 @@ let store: Store;
 async function renderCard(profile?: Partial<Profile>) {
   ({ store } = await renderScreen(<CheckInCard onSwap={jest.fn()} />, { profile }));
   await screen.findByText('How is your energy?');
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function pressRating(name: string) {
@@ -49,7 +46,7 @@ it('clears a rating on a second tap', async () => {
 it('adds a glass of water in one tap', async () => {
   await renderCard();
 
-  pressButton(/Add a glass/);
+  await pressButton(/Add a glass/);
 
   await expectCheckIns([{ waterGlasses: 1 }]);
 });
@@ -65,7 +62,7 @@ it('stores a check-in at 00:20 under the previous date when the day starts at 04
 it('creates no check-in on Skip', async () => {
   await renderCard();
 
-  pressButton('Skip');
+  await pressButton('Skip');
   await screen.findByText('Check-in skipped');
 
   await expectCheckIns([]);
@@ -73,22 +70,22 @@ it('creates no check-in on Skip', async () => {
 
 it('expands the card again on Undo', async () => {
   await renderCard();
-  pressButton('Done');
+  await pressButton('Done');
   await waitFor(() => expect(screen.queryByText('How is your energy?')).not.toBeOnTheScreen());
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('How is your energy?')).toBeOnTheScreen();
 });
 
 it('saves the edits of every day that the sheet showed', async () => {
   await renderCard();
-  pressButton('Open check-in');
+  await pressButton('Open check-in');
 
   pressRating('Mood 4');
-  pressButton('Previous day');
-  pressButton('Increase sleep');
-  pressButton('Save');
+  await pressButton('Previous day');
+  await pressButton('Increase sleep');
+  await pressButton('Save');
 
   await expectCheckIns([
     { date: '2027-01-11', sleepHours: 7, mood: null },
@@ -98,11 +95,11 @@ it('saves the edits of every day that the sheet showed', async () => {
 
 it('clears an amount in the sheet', async () => {
   await renderCard();
-  pressButton(/Add a glass/);
-  pressButton('Open check-in');
+  await pressButton(/Add a glass/);
+  await pressButton('Open check-in');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Clear water' }));
-  pressButton('Save');
+  await pressButton('Save');
 
   await expectCheckIns([]);
 });

@@ -4,10 +4,10 @@ import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/screens/navigate-back';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
-import { ListSkeleton } from '@/components/skeleton';
+import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
 import { findMeal } from '@/database/repositories/plan-entries';
 import { useStoreQuery } from '@/hooks/use-store-query';
-import { CookingView } from './cooking-view';
+import { CookingView, COVER_ASPECT_RATIO } from './cooking-view';
 
 export function CookingScreen() {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
@@ -22,7 +22,10 @@ export function CookingScreen() {
     <StackScreen title="Meal">
       <StackScrollView>
         {meal === undefined ? (
-          <ListSkeleton rowCount={6} />
+          <>
+            <SkeletonBlock style={{ aspectRatio: COVER_ASPECT_RATIO }} />
+            <ListSkeleton rowCount={6} />
+          </>
         ) : (
           <EmptyState
             illustration="plan"

@@ -21,7 +21,7 @@ export function CookingSteps({ meal, steps }: { meal: Meal; steps: string[] }) {
       title="Steps"
       trailing={
         <Text variant="bodySmall" color="textSecondary" isTabular>
-          {checkedCount === 0 ? 'Tap to tick off' : `${checkedCount} of ${steps.length}`}
+          {checkedCount === 0 ? 'Tap to tick off' : `${checkedCount} of ${steps.length} done`}
         </Text>
       }
     >

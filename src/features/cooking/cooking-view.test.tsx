@@ -19,7 +19,7 @@ async function renderMeal(overrides: Partial<Meal> = {}) {
 it('keeps a checked step when the view is opened again', async () => {
   const store = await renderMeal();
   fireEvent.press(screen.getByRole('checkbox', { name: 'Step 1: Chop.' }));
-  await screen.findByText('1 of 2');
+  await screen.findByText('1 of 2 done');
   screen.unmount();
 
   await renderScreen(<CookingView meal={meal} />, { store });

@@ -17,6 +17,8 @@ import { useMealStatus } from '@/features/plan-entries/use-meal-status';
 import { CookingIngredients } from './cooking-ingredients';
 import { CookingSteps } from './cooking-steps';
 
+export const COVER_ASPECT_RATIO = 2.4;
+
 export function CookingView({ meal }: { meal: Meal }) {
   // Android rejects the release when its activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -83,7 +85,7 @@ function CookingActions({ meal }: { meal: Meal }) {
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 2.4 },
+  image: { aspectRatio: COVER_ASPECT_RATIO },
   actions: { flexDirection: 'row', gap: 8 },
   doneButton: { flex: 1 },
 });

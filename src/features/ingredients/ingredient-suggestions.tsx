@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import type { Ingredient } from '@/api/generated/schema';
 import { Chip } from '@/components/chip';
+import { ChipScrollView } from '@/components/chip-scroll-view';
 import { suggestIngredients } from '@/domain/ingredients/ingredient-table';
 import { capitaliseName, normaliseName } from '@/domain/names';
 import { useIngredientTable } from './use-ingredient-table';
@@ -16,19 +16,10 @@ export function IngredientSuggestions({ typedText, onSelect }: Props) {
   if (suggestions.length === 0 || isComplete) return null;
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
+    <ChipScrollView>
       {suggestions.map((ingredient) => (
         <Chip key={ingredient.name} label={capitaliseName(ingredient.name)} onPress={() => onSelect(ingredient)} />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: 8, paddingTop: 4 },
-});

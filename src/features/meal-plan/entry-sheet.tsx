@@ -14,13 +14,14 @@ import { ChipSelect } from '@/components/chip-select';
 import { ListRow } from '@/components/list-row';
 import { buildOptions } from '@/components/options';
 import { Sheet } from '@/components/sheets/sheet';
+import { setMealServings } from '@/database/repositories/meal-status';
 import { deletePlanEntry } from '@/database/repositories/plan-entries';
 import { MEAL_STATUS_LABELS } from '@/domain/labels';
 import { formatCell } from '@/domain/meal-plan/cells';
 import { getMealName, type Meal } from '@/domain/meal-plan/meals';
 import { useMealStatus } from '@/features/plan-entries/use-meal-status';
 import { useMeals } from '@/features/plan-entries/use-meals';
-import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
 import { EntrySummary } from './entry-summary';
@@ -35,9 +36,9 @@ type Props = { initialMeal: Meal; onClose: (action?: EntryAction) => void };
 
 /** Every change is saved as it is made. */
 export function EntrySheet({ initialMeal, onClose }: Props) {
-  const isNarrow = useIsNarrowWindow();
   const write = useWrite();
   const today = useToday();
+  const { weekStart } = useProfile();
   const setMealStatus = useMealStatus();
   const dayMeals = useMeals({ startDate: initialMeal.date, endDate: initialMeal.date });
   const meal = dayMeals?.find(({ id }) => id === initialMeal.id) ?? initialMeal;
@@ -50,7 +51,7 @@ export function EntrySheet({ initialMeal, onClose }: Props) {
 
   function changeServings(value: number): void {
     setServings(value);
-    void write((writer) => writer.updateRecord('planEntry', meal.id, { servings: value }));
+    void write((writer) => setMealServings(writer, { entryId: meal.id, servings: value, weekStart }));
   }
 
   async function changeStatus(status: PlanEntryStatus): Promise<void> {
@@ -96,13 +97,7 @@ export function EntrySheet({ initialMeal, onClose }: Props) {
     <Sheet title={getMealName(meal)} subtitle={formatCell(meal, today)} footer={footer}>
       <View style={styles.content}>
         <EntrySummary meal={meal} />
-        <ChipSelect
-          label="Status"
-          options={STATUS_OPTIONS}
-          value={meal.status}
-          onChange={changeStatus}
-          isSingleRow={!isNarrow}
-        />
+        <ChipSelect label="Status" options={STATUS_OPTIONS} value={meal.status} onChange={changeStatus} isSingleRow />
         <ListCard>
           {meal.recipeSnapshot && <ServingsRow title="Servings" value={servings} onChange={changeServings} />}
           <ListRow icon={CalendarDays} title="Move to…" onPress={() => closeWithAction('move')} />

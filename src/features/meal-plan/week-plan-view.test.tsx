@@ -3,6 +3,7 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 import { findRecord } from '@/database/record-tables';
 import { toLocalDate } from '@/domain/dates';
 import { createMeal, createPlanEntry, createRecipe } from '@test/factories/meals';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { EntryNoteSheet } from './entry-note-sheet';
@@ -20,10 +21,6 @@ async function renderPlan(entryOverrides: Parameters<typeof createPlanEntry>[0][
   const entries = entryOverrides.map((overrides) => createPlanEntry({ recipe, date, servings: 2, ...overrides }));
   await saveRecords(store, 'planEntry', entries);
   await renderScreen(<WeekPlanView />, { store, catalog: { recipes: [recipe] } });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('opens the empty grid from the empty state', async () => {
@@ -47,7 +44,7 @@ it('adds a typed meal, which is not counted', async () => {
 it('shows the daily total beside one portion', async () => {
   await renderPlan();
 
-  expect(await screen.findByText('600 kcal · P 40 · C 80 · F 20')).toBeOnTheScreen();
+  expect(await screen.findByText('Total 600 kcal · P 40 · C 80 · F 20')).toBeOnTheScreen();
   expect(screen.getByText('Your portion 300 kcal · P 20 · C 40 · F 10')).toBeOnTheScreen();
 });
 

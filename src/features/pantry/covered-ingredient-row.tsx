@@ -1,5 +1,7 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
+import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { formatAmount } from '@/domain/ingredients/amount-format';
@@ -20,14 +22,17 @@ export function CoveredIngredientRow({ ingredient, subtitle, onPress }: Props) {
       maxSubtitleLines={2}
       onPress={onPress}
       trailing={
-        <View style={ingredient.coverage === 'check_amount' ? styles.stacked : styles.inline}>
-          {ingredient.coverage !== 'missing' && (
-            <Text variant="caption" weight="bold" color="workoutAccent">
-              {ingredient.coverage === 'have' ? 'have' : 'check amount'}
-            </Text>
-          )}
-          {ingredient.qty > 0 && <Badge label={formatAmount(ingredient, units)} />}
-        </View>
+        <>
+          <View style={ingredient.coverage === 'check_amount' ? styles.stacked : styles.inline}>
+            {ingredient.coverage !== 'missing' && (
+              <Text variant="caption" weight="bold" color="workoutAccent">
+                {ingredient.coverage === 'have' ? 'have' : 'check amount'}
+              </Text>
+            )}
+            {ingredient.qty > 0 && <Badge label={formatAmount(ingredient, units)} />}
+          </View>
+          {onPress && <Icon icon={ChevronRight} />}
+        </>
       }
     />
   );

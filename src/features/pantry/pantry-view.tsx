@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
 import { partition } from 'remeda';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
@@ -47,7 +48,7 @@ export function PantryView() {
   const [usedUpItems, stockedItems] = partition(pantryItems, ({ qty }) => qty === 0);
   return (
     <>
-      <TabScrollView>
+      <TabScrollView style={styles.list}>
         {groupByAisle(stockedItems).map(({ aisle, items }) => (
           <AisleSection key={aisle} aisle={aisle}>
             {items.map((item) => (
@@ -72,3 +73,7 @@ function PantryAmount({ item: { qty, unit } }: { item: PantryItem }) {
   if (qty === null) return <Badge label="enough" tone="workout" />;
   return <Badge label={formatAmount({ qty, unit: unit ?? 'piece' }, units)} />;
 }
+
+const styles = StyleSheet.create({
+  list: { marginTop: 8 },
+});

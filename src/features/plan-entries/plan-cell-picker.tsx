@@ -41,10 +41,15 @@ export function PlanCellPicker({ range, selectedCell, isCellDisabled, onSelect }
         aria-label={[formatCell(cell, today), ...cellMeals.map(getMealName)].join(', ')}
         disabled={isDisabled}
         onPress={() => onSelect(cell)}
-        style={[styles.cell, !firstMeal && styles.free, isSelected && styles.selected, isDisabled && styles.disabled]}
+        style={[styles.cell, isDisabled && styles.faded]}
       >
+        <View style={[styles.outline, !firstMeal && styles.free, isSelected && styles.selected]} />
         {firstMeal && (
-          <RecipeImage recipe={firstMeal.recipeSnapshot} isOutlined={!isSelected} style={StyleSheet.absoluteFill} />
+          <RecipeImage
+            recipe={firstMeal.recipeSnapshot}
+            isOutlined={!isSelected}
+            style={[StyleSheet.absoluteFill, isSelected && styles.faded]}
+          />
         )}
         {isSelected && (
           <View style={styles.check}>
@@ -109,6 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: RADIUS.input,
   },
+  outline: { position: 'absolute', inset: 0, borderRadius: RADIUS.input },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderMuted },
   selected: {
     borderWidth: 2,
@@ -116,7 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.primaryBorder,
     backgroundColor: colors.mealTint,
   },
-  disabled: { opacity: 0.3 },
+  faded: { opacity: 0.3 },
   check: {
     padding: 4,
     borderRadius: RADIUS.full,

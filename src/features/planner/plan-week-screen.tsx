@@ -2,8 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { navigateBack } from '@/components/screens/navigate-back';
 import { StackScreen } from '@/components/screens/stack-screen';
-import { StackScrollView } from '@/components/screens/stack-scroll-view';
-import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { addProposedEntries } from '@/database/repositories/proposed-entries';
 import { formatDateRange } from '@/domain/date-format';
 import { formatCount } from '@/domain/numbers';
@@ -13,6 +11,7 @@ import { useSelectedWeek } from '@/hooks/use-selected-week';
 import { useWrite } from '@/hooks/use-write';
 import { GeneratedWeek } from './generated-week';
 import { PLANNER_PREFERENCES } from './planner-preferences';
+import { PreviewSkeleton } from './preview-skeleton';
 import { RepeatedWeek } from './repeated-week';
 import { useWeekData, type WeekData } from './use-week-data';
 
@@ -46,18 +45,5 @@ export function PlanWeekScreen() {
     <StackScreen title={isRepeat ? 'Repeat last week' : 'Plan my week'} subtitle={formatDateRange(week)}>
       {renderPreview()}
     </StackScreen>
-  );
-}
-
-function PreviewSkeleton() {
-  return (
-    <StackScrollView>
-      <Skeleton>
-        <SkeletonBlock height={112} />
-        <SkeletonBlock height={60} />
-        <SkeletonBlock height={210} />
-        <SkeletonBlock height={210} />
-      </Skeleton>
-    </StackScrollView>
   );
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { mealSlotValues } from '@/api/generated/schema';
-import { ChipScrollView } from '@/components/chip-scroll-view';
 import { ChipMultiSelect } from '@/components/chip-select';
 import { buildOptions } from '@/components/options';
 import { Stepper } from '@/components/stepper';
@@ -31,14 +30,16 @@ export function PreferenceFields({ preferences, onChange, servings, onServingsCh
 
   return (
     <View>
-      <ChipScrollView>
-        <ChipMultiSelect
-          label="Meals to plan"
-          options={SLOT_OPTIONS}
-          value={preferences.slots}
-          onChange={(slots) => onChange({ slots })}
-        />
-      </ChipScrollView>
+      <Text variant="bodySmall" weight="bold">
+        Which meals?
+      </Text>
+      <ChipMultiSelect
+        label="Meals to plan"
+        options={SLOT_OPTIONS}
+        value={preferences.slots}
+        onChange={(slots) => onChange({ slots })}
+        isSingleRow
+      />
       <View style={styles.labelRow}>
         <Text variant="bodySmall" weight="bold">
           Any busy days?

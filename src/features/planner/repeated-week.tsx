@@ -14,7 +14,11 @@ import { WeekPreview } from './week-preview';
 export function RepeatedWeek({ data, onAccept }: { data: WeekData; onAccept: AcceptEntries }) {
   const entries = repeatLastWeek(data.lastWeekMeals, data.freeCells, data.recipes);
   if (entries.length === 0) {
-    return <StackScrollView>{data.lastWeekMeals.length === 0 ? <NoLastWeek /> : <NoFreeCells />}</StackScrollView>;
+    return (
+      <StackScrollView>
+        {data.freeCells.length === 0 ? <NoFreeCells /> : <NothingToRepeat hasMeals={data.lastWeekMeals.length > 0} />}
+      </StackScrollView>
+    );
   }
 
   const leftovers = buildMeals(entries).filter(({ isLeftovers }) => isLeftovers);
@@ -31,9 +35,12 @@ export function RepeatedWeek({ data, onAccept }: { data: WeekData; onAccept: Acc
   );
 }
 
-function NoLastWeek() {
+function NothingToRepeat({ hasMeals }: { hasMeals: boolean }) {
+  const message = hasMeals
+    ? 'Those meals fall on days that have passed or are already planned.'
+    : 'The week before this one has no meals.';
   return (
-    <EmptyState illustration="plan" title="Nothing to repeat" message="The week before this one has no meals.">
+    <EmptyState illustration="plan" title="Nothing to repeat" message={message}>
       <Button label="Plan my week" onPress={() => router.setParams({ mode: 'generate' })} />
     </EmptyState>
   );

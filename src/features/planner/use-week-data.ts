@@ -4,10 +4,10 @@ import type { PlanCell } from '@/domain/meal-plan/meals';
 import type { PlanRequest } from '@/domain/planner/plan-request';
 import { useAvailableItems } from '@/features/pantry/use-available-items';
 import { useMeals } from '@/features/plan-entries/use-meals';
+import { useUpcomingCells } from '@/features/plan-entries/use-upcoming-cells';
 import { useTrainingDates } from '@/features/programs/use-training-dates';
 import { useFavouriteIds } from '@/features/recipes/use-favourite-ids';
 import { useRecipes } from '@/features/recipes/use-recipes';
-import { useUpcomingCells } from '@/features/recipes/use-upcoming-cells';
 
 export type WeekData = Pick<
   PlanRequest,

@@ -22,7 +22,7 @@ function listStats(entries: PlanEntry[], weekMeals: Meal[], pantryItems: PantryI
   const cuisines = unique(entries.flatMap(({ recipeSnapshot }) => recipeSnapshot?.cuisine ?? []));
   const lines = buildShoppingList({ meals: [...weekMeals, ...buildMeals(entries)], pantryItems });
   return [
-    buildStat(entries.length, 'new meal', 'new meals'),
+    buildStat(entries.length, 'meal', 'meals'),
     buildStat(cuisines.length, 'cuisine', 'cuisines'),
     buildStat(lines.filter((line) => !isCoveredByPantry(line)).length, 'thing to buy', 'things to buy'),
   ];

@@ -29,7 +29,7 @@ export function FoodResults({ query, table, onSelect }: Props) {
         <EmptyState
           illustration="pantry"
           title={query === '' ? 'Search for a food' : 'No foods match'}
-          message="Try one simple word, or type the macros in yourself."
+          message={`${isError ? 'Look it up once you are online' : 'Try one simple word'}, or type the macros in yourself.`}
         />
       ) : (
         <ListCard>

@@ -9,6 +9,7 @@ import { useDiscardGuard } from '@/components/form/use-discard-guard';
 import { navigateBack } from '@/components/screens/navigate-back';
 import { StackScreen } from '@/components/screens/stack-screen';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
+import { deleteOwnRecipe } from '@/database/repositories/own-recipes';
 import type { OwnRecipe } from '@/domain/records';
 import { toastAtom } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
@@ -43,7 +44,7 @@ export function RecipeEditor({ recipe, isNew }: { recipe: OwnRecipe; isNew: bool
 
   async function deleteRecipe(): Promise<void> {
     const undoMessage = `${recipe.name} deleted`;
-    if (await write((writer) => writer.deleteRecords('ownRecipe', [recipe.id]), { undoMessage })) setOutcome('deleted');
+    if (await write((writer) => deleteOwnRecipe(writer, recipe.id), { undoMessage })) setOutcome('deleted');
   }
 
   // An added row pushes the focused field down, which the scroll view does not detect.

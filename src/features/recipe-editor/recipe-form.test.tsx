@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { configureReanimatedLogger, ReanimatedLogLevel, useAnimatedRef } from 'react-native-reanimated';
 import type { Recipe } from '@/api/generated/schema';
@@ -8,6 +8,7 @@ import type { Store } from '@/database/store';
 import type { OwnRecipe } from '@/domain/records';
 import { createTableIngredient } from '@test/factories/ingredient-table';
 import { createIngredient, createRecipe } from '@test/factories/meals';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { BasicFields } from './basic-fields';
 import { IngredientsSection } from './ingredients-section';
@@ -51,10 +52,6 @@ function renderForm(overrides: Partial<Recipe> = {}) {
 
 function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function saveRecipe(store: Store) {

@@ -1,7 +1,7 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sortBy } from 'remeda';
+import { isDeepEqual, sortBy } from 'remeda';
 import type { MealSlot, Recipe } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -10,7 +10,7 @@ import { ListRow } from '@/components/list-row';
 import { OfflineNotice } from '@/components/offline-notice';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheets/sheet';
-import { suitsSlot } from '@/domain/recipes/filters';
+import { EMPTY_FILTERS, suitsSlot } from '@/domain/recipes/filters';
 import { useDeferredItems } from '@/hooks/use-deferred-items';
 import { RecipeFilterBar } from './recipe-filter-bar';
 import { RecipeRow, RecipeRowsSkeleton } from './recipe-row';
@@ -31,7 +31,7 @@ type Props = { title: string; subtitle?: string; slot: MealSlot; onPick: (picked
 export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
   const { recipes, isCatalogOffline, refetchCatalog } = useRecipes();
   const favouriteIds = useFavouriteIds();
-  const { results, query, setQuery, filters, updateFilters, clearFilters } = useRecipeSearch(recipes, favouriteIds);
+  const { results, query, setQuery, filters, updateFilters } = useRecipeSearch(recipes, favouriteIds);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   // Ranking by the current favourites would move a row away from under the tapped heart.
   const [initialFavouriteIds] = useState(favouriteIds);
@@ -87,7 +87,9 @@ export function RecipePickerSheet({ title, subtitle, slot, onPick }: Props) {
           title="No recipes match"
           message="Any meal you type can go on the plan."
         >
-          <Button label="Clear filters" variant="outline" onPress={clearFilters} />
+          {!isDeepEqual(filters, EMPTY_FILTERS) && (
+            <Button label="Clear filters" variant="outline" onPress={() => updateFilters(EMPTY_FILTERS)} />
+          )}
         </EmptyState>
       )}
     </Sheet>

@@ -7,6 +7,7 @@ import type { Store } from '@/database/store';
 import type { Profile } from '@/domain/records';
 import { createRunPrescriptions } from '@test/factories/programs';
 import { createWorkoutSession } from '@test/factories/training';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { RunGuidance } from './run-guidance';
@@ -26,10 +27,6 @@ function GuidedRun() {
       <RunGuidance />
     </>
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, busy: false }));
 }
 
 async function startRun(run: Partial<Prescription> = {}, profile: Partial<Profile> = {}) {

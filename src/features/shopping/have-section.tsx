@@ -10,6 +10,8 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
 import { normaliseName } from '@/domain/names';
+import type { PantryItem } from '@/domain/records';
+import { formatRecipeNames } from '@/domain/shopping/line-format';
 import type { ShoppingLine } from '@/domain/shopping/shopping-list';
 import { CoveredIngredientRow } from '@/features/pantry/covered-ingredient-row';
 import { usePantryItems } from '@/features/pantry/use-pantry-items';
@@ -19,6 +21,7 @@ import { createThemedStyles } from '@/hooks/use-colors';
 /** The lines that the pantry covers, collapsed until tapped. */
 export function HaveSection({ lines }: { lines: ShoppingLine[] }) {
   const styles = useStyles();
+  const pantryItems = usePantryItems();
   const [isExpanded, setIsExpanded] = useState(false);
   const uncertainCount = lines.filter(({ coverage }) => coverage === 'check_amount').length;
 
@@ -32,13 +35,12 @@ export function HaveSection({ lines }: { lines: ShoppingLine[] }) {
         {uncertainCount > 0 && <Text variant="bodySmall" color="workoutAccent">{`${uncertainCount} to check`}</Text>}
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="workoutAccent" />
       </Touchable>
-      {isExpanded && <HaveList lines={lines} />}
+      {isExpanded && pantryItems && <HaveList lines={lines} pantryItems={pantryItems} />}
     </View>
   );
 }
 
-function HaveList({ lines }: { lines: ShoppingLine[] }) {
-  const pantryItems = usePantryItems();
+function HaveList({ lines, pantryItems }: { lines: ShoppingLine[]; pantryItems: PantryItem[] }) {
   const { openEditSheet } = usePantrySheets();
   const sortedLines = sortBy(
     lines,
@@ -48,7 +50,7 @@ function HaveList({ lines }: { lines: ShoppingLine[] }) {
 
   // Correcting the pantry is how a line gets back on the list.
   function editPantryItem(line: ShoppingLine): void {
-    const item = pantryItems?.find(({ name, qty }) => qty !== 0 && normaliseName(name) === normaliseName(line.name));
+    const item = pantryItems.find(({ name, qty }) => qty !== 0 && normaliseName(name) === normaliseName(line.name));
     if (item) openEditSheet(item);
   }
 
@@ -58,7 +60,7 @@ function HaveList({ lines }: { lines: ShoppingLine[] }) {
         <CoveredIngredientRow
           key={line.key}
           ingredient={line}
-          subtitle={line.recipeNames.join(', ')}
+          subtitle={formatRecipeNames(line)}
           onPress={() => editPantryItem(line)}
         />
       ))}

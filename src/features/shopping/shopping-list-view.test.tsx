@@ -46,10 +46,9 @@ it('collapses what the pantry covers', () => {
 it('opens the pantry item of a line that says "check amount"', async () => {
   fireEvent.press(screen.getByRole('button', { name: /Have \(1\)/ }));
 
-  await waitFor(() => {
-    fireEvent.press(screen.getByText('check amount'));
-    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('250');
-  });
+  fireEvent.press(await screen.findByText('check amount'));
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('250');
 });
 
 it('lists an added manual item', async () => {

@@ -4,6 +4,7 @@ import type { Store } from '@/database/store';
 import { useRestAlert } from '@/features/rest-timer/use-rest-alert';
 import { createPrescription, createSetEntry, createWorkoutSession } from '@test/factories/training';
 import type { RecordingNotifier } from '@test/fakes/recording-notifier';
+import { pressButton } from '@test/press-button';
 import { renderScreen } from '@test/render-screen';
 import { createStore, saveRecords } from '@test/sqlite';
 import { WorkoutView } from './workout-screen';
@@ -17,10 +18,6 @@ let notifier: RecordingNotifier;
 function WorkoutWithRestAlert() {
   useRestAlert();
   return <WorkoutView sessionId={session.id} />;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveFirstSet() {

@@ -16,14 +16,14 @@ export function DayHeading({ date, isToday, meals }: { date: LocalDate; isToday:
           {`${formatDate(date, 'shortWeekday')} ${formatDate(date, 'day')}`}
         </Text>
         {isToday && <Badge label="Today" tone="primary" size="small" />}
-        {meals.some(isCounted) && <MacrosLine macros={total} />}
+        {meals.some(isCounted) && <MacrosLine prefix={portion ? 'Total ' : ''} macros={total} />}
       </View>
       {portion && <MacrosLine prefix="Your portion " macros={portion} />}
     </View>
   );
 }
 
-function MacrosLine({ prefix = '', macros }: { prefix?: string; macros: Macros }) {
+function MacrosLine({ prefix, macros }: { prefix: string; macros: Macros }) {
   const { kcal, protein, carbs, fat } = formatMacros(macros);
   return (
     <Text
@@ -41,7 +41,7 @@ function MacrosLine({ prefix = '', macros }: { prefix?: string; macros: Macros }
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: 2 },
+  heading: { paddingBottom: 4 },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   macros: { flexGrow: 1 },
 });

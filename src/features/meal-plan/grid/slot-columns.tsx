@@ -51,6 +51,6 @@ export function SlotHeadings() {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: COLUMN_GAP },
   column: { flex: 1, gap: COLUMN_GAP },
-  headings: { marginHorizontal: GUTTER, paddingBottom: 6, borderBottomWidth: 2, borderColor: colors.divider },
+  headings: { marginHorizontal: GUTTER, paddingVertical: 6, borderBottomWidth: 2, borderColor: colors.divider },
   label: { letterSpacing: -0.2 },
 }));

@@ -3,7 +3,7 @@ import { shiftDate } from '@/domain/dates';
 import { findFreeCell } from '@/domain/meal-plan/cells';
 import type { PlanCell } from '@/domain/meal-plan/meals';
 import { useMeals } from '@/features/plan-entries/use-meals';
-import { useUpcomingCells } from '@/features/recipes/use-upcoming-cells';
+import { useUpcomingCells } from '@/features/plan-entries/use-upcoming-cells';
 import { useSelectedWeek } from '@/hooks/use-selected-week';
 import { useToday } from '@/hooks/use-today';
 

@@ -53,10 +53,10 @@ test('an unknown link', async ({ phone }) => {
   await captureState(phone, 'shell/not-found');
 });
 
-test('the error screen', async ({ createPhone }) => {
-  const phone = await createPhone();
-  await phone.page.addInitScript(() => localStorage.setItem('preview.session', 'not JSON'));
-  await phone.page.goto('/');
+test('the error screen', async ({ phone }) => {
+  // SQLite cannot open without its worker.
+  await phone.page.addInitScript(() => Reflect.deleteProperty(window, 'Worker'));
+  await phone.restartApp();
   await phone.getButton('Try again').waitFor();
   await captureState(phone, 'shell/error');
 });

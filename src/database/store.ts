@@ -4,8 +4,8 @@ import { createTaskQueue } from '@/services/task-queue';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
 
-/** What a transaction changed. `localWrite` and `pushResult` mean that the set of unsynced records changed. */
-export type Topic = RecordType | `localValue:${string}` | 'localWrite' | 'pushResult';
+/** What a transaction changed. `localWrite` and `syncResult` mean that the set of unsynced records changed. */
+export type Topic = RecordType | `localValue:${string}` | 'localWrite' | 'syncResult';
 
 export type Transaction = {
   /** The only handle that may be used inside the transaction: `Store.database` would wait for the commit. */

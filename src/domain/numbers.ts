@@ -24,8 +24,13 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** An Arabic or Persian number pad types its own digits, whose code points end in their value. */
+export function toLatinDigits(text: string): string {
+  return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /** Reads a non-negative number with a point or a comma as its decimal separator. Returns null for other text. */
 export function parseDecimal(text: string): number | null {
-  const normalisedText = text.trim().replace(',', '.');
+  const normalisedText = toLatinDigits(text).trim().replace(/[,٫]/, '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(normalisedText) ? Number(normalisedText) : null;
 }

@@ -43,11 +43,11 @@ export function createStoreQueryClient(store: Store): QueryClient {
 async function refreshQueries(queryClient: QueryClient, topics: Topic[]): Promise<void> {
   const cache = queryClient.getQueryCache();
   const staleQueries = new Set<unknown>(topics.flatMap((topic) => cache.findAll({ queryKey: [{ [topic]: true }] })));
-  const predicate = (query: unknown) => staleQueries.has(query);
+  const isStale = (query: unknown) => staleQueries.has(query);
 
   // Dropping unobserved results keeps a screen that opens later from showing them first.
-  queryClient.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 });
+  queryClient.removeQueries({ predicate: (query) => isStale(query) && query.getObserversCount() === 0 });
   // Invalidation alone would reuse a first read that began before the write.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  await queryClient.cancelQueries({ predicate: isStale });
+  await queryClient.invalidateQueries({ predicate: isStale });
 }

@@ -1,5 +1,6 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { isDeepEqual } from 'remeda';
 
 export function subscribeToForeground(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -9,8 +10,11 @@ export function subscribeToForeground(listener: () => void): () => void {
 }
 
 export function subscribeToReconnect(listener: () => void): () => void {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
+  let previousState: NetworkState | undefined;
+  const subscription = addNetworkStateListener((state) => {
+    // Android repeats an unchanged state whenever the signal strength or the bandwidth changes.
+    if (state.isConnected && !isDeepEqual(previousState, state)) listener();
+    previousState = state;
   });
   return () => subscription.remove();
 }

@@ -14,7 +14,7 @@ export type Databases = {
   deleteDatabase: (name: string) => Promise<void>;
 };
 
-type TokenKey = 'session' | 'inactiveAccounts';
+export type TokenKey = 'session' | 'inactiveAccounts';
 
 export type TokenStorage = {
   readValue: (key: TokenKey) => Promise<string | null>;

@@ -26,6 +26,7 @@ export async function applyPulledChanges({ database, changedTopics }: Transactio
     }));
     await replaceRows(database, type, winnerIds, liveRows);
     await saveVersions(database, versions);
-    changedTopics.add(type);
+    // A winner can replace a record that was dirty or rejected.
+    changedTopics.add(type).add('syncResult');
   }
 }

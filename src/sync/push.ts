@@ -47,6 +47,6 @@ export async function acknowledgePush(
         return { type, id, updatedAt, status: rejectionReason === null ? 'synced' : 'rejected', rejectionReason };
       });
     await saveVersions(database, versions);
-    changedTopics.add('pushResult');
+    changedTopics.add('syncResult');
   }
 }

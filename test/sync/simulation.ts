@@ -61,12 +61,14 @@ export class Simulation {
     const remainingEvents = [...events];
     const spy = jest
       .spyOn(phone, 'sendRequest')
-      .mockImplementation((request) => this.sendUnreliably(phoneIndex, request, pageSize, remainingEvents.shift()));
+      .mockImplementation((request) =>
+        this.sendRequestWithFault(phoneIndex, request, pageSize, remainingEvents.shift())
+      );
     await phone.engine.syncNow();
     spy.mockRestore();
   }
 
-  private async sendUnreliably(phoneIndex: number, request: SyncRequest, pageSize: number, event?: RequestEvent) {
+  private async sendRequestWithFault(phoneIndex: number, request: SyncRequest, pageSize: number, event?: RequestEvent) {
     this.sentRequests.push(request);
     if (event?.kind === 'lostRequest') throw new AxiosError('request was lost');
     if (event?.kind === 'repeatedRequest') await this.postRequest(request, pageSize);

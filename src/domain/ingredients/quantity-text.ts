@@ -1,8 +1,9 @@
 import { numericQuantity } from 'numeric-quantity';
+import { toLatinDigits } from '@/domain/numbers';
 
 /** Turns "1,000" into "1000" and "1,5" into "1.5". A comma groups thousands only before exactly three digits. */
 export function normaliseSeparators(text: string): string {
-  return text
+  return toLatinDigits(text)
     .replace(/\b[1-9]\d{0,2}(,\d{3})+(?!\d)/g, (groupedNumber) => groupedNumber.replaceAll(',', ''))
     .replace(/(^|\d),(\d)/g, '$1.$2');
 }

@@ -31,7 +31,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
   return (
     <FormSheet
       title="Change password"
-      subtitle="Your other phones will ask you to sign in again."
+      subtitle="This signs out your other phones and removes any passkeys."
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
       footer={

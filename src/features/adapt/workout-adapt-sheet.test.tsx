@@ -132,9 +132,9 @@ describe('a marker in the week plan', () => {
     expect(await screen.findByRole('button', { name: 'Full body A, workout on Wednesday' })).toBeOnTheScreen();
   });
 
-  it('previews a later session', () => {
+  it('previews a later session', async () => {
     await pressButton('Full body B, workout on Thursday');
 
-    expect(screen.getByText('Sessions go in order. Your next is today.')).toBeOnTheScreen();
+    expect(screen.getByText('Sessions go in order. Your next one is today.')).toBeOnTheScreen();
   });
 });

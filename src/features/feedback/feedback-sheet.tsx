@@ -9,14 +9,14 @@ import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 import { enqueueFeedback, flushFeedbackQueue } from './feedback-queue';
 
-const MAX_LENGTH = 2000;
+const MAX_FEEDBACK_LENGTH = 2000;
 
 const formSchema = z.object({
   text: z
     .string()
     .trim()
     .min(1, 'Write a few words first')
-    .max(MAX_LENGTH, `Use at most ${formatNumber(MAX_LENGTH)} characters`),
+    .max(MAX_FEEDBACK_LENGTH, `Use at most ${formatNumber(MAX_FEEDBACK_LENGTH)} characters`),
 });
 
 export function FeedbackSheet({ onClose }: { onClose: () => void }) {
@@ -34,12 +34,12 @@ export function FeedbackSheet({ onClose }: { onClose: () => void }) {
       showToast({ message: isSent ? 'Feedback sent. Thank you.' : 'Saved. It will be sent when you are online.' });
     },
   });
-  const length = useStore(form.store, (state) => state.values.text.trim().length);
+  const characterCount = useStore(form.store, (state) => state.values.text.trim().length);
 
   return (
     <FormSheet
       title="Send feedback"
-      hasUnsavedChanges={length > 0}
+      hasUnsavedChanges={characterCount > 0}
       onClose={onClose}
       footer={
         <form.AppForm>
@@ -52,7 +52,7 @@ export function FeedbackSheet({ onClose }: { onClose: () => void }) {
           <field.TextField
             label="What would make your week easier?"
             placeholder="A feature you need, or something that gets in your way"
-            hint={`${formatNumber(length)} of ${formatNumber(MAX_LENGTH)} characters`}
+            hint={`${formatNumber(characterCount)} of ${formatNumber(MAX_FEEDBACK_LENGTH)} characters`}
             multiline
             numberOfLines={6}
             autoFocus

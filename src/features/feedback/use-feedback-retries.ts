@@ -7,11 +7,11 @@ export function useFeedbackRetries(): void {
   const { store, apiClient, syncEngine } = useAccount();
 
   useEffect(() => {
-    function flushWhenIdle(): void {
+    function flushQueueWhenIdle(): void {
       if (syncEngine.getState().status === 'idle') void flushFeedbackQueue(store, apiClient);
     }
 
-    flushWhenIdle();
-    return syncEngine.subscribe(flushWhenIdle);
+    flushQueueWhenIdle();
+    return syncEngine.subscribe(flushQueueWhenIdle);
   }, [store, apiClient, syncEngine]);
 }

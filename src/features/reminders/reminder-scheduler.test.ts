@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import type { Store } from '@/database/store';
 import { createReminder } from '@test/factories/reminders';
 import { RecordingNotifier } from '@test/fakes/recording-notifier';
 import { createStore, saveRecords } from '@test/sqlite';
-import { requestPermissionOnce } from './notification-permission';
-import { rescheduleReminders } from './reminder-scheduler';
+import { refreshPermission, requestPermissionOnce } from './notification-permission';
+import { rescheduleReminders, startReminderScheduler } from './reminder-scheduler';
 
 const reminder = createReminder({ time: '18:00' });
 
@@ -20,6 +21,7 @@ beforeEach(async () => {
 
 it('schedules nothing on an unasked phone whose system allows notifications by default', async () => {
   notifier.isGranted = true;
+  await refreshPermission(store, notifier);
 
   await rescheduleReminders(store, notifier);
 
@@ -31,9 +33,10 @@ it('schedules once the member allows notifications in system settings', async ()
   await requestPermissionOnce(store, notifier);
 
   notifier.isGranted = true;
-  await rescheduleReminders(store, notifier);
+  const stopScheduler = startReminderScheduler(store, notifier);
 
-  expect(await notifier.listScheduledIds()).toEqual(['reminder-18:00']);
+  await waitFor(async () => expect(await notifier.listScheduledIds()).toEqual(['reminder-18:00']));
+  stopScheduler();
 });
 
 it('cancels the previous time of a changed reminder', async () => {

@@ -8,9 +8,8 @@ import type { ReminderNotifier } from '@/services/reminder-notifier';
 import { createTaskQueue } from '@/services/task-queue';
 import { refreshPermission } from './notification-permission';
 
-/** Makes the pending notifications match the stored reminders and the system's permission. */
+/** Makes the pending notifications match the stored reminders and this phone's stored permission. */
 export async function rescheduleReminders(store: Store, notifier: ReminderNotifier): Promise<void> {
-  await refreshPermission(store, notifier);
   const scheduledIds = (await notifier.listScheduledIds()).filter(isReminderNotificationId);
   const registration = await findDeviceRegistration(store.database);
   const reminders = registration?.permission === 'granted' ? await listReminders(store.database) : [];
@@ -28,19 +27,26 @@ export async function rescheduleReminders(store: Store, notifier: ReminderNotifi
 export function startReminderScheduler(store: Store, notifier: ReminderNotifier): () => void {
   const enqueueTask = createTaskQueue();
 
-  function enqueueRescheduling(): void {
-    enqueueTask(() => rescheduleReminders(store, notifier)).catch((error: unknown) =>
+  function enqueueStep(runStep: typeof rescheduleReminders): void {
+    enqueueTask(() => runStep(store, notifier)).catch((error: unknown) =>
       console.warn('Rescheduling stopped, and is retried on the next foreground', error)
     );
   }
 
+  function refreshAndReschedule(): void {
+    enqueueStep(refreshPermission);
+    enqueueStep(rescheduleReminders);
+  }
+
   const cleanups = [
     // Android repeats at a fixed interval, which drifts when the clock or the time zone changes.
-    subscribeToForeground(enqueueRescheduling),
+    subscribeToForeground(refreshAndReschedule),
+    // A pull must not write the permission back, because a phone restored from a backup shares its registration.
     store.subscribe((changedTopics) => {
-      if (changedTopics.has('reminder') || changedTopics.has('deviceRegistration')) enqueueRescheduling();
+      if (changedTopics.has('reminder') || changedTopics.has('deviceRegistration')) enqueueStep(rescheduleReminders);
     }),
   ];
-  enqueueRescheduling();
+  refreshAndReschedule();
+
   return () => cleanups.forEach((cleanup) => cleanup());
 }

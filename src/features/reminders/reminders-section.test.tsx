@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { findRecord } from '@/database/record-tables';
 import { createReminder } from '@test/factories/reminders';
 import { renderScreen } from '@test/render-screen';
@@ -68,10 +68,16 @@ it('enables the workout reminder from the offer', async () => {
   expect(await findRecord(store.database, 'reminder', 'workout')).toMatchObject({ enabled: true });
 });
 
-it('shows a due reminder without permission until it is dismissed', async () => {
+it('shows a due reminder without permission', async () => {
+  await renderScreen(<ReminderBanner />, { store: await createStoreWithDueReminder() });
+
+  expect(await screen.findByText('Time for a meal')).toBeOnTheScreen();
+});
+
+it('hides a dismissed reminder', async () => {
   await renderScreen(<ReminderBanner />, { store: await createStoreWithDueReminder() });
 
   await pressControl('button', 'Dismiss');
 
-  await waitForElementToBeRemoved(() => screen.queryByText('Time for a meal'));
+  await waitFor(() => expect(screen.queryByText('Time for a meal')).not.toBeOnTheScreen());
 });

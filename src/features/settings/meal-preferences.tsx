@@ -1,4 +1,6 @@
 import Salad from 'lucide-react-native/icons/salad';
+import { useState } from 'react';
+import type { DietTag } from '@/api/generated/schema';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/card';
 import { ChipMultiSelect } from '@/components/chip-select';
@@ -33,8 +35,14 @@ export function MealPreferences() {
 }
 
 function DietSheet({ onClose }: { onClose: () => void }) {
-  const profile = useProfile();
+  // Quick taps arrive before the stored tags are read back.
+  const [dietTags, setDietTags] = useState(useProfile().dietTags);
   const updatePreferences = useUpdatePreferences();
+
+  function changeTags(changedTags: DietTag[]): void {
+    setDietTags(changedTags);
+    updatePreferences({ dietTags: changedTags });
+  }
 
   return (
     <Sheet
@@ -42,12 +50,7 @@ function DietSheet({ onClose }: { onClose: () => void }) {
       subtitle="Recipes and suggestions start from these."
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <ChipMultiSelect
-        label="Diet"
-        options={DIET_TAG_OPTIONS}
-        value={profile.dietTags}
-        onChange={(dietTags) => updatePreferences({ dietTags })}
-      />
+      <ChipMultiSelect label="Diet" options={DIET_TAG_OPTIONS} value={dietTags} onChange={changeTags} />
     </Sheet>
   );
 }

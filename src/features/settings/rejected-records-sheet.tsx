@@ -10,7 +10,7 @@ import { listRejectedRecords } from './rejected-records';
 export function RejectedRecordsSheet() {
   const records = useStoreQuery({
     key: ['rejectedRecords'],
-    topics: ['localWrite', 'pushResult'],
+    topics: ['localWrite', 'syncResult'],
     read: listRejectedRecords,
   });
 

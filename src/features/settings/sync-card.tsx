@@ -18,7 +18,7 @@ import { describeSyncStatus } from './sync-status';
 function useRecordCount(status: RecordVersion['status']): number {
   const recordCount = useStoreQuery({
     key: ['recordCount', status],
-    topics: ['localWrite', 'pushResult'],
+    topics: ['localWrite', 'syncResult'],
     read: (database) => countVersions(database, [status]),
   });
   return recordCount ?? 0;

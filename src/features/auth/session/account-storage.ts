@@ -7,7 +7,13 @@ function getDatabaseName(accountId: string): string {
 }
 
 export async function openAccountStore({ databases }: Services, accountId: string): Promise<Store> {
-  return openStore(await databases.openDatabase(getDatabaseName(accountId)));
+  const connection = await databases.openDatabase(getDatabaseName(accountId));
+  try {
+    return await openStore(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 }
 
 /** Resolves to whether both the files and the database are gone. */

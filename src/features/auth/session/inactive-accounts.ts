@@ -1,15 +1,19 @@
 import * as z from 'zod/v3';
 import type { Services, TokenStorage } from '@/services/services';
 import { deleteAccountData } from './account-storage';
+import { readStoredJson } from './stored-json';
 import { readStoredSession } from './stored-session';
 
-const inactiveAccountsSchema = z.array(z.object({ accountId: z.string(), token: z.string() }));
+const inactiveAccountsSchema = z.array(z.object({ accountId: z.string(), token: z.string().nullable() }));
 
-/** An account whose records are still on this phone, because another signed in after its token was refused. */
+/**
+ * An account whose records are still on this phone, because another signed in after its token was refused. With a null
+ * `token`, another signed in before its wipe had succeeded.
+ */
 type InactiveAccount = z.infer<typeof inactiveAccountsSchema>[number];
 
 export async function listInactiveAccounts(tokenStorage: TokenStorage): Promise<InactiveAccount[]> {
-  return inactiveAccountsSchema.parse(JSON.parse((await tokenStorage.readValue('inactiveAccounts')) ?? '[]'));
+  return (await readStoredJson(tokenStorage, 'inactiveAccounts', inactiveAccountsSchema)) ?? [];
 }
 
 function saveAccountsExcept(
@@ -28,6 +32,7 @@ export async function recordAccountSwitch(tokenStorage: TokenStorage, nextAccoun
   const session = await readStoredSession(tokenStorage);
   const accounts = await listInactiveAccounts(tokenStorage);
   if (session?.status === 'expired') accounts.push({ accountId: session.accountId, token: session.token });
+  if (session?.status === 'wiping') accounts.push({ accountId: session.accountId, token: null });
   await saveAccountsExcept(tokenStorage, accounts, nextAccountId);
 }
 

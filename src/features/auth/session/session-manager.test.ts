@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { listPantryItems } from '@/database/repositories/pantry-items';
 import type { Account } from '@/hooks/use-account';
 import { createPantryItem } from '@test/factories/meals';
@@ -38,6 +39,17 @@ it('discards a token that has no database', async () => {
   await manager.restoreSession();
 
   expect(await services.tokenStorage.readValue('session')).toBeNull();
+});
+
+it('reopens the records at the next sign-in when the stored session is unreadable', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await manager.suspendSession();
+  await services.tokenStorage.writeValue('session', 'not JSON');
+  await manager.restoreSession();
+
+  await manager.startSession(AUTH);
+
+  expect(await listPantryItems(account.store.database)).toEqual([pantryItem]);
 });
 
 it('shows another account none of the records', async () => {
@@ -107,6 +119,20 @@ describe('a wipe that is interrupted', () => {
 
     expect(await listStoredItems()).toEqual([]);
     expect(await services.tokenStorage.readValue('session')).toBeNull();
+  });
+
+  it('retries at the next launch a step that still threw when another account signed in', async () => {
+    const deleteDatabase = jest
+      .spyOn(services.databases, 'deleteDatabase')
+      .mockRejectedValue(new Error('database is locked'));
+    await manager.wipeSession('deleted');
+    await manager.startSession({ ...AUTH, accountId: 'second' });
+    await manager.suspendSession();
+    deleteDatabase.mockRestore();
+
+    await manager.restoreSession();
+
+    await waitFor(async () => expect(await listStoredItems()).toEqual([]));
   });
 
   it('retries a step that threw before another account signs in', async () => {

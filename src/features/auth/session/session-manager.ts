@@ -82,12 +82,18 @@ export function createSessionManager(services: Services, onStateChange: (state: 
     if (resources) return;
     await finishInterruptedWipe();
     const store = await openAccountStore(services, auth.accountId);
-    await store.runTransaction(async (transaction) => {
-      await saveLocalValue(transaction, HAS_SIGNED_IN, true);
-      await saveLocalValue(transaction, IS_SETUP_PENDING, isNewAccount);
-    });
-    await recordAccountSwitch(tokenStorage, auth.accountId);
-    await writeStoredSession(tokenStorage, { status: 'active', ...auth });
+    try {
+      await store.runTransaction(async (transaction) => {
+        await saveLocalValue(transaction, HAS_SIGNED_IN, true);
+        await saveLocalValue(transaction, IS_SETUP_PENDING, isNewAccount);
+      });
+      await recordAccountSwitch(tokenStorage, auth.accountId);
+      await writeStoredSession(tokenStorage, { status: 'active', ...auth });
+    } catch (error) {
+      // An open database cannot be deleted.
+      await store.close();
+      throw error;
+    }
     activateAccount(auth, store);
   }
 
@@ -127,7 +133,7 @@ export function createSessionManager(services: Services, onStateChange: (state: 
 
   async function wipeDeletedInactiveAccounts(): Promise<void> {
     for (const { accountId, token } of await listInactiveAccounts(tokenStorage)) {
-      if (await isAccountDeleted(createPublicClient(apiUrl), token)) {
+      if (token === null || (await isAccountDeleted(createPublicClient(apiUrl), token))) {
         await enqueueTask(() => wipeInactiveAccount(services, accountId));
       }
     }

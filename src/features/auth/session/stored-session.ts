@@ -1,6 +1,7 @@
 import * as z from 'zod/v3';
 import type { AuthResponse } from '@/api/generated/schema';
 import type { TokenStorage } from '@/services/services';
+import { readStoredJson } from './stored-json';
 
 const storedSessionSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('active'), accountId: z.string(), token: z.string(), email: z.string() }),
@@ -12,9 +13,8 @@ const storedSessionSchema = z.discriminatedUnion('status', [
 
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
-export async function readStoredSession(tokenStorage: TokenStorage): Promise<StoredSession | null> {
-  const storedValue = await tokenStorage.readValue('session');
-  return storedValue === null ? null : storedSessionSchema.parse(JSON.parse(storedValue));
+export function readStoredSession(tokenStorage: TokenStorage): Promise<StoredSession | null> {
+  return readStoredJson(tokenStorage, 'session', storedSessionSchema);
 }
 
 /** Returns the session whose records this phone still holds for `email`, although its token was refused. */

@@ -20,10 +20,12 @@ def get_data_directory(database_url: str) -> Path:
 def create_dev_settings(database_url: str) -> Settings:
     data_directory = get_data_directory(database_url)
     deletion_log_directory = data_directory / "deleted-accounts"
-    deletion_log_directory.mkdir(parents=True, exist_ok=True)
+    media_directory = data_directory / "media"
+    for directory in (deletion_log_directory, media_directory):
+        directory.mkdir(parents=True, exist_ok=True)
     overrides = {
         "database_url": database_url,
-        "media_directory": data_directory / "media",
+        "media_directory": media_directory,
         "deletion_log_directory": deletion_log_directory,
         # Browser tests create all of their accounts from one address.
         "ip_rate_limit_multiplier": 10_000,

@@ -17,8 +17,10 @@ DATETIME_COLUMN = DateTime(timezone=True)
 
 POOL_SIZE = 15
 CONNECT_TIMEOUT_SECONDS = 5
-# The app gives up on a request after this long.
+# Equals the app's request timeout.
 POOL_TIMEOUT_SECONDS = 10
+# Without it, retries that wait for the row lock of a dead API machine would occupy the whole pool.
+LOCK_TIMEOUT = "5s"
 
 # PostgreSQL is unreachable, restarting or overloaded, so the same request can succeed later.
 TRANSIENT_DATABASE_ERRORS = (
@@ -40,7 +42,9 @@ def get_table(model: type[SQLModel]) -> Table:
 async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
     try:
         # asyncpg parses the address itself, so libpq parameters such as sslmode work.
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings={"lock_timeout": LOCK_TIMEOUT}
+        )
     except (OSError, asyncpg.PostgresError) as error:
         raise ConnectionError(f"cannot connect to PostgreSQL at DATABASE_URL: {error!r}") from error
 

@@ -60,9 +60,13 @@ class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
 
-class StorageSettings(EnvironmentSettings):
+class DatabaseSettings(EnvironmentSettings):
     database_url: DatabaseUrl
-    media_directory: Path
+
+
+class StorageSettings(DatabaseSettings):
+    # It has to exist, so that a mistyped path or an unmounted volume is noticed at start.
+    media_directory: WritableDirectory
 
 
 class Settings(StorageSettings):
@@ -107,8 +111,6 @@ class SmtpSettings(EnvironmentSettings):
 class ProductionSettings(Settings, SmtpSettings):
     """Adds the settings that the development entry does not need."""
 
-    # It has to exist, so that a mistyped path or an unmounted volume is noticed at start.
-    media_directory: WritableDirectory
     redis_url: RedisUrl
     api_host: str = "127.0.0.1"
     api_port: Port = 8000

@@ -8,10 +8,12 @@ def count_rows(member, table_name):
 
 def backdate_rows(client, table_name, duration):
     """Simulate that `duration` has passed for the rows of a table with an expires_at column."""
-    statement = f"UPDATE {table_name} SET expires_at = expires_at - CAST(:duration AS interval)"
-    execute_sql(client, statement, duration=duration)
+    statement = f"UPDATE {table_name} SET expires_at = expires_at - make_interval(secs => :seconds)"
+    execute_sql(client, statement, seconds=duration.total_seconds())
 
 
 def backdate_last_use(member, table_name, duration):
-    statement = f"UPDATE {table_name} SET last_used_at = last_used_at - CAST(:duration AS interval) WHERE user_id = :id"
-    execute_sql(member.client, statement, duration=duration, id=member.account_id)
+    statement = (
+        f"UPDATE {table_name} SET last_used_at = last_used_at - make_interval(secs => :seconds) WHERE user_id = :id"
+    )
+    execute_sql(member.client, statement, seconds=duration.total_seconds(), id=member.account_id)

@@ -22,7 +22,10 @@ async def start_deletion(session_factory: SessionFactory, settings: Settings, ac
         token_hashes = await list_token_hashes(session, account_id)
         await delete_account_rows(session, account_id)
     # Only after the commit: an entry for a deletion that failed would make a restore delete an account in use.
-    await to_thread.run_sync(log_deletion, settings.deletion_log_directory, account_id, token_hashes)
+    try:
+        await to_thread.run_sync(log_deletion, settings.deletion_log_directory, account_id, token_hashes)
+    except OSError:
+        logger.exception("Deletion of account %s is committed, and its pending job writes the log entry", account_id)
 
 
 async def delete_account_rows(session: AsyncSession, account_id: UUID) -> None:

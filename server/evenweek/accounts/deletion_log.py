@@ -1,4 +1,4 @@
-"""The ids of deleted accounts, kept outside PostgreSQL so that restoring a backup cannot revive an account.
+"""The ids of deleted accounts, kept outside PostgreSQL so that restoring a backup cannot recreate an account.
 
 An entry is a file named after the id, which several machines can create on shared storage without locking. It lists the
 account's token hashes, so that a phone that signed in after the backup also learns of the deletion.

@@ -13,6 +13,7 @@ from evenweek.auth.schemas import AuthResponse, Credentials, PasswordChange
 from evenweek.auth.tokens import issue_token, revoke_tokens
 from evenweek.database import SessionFactory
 from evenweek.errors import ApiError
+from evenweek.passkeys.service import delete_all_passkeys
 from evenweek.password_resets.models import PasswordReset
 from evenweek.rate_limits.limits import FAILED_LOGIN_LIMIT
 from evenweek.rate_limits.service import RateLimiter
@@ -48,10 +49,12 @@ async def change_account_password(
 async def replace_password(
     session: AsyncSession, account: Account, password_hash: str, current_token: str | None = None
 ) -> None:
-    """Revoke every reset code and every token but `current_token`. The caller holds the row lock of `account`."""
+    """Revoke every passkey, reset code and token but `current_token`. The caller holds the row lock of `account`."""
     account.password_hash = password_hash
     await revoke_tokens(session, account.id, excluded_token=current_token)
     await session.exec(delete(PasswordReset).where(col(PasswordReset.user_id) == account.id))
+    # Whoever knew the old password may have added a passkey.
+    await delete_all_passkeys(session, account.id)
 
 
 async def verify_credentials(

@@ -1,6 +1,7 @@
 """Image files are named after a hash of their bytes, so the content of a URL never changes."""
 
 import hashlib
+import os
 from pathlib import Path
 from uuid import uuid4
 
@@ -16,7 +17,11 @@ def write_file_atomically(path: Path, content: bytes) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4().hex}.tmp")
     try:
-        temporary_path.write_bytes(content)
+        with temporary_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            # A power loss could otherwise keep the rename and lose the content.
+            os.fsync(file.fileno())
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)

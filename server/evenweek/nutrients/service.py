@@ -26,6 +26,16 @@ def search_foods(query: str, limit: int) -> list[Food]:
 
 
 def find_candidates(terms: list[QueryTerm]) -> set[FoodName]:
+    return set.intersection(*map(find_names, terms)) or find_trailing_ingredients(terms) or find_partial_matches(terms)
+
+
+def find_trailing_ingredients(terms: list[QueryTerm]) -> set[FoodName]:
+    """Return the ingredients that the query names after a brand or another unknown word, as in "leftover chicken"."""
+    words = {word for term in terms for word in term.exact_words}
+    return {name for name in find_names(terms[-1]) if name.ingredient and words.issuperset(name.words)}
+
+
+def find_partial_matches(terms: list[QueryTerm]) -> set[FoodName]:
     """Start from the rarest term, and ignore a later one that would leave nothing, as in "collard greens"."""
     candidates, *other_matches = sorted(map(find_names, terms), key=len)
     for names in other_matches:

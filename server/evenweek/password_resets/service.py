@@ -1,4 +1,4 @@
-"""An emailed code works only with the token of its request, so a stranger can neither replace nor exhaust it."""
+"""An emailed code works only with the token of its request, so another client can neither replace nor exhaust it."""
 
 import secrets
 import string
@@ -18,7 +18,6 @@ from evenweek.database import SessionFactory
 from evenweek.digests import calculate_sha256
 from evenweek.errors import ApiError
 from evenweek.mail import Mail
-from evenweek.passkeys.service import delete_all_passkeys
 from evenweek.password_resets.models import PasswordReset
 from evenweek.password_resets.schemas import CODE_DIGIT_COUNT, PasswordResetConfirmation
 
@@ -78,8 +77,6 @@ async def complete_reset(session_factory: SessionFactory, confirmation: Password
         if await session.get(PasswordReset, calculate_sha256(confirmation.reset_token)) is None:
             raise InvalidCodeError
         await replace_password(session, account, password_hash)
-        # Whoever controlled the account before the reset may have added a passkey.
-        await delete_all_passkeys(session, account.id)
         return issue_token(session, account)
 
 

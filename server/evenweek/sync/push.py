@@ -27,7 +27,7 @@ async def push_changes(session: AsyncSession, account: Account, changes: list[Va
         changes_by_type[change.type].append(change)
 
     last_version = account.sync_version
-    winning_changes: list[str] = []
+    stored_changes_json: list[str] = []
     for type_name, typed_changes in changes_by_type.items():
         rows = build_rows(account.id, type_name, typed_changes, first_version=last_version + 1)
         last_version += len(rows)
@@ -37,9 +37,9 @@ async def push_changes(session: AsyncSession, account: Account, changes: list[Va
             query = select(build_change_json(type_name)).where(
                 columns.user_id == account.id, columns.id.in_(losing_ids)
             )
-            winning_changes.extend(await session.exec(query))
+            stored_changes_json.extend(await session.exec(query))
     account.sync_version = last_version
-    return winning_changes
+    return stored_changes_json
 
 
 @cache

@@ -29,8 +29,8 @@ async def exchange_changes(session: AsyncSession, account: Account, request: Syn
     cursor_version = parse_cursor(account, request.cursor)
     version_before_push = account.sync_version
 
-    winning_changes = await push_changes(session, account, valid_changes)
-    if len(winning_changes) < len(valid_changes):
+    stored_changes_json = await push_changes(session, account, valid_changes)
+    if len(stored_changes_json) < len(valid_changes):
         await publish_change(session, account.id)
 
     page = await pull_changes(
@@ -45,4 +45,4 @@ async def exchange_changes(session: AsyncSession, account: Account, request: Syn
         progress=next_version / account.sync_version,
         rejected_records=rejected_records,
     )
-    return SyncResult(summary, winning_changes + page.changes_json)
+    return SyncResult(summary, stored_changes_json + page.changes_json)

@@ -79,3 +79,9 @@ def test_phone_with_a_revoked_token_learns_of_the_deletion(member):
     member.delete_account()
 
     assert get_error(second_phone.post_sync()) == (401, "account_deleted")
+
+
+def test_deletion_succeeds_although_its_log_entry_cannot_be_written(member, settings, monkeypatch, tmp_path):
+    monkeypatch.setattr(settings, "deletion_log_directory", tmp_path / "unmounted")
+
+    assert member.send_request("DELETE", "/me").status_code == 204

@@ -43,11 +43,18 @@ def test_export_omits_the_records_of_another_member(member, other_member):
     assert [item["id"] for section in SECTIONS_BY_TABLE.values() for item in export[section]] == ["profile"]
 
 
-def test_export_has_its_version_and_the_account_without_credentials(member):
+def test_export_has_no_section_for_credentials(member):
     export = get_export(member).json()
 
     assert export.keys() - SECTIONS_BY_TABLE.values() == {"formatVersion", "exportedAt", "account"}
-    assert (export["formatVersion"], export["account"]) == (1, member.send_request("GET", "/me").json())
+
+
+def test_export_has_format_version_1(member):
+    assert get_export(member).json()["formatVersion"] == 1
+
+
+def test_export_has_the_public_fields_of_the_account(member):
+    assert get_export(member).json()["account"] == member.send_request("GET", "/me").json()
 
 
 @pytest.mark.parametrize("change", [create_pantry_change(name='"jalapeño"\\\n],'), create_plan_entry_change()])

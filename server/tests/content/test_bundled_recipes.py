@@ -15,8 +15,12 @@ def filter_dinners(recipes, diet_tag):
     return [recipe for recipe in recipes if "dinner" in recipe.meal_slots and diet_tag in recipe.diet_tags]
 
 
-def test_catalog_has_120_differently_named_recipes(recipes):
-    assert len({recipe.name for recipe in recipes}) == len(recipes) >= 120
+def test_catalog_has_120_recipes(recipes):
+    assert len(recipes) >= 120
+
+
+def test_recipe_names_are_unique(recipes):
+    assert len({recipe.name for recipe in recipes}) == len(recipes)
 
 
 def test_catalog_has_ten_cuisines(recipes):

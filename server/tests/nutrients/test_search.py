@@ -16,6 +16,8 @@ def fetch_foods(client, query, **params):
         ("brocoli", "broccoli"),
         ("2 Large EGGS", "egg"),
         ("creme fraiche", "crème fraîche"),
+        ("heinz baked beans", "baked beans"),
+        ("tesco cheddar", "cheddar"),
         ("lychee", "Litchis, raw"),
     ],
 )

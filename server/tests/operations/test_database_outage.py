@@ -62,6 +62,13 @@ def test_request_that_loses_its_connection_is_503(client, member):
         assert get_error(response_future.result()) == (503, "database_unavailable")
 
 
+def test_request_that_times_out_waiting_for_a_lock_is_503(client, member):
+    with open_transaction(client) as session:
+        client.portal.call(session.exec, text("LOCK TABLE profiles"))
+
+        assert get_error(member.post_sync()) == (503, "database_unavailable")
+
+
 def test_socket_is_told_to_retry_during_an_outage(client, member):
     with simulate_outage(), client.websocket_connect("/sync/notifications") as websocket:
         websocket.send_json({"token": member.token})

@@ -1,3 +1,5 @@
+from ipaddress import ip_network
+
 import pytest
 
 from evenweek.settings import ProductionSettings, load_settings
@@ -25,11 +27,34 @@ def test_command_names_every_missing_setting_in_one_line(settings, tmp_path):
     assert {name for name in empty_environment if f"{name}: Field required" not in line} == {"SMTP_PORT"}
 
 
-def test_defaults_are_closed_to_the_network(load_with_variables):
-    settings = load_with_variables({})
+@pytest.mark.parametrize(
+    ("field_name", "expected_value"),
+    [
+        ("api_host", "127.0.0.1"),
+        ("smtp_encryption", "starttls"),
+        ("editor_token", None),
+        ("trusted_proxies", [ip_network("127.0.0.1"), ip_network("::1")]),
+    ],
+)
+def test_default_is_closed_to_the_network(load_with_variables, field_name, expected_value):
+    assert getattr(load_with_variables({}), field_name) == expected_value
 
-    assert (settings.api_host, settings.smtp_encryption, settings.editor_token) == ("127.0.0.1", "starttls", None)
-    assert list(map(str, settings.trusted_proxies)) == ["127.0.0.1/32", "::1/128"]
+
+def test_editor_token_of_32_characters_is_read_from_the_environment(load_with_variables):
+    assert load_with_variables({"EDITOR_TOKEN": "x" * 32}).editor_token.get_secret_value() == "x" * 32
+
+
+def test_editor_token_of_31_characters_is_refused(load_with_variables):
+    with pytest.raises(SystemExit, match="EDITOR_TOKEN"):
+        load_with_variables({"EDITOR_TOKEN": "x" * 31})
+
+
+def test_content_loader_refuses_a_missing_media_directory(settings, tmp_path):
+    environment = build_environment(settings) | {"MEDIA_DIRECTORY": str(tmp_path / "unmounted")}
+
+    _, [line] = run_command("evenweek.load_content", environment, tmp_path)
+
+    assert line.startswith("Invalid settings: MEDIA_DIRECTORY")
 
 
 def test_list_is_separated_by_commas(load_with_variables):

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.auth.password_requests import post_reset_confirmation, request_reset
+from tests.auth.password_requests import post_password_change, post_reset_confirmation, request_reset
 from tests.passkeys.authenticator import generate_private_key
 from tests.passkeys.passkey_requests import (
     create_assertion,
@@ -119,3 +119,9 @@ def test_password_reset_removes_only_the_members_passkeys(client, mailer, member
 
     assert get_error(log_in_with_passkey(client, authenticator)) == (400, "unknown_passkey")
     assert log_in_with_passkey(client, other_authenticator).status_code == 200
+
+
+def test_password_change_removes_the_passkeys(client, member, authenticator):
+    post_password_change(member)
+
+    assert get_error(log_in_with_passkey(client, authenticator)) == (400, "unknown_passkey")

@@ -1,3 +1,4 @@
+import { only } from 'remeda';
 import type { Unit, UnitSystem } from '@/api/generated/schema';
 import { formatDateRange } from '@/domain/date-format';
 import type { DateRange } from '@/domain/dates';
@@ -5,7 +6,7 @@ import { groupByAisle } from '@/domain/ingredients/aisles';
 import { formatAmount } from '@/domain/ingredients/amount-format';
 import { AISLE_LABELS } from '@/domain/labels';
 import { capitaliseName } from '@/domain/names';
-import { formatNumber, roundToHundredths } from '@/domain/numbers';
+import { formatCount, formatNumber, roundToHundredths } from '@/domain/numbers';
 import { isStillToBuy, type ShoppingLine } from './shopping-list';
 
 const INDIVISIBLE_UNITS: Unit[] = ['piece', 'can', 'package', 'bunch', 'head'];
@@ -26,9 +27,9 @@ export function formatLineAmount(line: ShoppingLine, unitSystem: UnitSystem): st
   return formatAmount({ qty, unit: line.unit }, unitSystem);
 }
 
-/** Returns "Shakshuka", or "Shakshuka and 2 more". */
-export function formatRecipeNames({ recipeNames: [firstName = '', ...otherNames] }: ShoppingLine): string {
-  return otherNames.length > 0 ? `${firstName} and ${otherNames.length} more` : firstName;
+/** Returns "Shakshuka", or "3 recipes". */
+export function formatRecipeNames({ recipeNames }: ShoppingLine): string {
+  return only(recipeNames) ?? formatCount(recipeNames.length, 'recipe');
 }
 
 /** Returns the text under the name, such as "Need 2, have 1 · Shakshuka". It can be empty. */

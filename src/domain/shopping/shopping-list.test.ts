@@ -86,8 +86,8 @@ describe('with 1 egg in the pantry and recipes for 2 and 4', () => {
     expect(line.shortfallQty).toBe(5);
   });
 
-  it('explains the shortfall and names the first recipe', () => {
-    expect(formatLineDetail(line, 'metric')).toBe('Need 6, have 1 · Omelette and 1 more');
+  it('explains the shortfall and counts the recipes', () => {
+    expect(formatLineDetail(line, 'metric')).toBe('Need 6, have 1 · 2 recipes');
   });
 });
 

@@ -1,5 +1,4 @@
 import { usePathname } from 'expo-router';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/toast-host';
 import { FOOTER_CLEARANCE } from '@/constants/layout';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
@@ -7,8 +6,7 @@ import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
 /** Shows toasts above the tab bar, a tab's floating bar or a stack screen's footer. */
 export function RouteToastHost() {
   const pathname = usePathname();
-  const insets = useSafeAreaInsets();
-  const { floatingBar, content } = useBottomOffsets();
+  const { tabBar, floatingBar, content } = useBottomOffsets();
   const offsetsByTabPath: Record<string, number> = {
     '/': floatingBar,
     '/meals': content,
@@ -16,5 +14,5 @@ export function RouteToastHost() {
     '/train': content,
     '/progress': floatingBar,
   };
-  return <ToastHost offset={offsetsByTabPath[pathname] ?? insets.bottom + FOOTER_CLEARANCE} />;
+  return <ToastHost offset={offsetsByTabPath[pathname] ?? tabBar + FOOTER_CLEARANCE} />;
 }

@@ -31,33 +31,32 @@ export function TabBar({ tabs, selectedIndex, onSelect }: Props) {
       <View style={[styles.capsule, isNarrow && styles.narrowCapsule, { bottom: offsets.tabBar }]}>
         <View role="tablist" style={styles.tabs}>
           <Animated.View style={[styles.pill, pillPosition, springTransition]} />
-          {tabs.map((tab, index) => {
-            const isSelected = index === selectedIndex;
-            const color = isSelected ? 'onPrimary' : 'onTabBar';
-            return (
-              <Touchable
-                key={tab.name}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => onSelect(tab.name)}
-                style={styles.tab}
-              >
-                <Icon icon={tab.icon} size={22} color={color} />
-                <Text
-                  variant="caption"
-                  weight="bold"
-                  color={color}
-                  maxFontSizeMultiplier={1.15}
-                  style={isNarrow && styles.narrowLabel}
-                >
-                  {tab.label}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {tabs.map((tab, index) => (
+            <TabButton key={tab.name} tab={tab} isSelected={index === selectedIndex} onSelect={onSelect} />
+          ))}
         </View>
       </View>
     </>
+  );
+}
+
+function TabButton({ tab, isSelected, onSelect }: Pick<Props, 'onSelect'> & { tab: Tab; isSelected: boolean }) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const color = isSelected ? 'onPrimary' : 'onTabBar';
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={() => onSelect(tab.name)} style={styles.tab}>
+      <Icon icon={tab.icon} size={22} color={color} />
+      <Text
+        variant="caption"
+        weight="bold"
+        color={color}
+        maxFontSizeMultiplier={1.15}
+        style={isNarrow && styles.narrowLabel}
+      >
+        {tab.label}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -39,7 +39,7 @@ function matchSetsSince(database: Database, startDate: LocalDate | undefined): S
 /** Replaces each date before `cutoffDate` with the first of its month. */
 function truncateDatesBefore(cutoffDate: LocalDate): SQL<LocalDate> {
   const { date } = workoutSessions;
-  return sql`case when ${date} < ${cutoffDate} then date(${date}, 'start of month') else ${date} end`;
+  return sql`case when ${date} < ${cutoffDate} then substr(${date}, 1, 8) || '01' else ${date} end`;
 }
 
 /**

@@ -17,31 +17,36 @@ export function RangeSelect({ value, onChange }: Props) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Range" style={styles.row}>
-      {RANGES.map(({ monthCount, label, description }) => {
-        const isSelected = monthCount === value;
-        return (
-          <Touchable
-            key={label}
-            role="radio"
-            aria-label={description}
-            aria-checked={isSelected}
-            onPress={() => onChange(monthCount)}
-            style={styles.target}
-          >
-            <View style={[styles.pill, isSelected && styles.selected]}>
-              <Text
-                variant="bodySmall"
-                weight="bold"
-                color={isSelected ? 'onPrimary' : 'textSecondary'}
-                maxFontSizeMultiplier={1.3}
-              >
-                {label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {RANGES.map((range) => (
+        <RangeOption key={range.label} range={range} isSelected={range.monthCount === value} onChange={onChange} />
+      ))}
     </View>
+  );
+}
+
+type RangeOptionProps = Pick<Props, 'onChange'> & { range: (typeof RANGES)[number]; isSelected: boolean };
+
+function RangeOption({ range, isSelected, onChange }: RangeOptionProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={range.description}
+      aria-checked={isSelected}
+      onPress={() => onChange(range.monthCount)}
+      style={styles.target}
+    >
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Text
+          variant="bodySmall"
+          weight="bold"
+          color={isSelected ? 'onPrimary' : 'textSecondary'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {range.label}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 

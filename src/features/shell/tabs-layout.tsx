@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -15,14 +15,20 @@ const TABS = [
   { name: 'progress', label: 'Progress', icon: ChartLine },
 ];
 
+// The navigator renders several times for each change of tab. In a component, React Compiler keeps `onSelect` stable.
+function NavigationTabBar({
+  selectedIndex,
+  navigation,
+}: Pick<BottomTabBarProps, 'navigation'> & { selectedIndex: number }) {
+  return <TabBar tabs={TABS} selectedIndex={selectedIndex} onSelect={(name) => navigation.navigate(name)} />;
+}
+
 export function TabsLayout() {
   return (
     <>
       <Tabs
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        tabBar={({ state, navigation }) => (
-          <TabBar tabs={TABS} selectedIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
-        )}
+        tabBar={({ state, navigation }) => <NavigationTabBar selectedIndex={state.index} navigation={navigation} />}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />

@@ -14,8 +14,7 @@ export type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPres
 
 /** The base of every tappable control. It is a button unless `role` says otherwise. */
 export function Touchable({ onPress, style, ...props }: TouchableProps) {
-  // A screen mounts up to a hundred controls, so each registers its transition only when it is first pressed.
-  const [pressState, setPressState] = useState<'pressed' | 'released'>();
+  const [isPressed, setIsPressed] = useState(false);
   const springTransition = useSpringTransition();
 
   function handlePress(): void {
@@ -28,14 +27,13 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
       role="button"
       {...props}
       onPress={handlePress}
-      onPressIn={() => setPressState('pressed')}
-      onPressOut={() => setPressState('released')}
-      style={[style, pressState && [styles[pressState], springTransition]]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, isPressed && styles.pressed, springTransition]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { transform: [{ scale: 0.97 }] },
-  released: { transform: [{ scale: 1 }] },
 });

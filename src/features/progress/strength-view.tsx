@@ -28,41 +28,44 @@ import { ExerciseSelect } from './exercise-select';
 
 const selectedNameAtom = atom<string | null>(null);
 
-type ExerciseProgress = { name: string; history: ChartHistory<ExerciseDay>; personalBest: DatedSet | null };
+type StrengthProgress = {
+  exercises: ExerciseListing[];
+  exerciseName: string;
+  history: ChartHistory<ExerciseDay>;
+  personalBest: DatedSet | null;
+};
 
-async function readExerciseProgress(
+/** Reads the exercise named `selectedName`, or else the latest one. Returns null if none has been logged. */
+async function readStrengthProgress(
   database: Database,
-  exercise: ExerciseListing,
+  selectedName: string | null,
   range: ChartRange
-): Promise<ExerciseProgress> {
+): Promise<StrengthProgress | null> {
+  const exercises = (await listChartedExercises(database)).filter(({ name }) => !isRunningExercise(name));
+  const exercise = exercises.find(({ name }) => name === selectedName) ?? exercises[0];
+  if (!exercise) return null;
+
   const [history, personalBest] = await Promise.all([
     readChartHistory(range, exercise.lastDate, (startDate) => listExerciseDays(database, exercise, startDate)),
     findBestSet(database, exercise.name),
   ]);
-  return { name: exercise.name, history, personalBest };
+  return { exercises, exerciseName: exercise.name, history, personalBest };
 }
 
 export function StrengthView({ isFocused }: { isFocused: boolean }) {
   const { units } = useProfile();
   const range = useChartRange();
   const [selectedName, setSelectedName] = useAtom(selectedNameAtom);
-  const exercises = useStoreQuery({
-    key: ['loggedStrengthExercises'],
-    topics: ['workoutSession', 'setEntry'],
-    read: async (database) => (await listChartedExercises(database)).filter(({ name }) => !isRunningExercise(name)),
-    isEnabled: isFocused,
-  });
-  const exercise = exercises?.find(({ name }) => name === selectedName) ?? exercises?.[0];
   const progress = useStoreQuery({
-    key: ['exerciseProgress', exercise, range],
+    key: ['strengthProgress', selectedName, range],
     topics: ['workoutSession', 'setEntry'],
-    read: async (database) => (exercise ? readExerciseProgress(database, exercise, range) : null),
-    isEnabled: isFocused && exercise !== undefined,
+    read: (database) => readStrengthProgress(database, selectedName, range),
+    isEnabled: isFocused,
     keepsPreviousData: true,
   });
   const personalBest = progress?.personalBest;
 
-  if (exercises?.length === 0) {
+  if (progress === null) {
     return (
       <TabScrollView>
         <EmptyState
@@ -83,8 +86,8 @@ export function StrengthView({ isFocused }: { isFocused: boolean }) {
       buildCharts={buildStrengthCharts}
       area="workout"
       toolbarItem={
-        exercises && progress ? (
-          <ExerciseSelect exercises={exercises} value={progress.name} onChange={setSelectedName} />
+        progress ? (
+          <ExerciseSelect exercises={progress.exercises} value={progress.exerciseName} onChange={setSelectedName} />
         ) : (
           <SkeletonBlock width={100} height={MIN_TOUCH_SIZE} />
         )

@@ -31,7 +31,8 @@ export function TabsLayout() {
         tabBar={({ state, navigation }) => <NavigationTabBar selectedIndex={state.index} navigation={navigation} />}
       >
         {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
+          // Progress reads nothing until it is focused, so mounting it at launch is cheap and shortens its first opening.
+          <Tabs.Screen key={name} name={name} options={{ lazy: name !== 'progress' }} />
         ))}
       </Tabs>
       <TabRestTimer />

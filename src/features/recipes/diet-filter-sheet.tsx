@@ -5,23 +5,28 @@ import { ChipMultiSelect } from '@/components/chip-select';
 import { Sheet } from '@/components/sheets/sheet';
 import { DIET_TAG_OPTIONS } from '@/features/profile/profile-options';
 
-type Props = { initialTags: DietTag[]; onChange: (dietTags: DietTag[]) => void; onClose: () => void };
+type DietChipsProps = { initialTags: DietTag[]; onChange: (dietTags: DietTag[]) => void };
 
-export function DietFilterSheet({ initialTags, onChange, onClose }: Props) {
-  const [dietTags, setDietTags] = useState(initialTags);
-
-  function changeTags(changedTags: DietTag[]): void {
-    setDietTags(changedTags);
-    onChange(changedTags);
-  }
-
+export function DietFilterSheet({ initialTags, onChange, onClose }: DietChipsProps & { onClose: () => void }) {
   return (
     <Sheet
       title="Diet"
       subtitle="Recipes have to suit every diet you choose."
       footer={<Button label="Show recipes" onPress={onClose} />}
     >
-      <ChipMultiSelect label="Diet" options={DIET_TAG_OPTIONS} value={dietTags} onChange={changeTags} />
+      <DietChips initialTags={initialTags} onChange={onChange} />
     </Sheet>
   );
+}
+
+function DietChips({ initialTags, onChange }: DietChipsProps) {
+  const [dietTags, setDietTags] = useState(initialTags);
+
+  function changeTags(changedTags: DietTag[]): void {
+    setDietTags(changedTags);
+    // The tapped chip is painted first, and the screen behind the sheet follows.
+    requestAnimationFrame(() => onChange(changedTags));
+  }
+
+  return <ChipMultiSelect label="Diet" options={DIET_TAG_OPTIONS} value={dietTags} onChange={changeTags} />;
 }

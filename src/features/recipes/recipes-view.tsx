@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/api/generated/schema';
 import { Button } from '@/components/button';
@@ -10,7 +10,6 @@ import { OfflineNotice } from '@/components/offline-notice';
 import { FloatingBar } from '@/components/screens/floating-bar';
 import { SearchField } from '@/components/search-field';
 import { GUTTER } from '@/constants/layout';
-import type { RecipeFilters } from '@/domain/recipes/filters';
 import { RecipeFilterBar } from './recipe-filter-bar';
 import { RecipeList } from './recipe-list';
 import { RecipeRowsSkeleton } from './recipe-row';
@@ -29,20 +28,14 @@ export function RecipesView() {
   const hasRecipes = recipes?.length !== 0;
   const listRef = useRef<FlashListRef<Recipe>>(null);
 
-  function changeQuery(text: string): void {
-    setQuery(text);
+  useEffect(() => {
     listRef.current?.scrollToTop();
-  }
-
-  function changeFilters(changes: Partial<RecipeFilters>): void {
-    updateFilters(changes);
-    listRef.current?.scrollToTop();
-  }
+  }, [query, filters]);
 
   return (
     <>
       <View style={styles.header}>
-        <RecipeFilterBar filters={filters} onChange={changeFilters} />
+        <RecipeFilterBar filters={filters} onChange={updateFilters} />
         {isCatalogOffline && <OfflineNotice onRetry={refetchCatalog} />}
       </View>
       <RecipeList
@@ -55,7 +48,7 @@ export function RecipesView() {
       />
       {hasRecipes && (
         <FloatingBar>
-          <SearchField label="Search recipes" value={query} onChange={changeQuery} style={styles.search} />
+          <SearchField label="Search recipes" value={query} onChange={setQuery} style={styles.search} />
           <Button label="New recipe" icon={Plus} isIconOnly onPress={openEditor} />
         </FloatingBar>
       )}

@@ -35,14 +35,10 @@ export class Member {
 
   /** Returns the live records of `type` as the server stores them. */
   async listRecords<T extends RecordType>(type: T) {
-    let page = await this.exchangeChanges(null, []);
-    const changes = page.changes;
-    while (page.hasMore) {
-      page = await this.exchangeChanges(page.cursor, []);
-      changes.push(...page.changes);
-    }
-    return changes
-      .filter((change) => change.type === type && change.content !== null)
+    const changes = (await this.pullAllChanges()).filter((change) => change.type === type);
+    const latestChanges = [...new Map(changes.map((change) => [change.id, change])).values()];
+    return latestChanges
+      .filter(({ content }) => content !== null)
       .map(({ id, content }) => ({ id, ...content }) as RecordOf<T>);
   }
 
@@ -55,6 +51,12 @@ export class Member {
     const recipe = (await fetchAllPages<Recipe>(this.client, '/recipes')).find((candidate) => candidate.id === id);
     if (!recipe) throw new Error(`catalog has no recipe with id ${id}`);
     return recipe;
+  }
+
+  /** Pulls until the cursor stops moving, because a record that is rewritten during a pull arrives in the next one. */
+  private async pullAllChanges(cursor: string | null = null): Promise<SyncResponse['changes']> {
+    const page = await this.exchangeChanges(cursor, []);
+    return page.cursor === cursor ? [] : [...page.changes, ...(await this.pullAllChanges(page.cursor))];
   }
 
   private async exchangeChanges(cursor: string | null, changes: PushedChange[], limit?: number) {

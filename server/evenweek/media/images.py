@@ -8,7 +8,7 @@ from io import BytesIO
 
 from anyio import CapacityLimiter, to_thread
 from fastapi import UploadFile
-from PIL import Image, ImageOps
+from PIL import Image, ImageCms, ImageOps
 
 from evenweek.errors import ApiError
 
@@ -52,14 +52,29 @@ def decode_image(image_bytes: bytes) -> Image.Image:
         # A JPEG can be decoded at a reduced scale, which is several times faster.
         scale = MAX_STORED_SIDE / max(source.size)
         source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
-        image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+        image = convert_to_rgb(source)
     image.thumbnail((MAX_STORED_SIDE, MAX_STORED_SIDE))
     if 0 in image.size:
         raise create_content_error(f"file must have an aspect ratio of at most {MAX_STORED_SIDE}:1")
     # Damaged EXIF data is no reason to refuse an image whose pixels decode.
     with suppress(LookupError, TypeError, struct.error):
         ImageOps.exif_transpose(image, in_place=True)
+    apply_colour_profile(image)
     return image
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow clips 16-bit grey to 255 instead of scaling it.
+        image = image.point(lambda value: value / 257)
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+
+
+def apply_colour_profile(image: Image.Image) -> None:
+    """Convert the pixels to sRGB, which viewers assume once the profile is removed. Ignore an unusable profile."""
+    if profile_bytes := image.info.get("icc_profile"):
+        with suppress(ImageCms.PyCMSError):
+            ImageCms.profileToProfile(image, BytesIO(profile_bytes), ImageCms.createProfile("sRGB"), inPlace=True)
 
 
 def create_content_error(message: str) -> ApiError:

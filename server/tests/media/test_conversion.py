@@ -1,5 +1,5 @@
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from tests.images import create_image_bytes, encode_image, get_photo, open_image, post_photo, upload_photo
 from tests.responses import get_error
@@ -51,6 +51,21 @@ def test_photo_with_damaged_exif_data_is_accepted(member):
 
 def test_large_photo_is_reduced_to_1600_pixels(member):
     assert round_trip_photo(member, create_image_bytes(size=(4000, 3000))).size == (1600, 1200)
+
+
+def test_colour_profile_is_applied_before_it_is_removed(member):
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    swapped_profile = srgb_profile.replace(b"rXYZ", b"temp").replace(b"bXYZ", b"rXYZ").replace(b"temp", b"bXYZ")
+
+    image = round_trip_photo(member, create_image_bytes(colour="red", icc_profile=swapped_profile))
+
+    assert image.getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=3)
+
+
+def test_16_bit_grey_keeps_its_brightness(member):
+    image = round_trip_photo(member, encode_image(Image.new("I;16", (8, 8), 0x8080), "PNG"))
+
+    assert image.getpixel((0, 0)) == (128, 128, 128)
 
 
 def test_transparency_is_kept(member):

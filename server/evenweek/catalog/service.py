@@ -12,7 +12,7 @@ from evenweek.catalog.schemas import Recipe, RecipeQuery
 from evenweek.content.storage import ColumnValues, build_column_values
 from evenweek.database import get_table
 from evenweek.pagination import build_page
-from evenweek.sync.serialisation import build_json_object
+from evenweek.sql_json import build_json_object
 from evenweek.text import fold_text
 
 

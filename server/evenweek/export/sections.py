@@ -12,8 +12,8 @@ from evenweek.database import get_table
 from evenweek.feedback.models import Feedback
 from evenweek.media.models import Photo
 from evenweek.media.photos import PHOTO_URL_PREFIX
+from evenweek.sql_json import build_json_object
 from evenweek.sync.registry import RECORD_TYPES, RecordType
-from evenweek.sync.serialisation import build_json_object
 
 
 def select_items(table: Table, fields: Mapping[str, ColumnElement[Any]]) -> SelectOfScalar[str]:

@@ -1,23 +1,12 @@
 """Builds each change's JSON in PostgreSQL, which avoids creating a Python object for every pulled value."""
 
-from collections.abc import Mapping
 from functools import cache
-from itertools import chain
-from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Label, Text, case, cast, func, literal_column
+from sqlalchemy import Label, Text, case, cast
 
+from evenweek.sql_json import build_json_object, quote_constant
 from evenweek.sync.registry import RECORD_TYPES
-
-
-def quote_constant(text: str) -> ColumnElement[str]:
-    """Inline a field or type name from the registry. `text` is never user input."""
-    return literal_column(f"'{text}'")
-
-
-def build_json_object(columns: Mapping[str, ColumnElement[Any]]) -> ColumnElement[Any]:
-    return func.json_build_object(*chain.from_iterable((quote_constant(key), value) for key, value in columns.items()))
 
 
 @cache

@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from evenweek.media.cleanup import remove_account_media, remove_unused_media
-from tests.factories import create_change, create_plan_entry_change, create_recipe_fields
+from tests.factories import create_change, create_plan_entry_change, create_recipe_change, create_recipe_fields
 from tests.images import get_photo, upload_photo
 from tests.rows import backdate_last_use
 from tests.transactions import run_in_transaction
@@ -11,11 +11,6 @@ from tests.transactions import run_in_transaction
 def run_cleanup_after(member, settings, day_count):
     backdate_last_use(member, "photos", timedelta(days=day_count))
     run_in_transaction(member.client, remove_unused_media, settings.media_directory)
-
-
-def save_own_recipe(member, image_url):
-    content = create_recipe_fields(ownerId=member.account_id, imageUrl=image_url)
-    member.sync_changes([create_change("ownRecipe", content)])
 
 
 def test_unused_photo_is_kept_within_the_grace_period(member, settings):
@@ -36,7 +31,7 @@ def test_unused_photo_is_removed_after_the_grace_period(member, settings):
 
 def test_photo_of_a_recipe_is_kept(member, settings):
     url = upload_photo(member)
-    save_own_recipe(member, url)
+    member.sync_changes([create_recipe_change(imageUrl=url)])
 
     run_cleanup_after(member, settings, day_count=31)
 
@@ -55,7 +50,7 @@ def test_photo_of_a_plan_snapshot_is_kept(member, settings):
 
 def test_recipe_of_another_member_does_not_keep_a_photo(member, other_member, settings):
     url = upload_photo(member)
-    save_own_recipe(other_member, url)
+    other_member.sync_changes([create_recipe_change(imageUrl=url)])
 
     run_cleanup_after(member, settings, day_count=31)
 
@@ -64,7 +59,7 @@ def test_recipe_of_another_member_does_not_keep_a_photo(member, other_member, se
 
 def test_grace_period_starts_when_the_recipe_is_deleted(member, settings):
     url = upload_photo(member)
-    save_own_recipe(member, url)
+    member.sync_changes([create_recipe_change(imageUrl=url)])
     run_cleanup_after(member, settings, day_count=100)
     member.sync_changes([create_change("ownRecipe", None, updated_at=2)])
 

@@ -1,7 +1,17 @@
 import { createPantryItem } from '@test/factories/meals';
 import { expect, test } from './support/fixtures';
-import { createEmail } from './support/member';
+import { createEmail, type Member } from './support/member';
 import { addPantryItem, openPantry } from './support/pantry';
+import type { Phone } from './support/phone';
+
+function readStoredSession(phone: Phone) {
+  return phone.page.evaluate(() => JSON.parse(localStorage['preview.session'] ?? 'null'));
+}
+
+async function revokeToken(phone: Phone, member: Member) {
+  const { token } = await readStoredSession(phone);
+  await member.client.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+}
 
 test('sign-up leads through setup to Today', async ({ createPhone }) => {
   const phone = await createPhone();
@@ -41,8 +51,7 @@ test('changes made before a 401 reach the server after the next sign-in', async 
   await phone.goOffline();
   await openPantry(phone);
   await addPantryItem(phone, 'onion', '2');
-  const { token } = await phone.page.evaluate(() => JSON.parse(localStorage['preview.session']));
-  await member.client.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
+  await revokeToken(phone, member);
 
   await phone.goOnline();
   await phone.getButton('Sign in with email').click();
@@ -60,6 +69,19 @@ test('sign-out warns about changes that are only on this phone', async ({ phone 
   await phone.getButton('Sign out').click();
 
   await expect(phone.sheet).toContainText('1 change is only on this phone');
+});
+
+test('sign-out wipes the phone although its token has been revoked', async ({ phone, member }) => {
+  await phone.getButton('Settings').click();
+  await phone.page.getByText('Up to date').waitFor();
+  await phone.suspendRequests();
+  await revokeToken(phone, member);
+
+  await phone.getButton('Sign out').click();
+  await phone.goOnline();
+
+  // The stored session is the last thing that a wipe removes.
+  await expect.poll(() => readStoredSession(phone)).toBeNull();
 });
 
 test('records return from the server after sign-out and sign-in', async ({ phone, member }) => {

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 import { captureState } from './support/capture';
-import { restartWithoutCatalog, suspendRequests } from './support/states';
+import { restartWithoutCatalog } from './support/states';
 
 const CATALOG_PATHS_BY_AREA = { recipes: '/recipes', programs: '/programs' };
 const RECORD_PATHS_BY_AREA = { cooking: '/cook', workouts: '/workouts', runs: '/runs' };
@@ -15,7 +15,7 @@ test('links to something that no longer exists', async ({ phone }) => {
 
 for (const [area, path] of Object.entries(CATALOG_PATHS_BY_AREA)) {
   test(`a link into ${area} before the catalog has downloaded`, async ({ phone }) => {
-    await suspendRequests(phone);
+    await phone.suspendRequests();
     await restartWithoutCatalog(phone);
     await phone.page.goto(`${path}/unknown`);
     await phone.getButton('Back').waitFor();

@@ -2,7 +2,7 @@ import { test } from '../support/fixtures';
 import { captureState } from './support/capture';
 import { openRecipe, openRecipes, searchRecipes } from '../support/recipes';
 import { LONG_RECIPE_NAME, saveLongMeal, scrollToHeading } from './support/meals';
-import { restartWithoutCatalog, suspendRequests } from './support/states';
+import { restartWithoutCatalog } from './support/states';
 
 test('the recipe list and its filters', async ({ phone }) => {
   await openRecipes(phone);
@@ -40,7 +40,7 @@ test('recipe details', async ({ phone, member }) => {
 });
 
 test('recipes without a connection', async ({ phone }) => {
-  await suspendRequests(phone);
+  await phone.suspendRequests();
   await restartWithoutCatalog(phone);
   await openRecipes(phone);
   await captureState(phone, 'recipes/loading');

@@ -3,7 +3,7 @@ import { test } from '../support/fixtures';
 import { addPantryItem, openPantry } from '../support/pantry';
 import { addPasskey, getReminderSwitch, openSetting } from '../support/settings';
 import { captureState } from './support/capture';
-import { scrollToElement, suspendRequests } from './support/states';
+import { scrollToElement } from './support/states';
 
 const ROW_TITLES_BY_SHEET = { diet: 'Diet', units: 'Units', 'week-start': 'Week starts', 'day-start': 'Day starts' };
 
@@ -81,7 +81,7 @@ test('passkeys', async ({ phone }) => {
 });
 
 test('passkeys when requests time out', async ({ phone }) => {
-  await suspendRequests(phone);
+  await phone.suspendRequests();
   await openSetting(phone, 'Passkeys');
   await captureState(phone, 'account/passkeys-loading');
 

@@ -76,6 +76,11 @@ export class Phone {
     await Promise.all(this.sockets.splice(0).map((socket) => socket.close()));
   }
 
+  /** Leaves every later API request pending until `goOnline`, or until the app's own timeout. */
+  async suspendRequests() {
+    await this.page.route(`${API_URL}/**`, () => undefined);
+  }
+
   async goOnline() {
     this.isOffline = false;
     await this.page.unroute(`${API_URL}/**`);

@@ -1,6 +1,5 @@
 import type { Locator } from '@playwright/test';
 import { uploadDemoRecords } from '../../../dev/demo/upload-demo-records';
-import { API_URL } from '../../support/environment';
 import type { Member } from '../../support/member';
 import { START_DATE, type Phone } from '../../support/phone';
 
@@ -16,12 +15,7 @@ export async function suspendDatabase({ page }: Phone) {
   });
 }
 
-/** Leaves every later API request pending until `phone.goOnline()`, or until the app's own timeout. */
-export async function suspendRequests({ page }: Phone) {
-  await page.route(`${API_URL}/**`, () => undefined);
-}
-
-/** Relaunches without the cached catalog. Call `phone.goOffline()` or `suspendRequests` first to keep it away. */
+/** Relaunches without the cached catalog. Call `phone.goOffline()` or `phone.suspendRequests()` first. */
 export async function restartWithoutCatalog(phone: Phone) {
   await phone.page.addInitScript(() => {
     const catalogKeys = Object.keys(localStorage).filter((key) => key.startsWith('catalog.'));

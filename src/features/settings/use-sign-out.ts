@@ -11,18 +11,18 @@ const QUESTION = { title: 'Sign out without syncing?', confirmLabel: 'Sign out a
 /** The returned function syncs, asks if anything would be lost, and then wipes the phone. */
 export function useSignOut(): () => Promise<void> {
   const { token, store, apiClient, syncEngine } = useAccount();
-  const { wipeSession } = useSession();
+  const { signOut } = useSession();
   const publicClient = usePublicClient();
   const confirm = useConfirm();
 
-  return async () => {
+  async function prepareWipe(): Promise<boolean> {
     if (await syncEngine.syncNow()) await flushFeedbackQueue(store, apiClient);
     const warning = await describeUnsentWork(store.database);
-    if (warning && !(await confirm({ ...QUESTION, message: warning }))) return;
+    return !warning || confirm({ ...QUESTION, message: warning });
+  }
 
-    await wipeSession('signedOut');
-    // Revoking follows the wipe, because its 401 would end the session and keep the records. Offline, the token
-    // expires through disuse instead.
-    logOut(publicClient, token).catch(() => undefined);
+  return async () => {
+    // Offline, the token expires through disuse instead.
+    if (await signOut(prepareWipe)) logOut(publicClient, token).catch(() => undefined);
   };
 }

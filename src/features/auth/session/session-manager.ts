@@ -24,6 +24,8 @@ export type SessionManager = {
   startSession: (auth: AuthResponse, options?: { isNewAccount: boolean }) => Promise<void>;
   /** Signs out and removes everything of the account from this phone. */
   wipeSession: (reason: WipeReason) => Promise<void>;
+  /** Wipes the session if `prepareWipe` resolves to true, and returns that value. A 401 meanwhile waits for both. */
+  signOut: (prepareWipe: () => Promise<boolean>) => Promise<boolean>;
   /** Stops sync and closes the database, and leaves the session stored. */
   suspendSession: () => Promise<void>;
 };
@@ -123,6 +125,12 @@ export function createSessionManager(services: Services, onStateChange: (state: 
     if (resources) await wipeAccount(resources.account.accountId, reason);
   }
 
+  async function signOut(prepareWipe: () => Promise<boolean>): Promise<boolean> {
+    const isConfirmed = await prepareWipe();
+    if (isConfirmed) await wipeSession('signedOut');
+    return isConfirmed;
+  }
+
   async function wipeIfAccountIsDeleted(accountId: string, expiredToken: string): Promise<void> {
     if (!(await isAccountDeleted(createPublicClient(apiUrl), expiredToken))) return;
     await enqueueTask(async () => {
@@ -143,6 +151,7 @@ export function createSessionManager(services: Services, onStateChange: (state: 
     restoreSession: () => enqueueTask(restoreSession),
     startSession: (auth, options) => enqueueTask(() => startSession(auth, options)),
     wipeSession: (reason) => enqueueTask(() => wipeSession(reason)),
+    signOut: (prepareWipe) => enqueueTask(() => signOut(prepareWipe)),
     suspendSession: () => enqueueTask(releaseResources),
   };
 }

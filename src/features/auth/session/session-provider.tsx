@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState, type PropsWithChildren } from 
 import { useServices } from '@/services/services-context';
 import { createSessionManager, type SessionManager, type SessionState } from './session-manager';
 
-type Session = Pick<SessionManager, 'startSession' | 'wipeSession'> & SessionState;
+type Session = Pick<SessionManager, 'startSession' | 'wipeSession' | 'signOut'> & SessionState;
 
 const SessionContext = createContext<Session | null>(null);
 

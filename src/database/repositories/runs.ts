@@ -6,7 +6,7 @@ import type { SetEntry, WorkoutSession } from '@/domain/records';
 import { buildIntervals } from '@/domain/runs/intervals';
 import { createRunClock, getRunProgress, runClockSchema, type RunClock } from '@/domain/runs/run-clock';
 
-const RUN_EXERCISE = 'Run';
+export const RUN_EXERCISE = 'Run';
 
 export type RunEnd = { now: number; distanceM: number | null };
 

@@ -1,5 +1,5 @@
 import { desc, eq, inArray } from 'drizzle-orm';
-import { groupBy } from 'remeda';
+import { groupBy, mapValues, sumBy } from 'remeda';
 import type { Database } from '@/database/database';
 import { findRecord } from '@/database/record-tables';
 import type { RecordWriter } from '@/database/record-writer';
@@ -53,6 +53,12 @@ export async function listOpenWorkouts(database: Database): Promise<Workout[]> {
 /** Returns the newest `limit` saved sessions, without their sets. */
 export function listSavedSessions(database: Database, limit: number): Promise<WorkoutSession[]> {
   return selectNewestSessions(database, 'saved').limit(limit);
+}
+
+/** Returns the metres by session id. A session without sets has no entry. */
+export async function sumSessionDistances(database: Database, sessionIds: string[]): Promise<Record<string, number>> {
+  const setsBySessionId = groupBy(await listSets(database, sessionIds), ({ sessionId }) => sessionId);
+  return mapValues(setsBySessionId, (sets) => sumBy(sets, ({ distanceM }) => distanceM ?? 0));
 }
 
 /** Stores `session`, new or existing, as saved. The caller sets its `endedAt`. */

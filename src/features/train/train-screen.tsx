@@ -19,6 +19,7 @@ import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
 import { useToday } from '@/hooks/use-today';
 import { CurrentWorkouts } from './current-workouts';
 import { StartWorkoutButton } from './start-workout-button';
+import { useRunDistances } from './use-run-distances';
 import { useSavedSessions } from './use-saved-sessions';
 
 const HISTORY_PAGE_SIZE = 30;
@@ -28,6 +29,7 @@ export function TrainScreen() {
   const offsets = useBottomOffsets();
   const [sessionLimit, setSessionLimit] = useState(HISTORY_PAGE_SIZE);
   const sessions = useSavedSessions(sessionLimit);
+  const runDistances = useRunDistances(sessions);
 
   function loadNextPage(): void {
     if (sessions?.length === sessionLimit) setSessionLimit(sessionLimit + HISTORY_PAGE_SIZE);
@@ -45,7 +47,12 @@ export function TrainScreen() {
           </Text>
         )}
         <Card>
-          <SessionRow session={session} today={today} onPress={() => router.navigate(getWorkoutHref(session))} />
+          <SessionRow
+            session={session}
+            today={today}
+            distanceM={runDistances?.[session.id]}
+            onPress={() => router.navigate(getWorkoutHref(session))}
+          />
         </Card>
       </View>
     );

@@ -6,12 +6,17 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { LocalDate } from '@/domain/dates';
 import type { WorkoutSession } from '@/domain/records';
+import { formatDistance } from '@/domain/training/measure-format';
 import { formatExerciseNames, formatSessionTime } from '@/domain/training/workout-format';
+import { useProfile } from '@/hooks/use-profile';
 import { WORKOUT_ICONS } from './workout-icons';
 
-type Props = { session: WorkoutSession; today: LocalDate; onPress: () => void };
+const NO_BREAK_SPACE = '\u00A0';
 
-export function SessionRow({ session, today, onPress }: Props) {
+type Props = { session: WorkoutSession; today: LocalDate; distanceM?: number; onPress: () => void };
+
+export function SessionRow({ session, today, distanceM = 0, onPress }: Props) {
+  const { units } = useProfile();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconTile icon={WORKOUT_ICONS[session.kind]} area="workout" />
@@ -21,6 +26,7 @@ export function SessionRow({ session, today, onPress }: Props) {
         </Text>
         <Text variant="bodySmall" color="textSecondary">
           {formatSessionTime(session, today)}
+          {distanceM > 0 && ` · ${formatDistance(distanceM, units).replace(' ', NO_BREAK_SPACE)}`}
         </Text>
         {session.kind === 'strength' && session.plannedExercises.length > 0 && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>

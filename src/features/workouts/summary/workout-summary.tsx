@@ -14,6 +14,7 @@ import { useStartWorkout } from '@/features/workouts/use-start-workout';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
 import { useWrite } from '@/hooks/use-write';
+import { EarlierRuns } from './earlier-runs';
 import { ExerciseResults } from './exercise-results';
 import { PersonalBests } from './personal-bests';
 import { WorkoutTotals } from './workout-totals';
@@ -59,7 +60,7 @@ export function WorkoutSummary({ workout, onEdit }: { workout: Workout; onEdit: 
         {personalBests ? (
           <>
             {personalBests.length > 0 && <PersonalBests personalBests={personalBests} />}
-            {session.kind === 'strength' && <ExerciseResults workout={workout} />}
+            {session.kind === 'run' ? <EarlierRuns session={session} /> : <ExerciseResults workout={workout} />}
             <Button
               label={session.kind === 'run' ? 'Delete run' : 'Delete workout'}
               icon={Trash}

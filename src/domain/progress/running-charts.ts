@@ -2,7 +2,7 @@ import { sumBy } from 'remeda';
 import type { UnitSystem } from '@/api/generated/schema';
 import type { LocalDate } from '@/domain/dates';
 import { formatClockDuration, formatDistance, formatDuration } from '@/domain/training/measure-format';
-import { convertFromMetres, DISTANCE_UNITS } from '@/domain/training/measure-units';
+import { calculatePaceSec, convertFromMetres, DISTANCE_UNITS } from '@/domain/training/measure-units';
 import { buildCharts, MAX_REST_DAYS, type Chart, type Reading } from './chart';
 import type { Timeline } from './timeline';
 
@@ -28,7 +28,8 @@ function readDistance(days: RunDay[], units: UnitSystem): Reading | null {
 function readPace(days: RunDay[], units: UnitSystem): Reading | null {
   const distanceM = sumBy(days, (day) => day.pacedDistanceM);
   if (distanceM === 0) return null;
-  const paceSec = sumBy(days, (day) => day.pacedDurationSec) / convertFromMetres(distanceM, units);
+  const durationSec = sumBy(days, (day) => day.pacedDurationSec);
+  const paceSec = calculatePaceSec(durationSec, distanceM, units);
   return { value: paceSec, text: formatClockDuration(paceSec), remark: `per ${DISTANCE_UNITS[units]}` };
 }
 

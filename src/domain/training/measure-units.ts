@@ -21,6 +21,11 @@ export function convertFromMetres(distanceM: number, units: UnitSystem): number 
   return distanceM / METRES_PER_UNIT[units];
 }
 
+/** Returns the seconds per km or per mi. */
+export function calculatePaceSec(durationSec: number, distanceM: number, units: UnitSystem): number {
+  return durationSec / convertFromMetres(distanceM, units);
+}
+
 /** Converts km or mi to metres. */
 export function convertToMetres(distance: number, units: UnitSystem): number {
   return distance * METRES_PER_UNIT[units];

@@ -6,7 +6,7 @@ import { parseLocalDate, type LocalDate } from '@/domain/dates';
 import { formatCount, formatNumber } from '@/domain/numbers';
 import type { WorkoutSession } from '@/domain/records';
 import { formatClockDuration, formatDistance, formatDuration, formatRoundedWeight } from './measure-format';
-import { convertFromMetres, DISTANCE_UNITS } from './measure-units';
+import { calculatePaceSec, DISTANCE_UNITS } from './measure-units';
 import { calculateVolumeKg } from './set-metrics';
 import { calculateDurationMin } from './workout-details';
 import type { Workout } from './workout-sessions';
@@ -27,7 +27,7 @@ export function listWorkoutTotals({ session, sets }: Workout, units: UnitSystem)
   if (volumeKg > 0) totals.push({ label: 'Volume', text: formatRoundedWeight(volumeKg, units) });
   if (distanceM > 0) totals.push({ label: 'Distance', text: formatDistance(distanceM, units) });
   if (session.kind === 'run' && distanceM > 0 && durationSec > 0) {
-    const paceSec = durationSec / convertFromMetres(distanceM, units);
+    const paceSec = calculatePaceSec(durationSec, distanceM, units);
     totals.push({ label: `Pace per ${DISTANCE_UNITS[units]}`, text: formatClockDuration(paceSec) });
   }
   return totals;

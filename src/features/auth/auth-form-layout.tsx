@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ErrorMessage } from '@/components/form/error-message';
 import { SubmitButton } from '@/components/form/submit-button';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
-import { Text } from '@/components/text';
+import { AuthIntroduction } from './auth-introduction';
 
 type Props = PropsWithChildren<{ introduction: string; submitLabel: string; errorMessage: string | undefined }>;
 
@@ -17,9 +17,7 @@ export function AuthFormLayout({ introduction, submitLabel, errorMessage, childr
         </>
       }
     >
-      <Text variant="bodyLarge" color="textSecondary" aria-live="polite">
-        {introduction}
-      </Text>
+      <AuthIntroduction text={introduction} />
       {children}
     </StackScrollView>
   );

@@ -17,5 +17,5 @@ function createPasswordSchema(tooShortMessage: string): z.ZodString {
 
 export const newPasswordSchema = createPasswordSchema(`Use at least ${MIN_PASSWORD_LENGTH} characters`);
 export const currentPasswordSchema = createPasswordSchema(
-  `Your password has at least ${MIN_PASSWORD_LENGTH} characters`
+  `Enter your password, ${MIN_PASSWORD_LENGTH} characters or more`
 );

@@ -11,21 +11,21 @@ export function ResetPasswordScreen() {
   const params = useLocalSearchParams<{ email?: string }>();
   const client = usePublicClient();
   const { startSession } = useSession();
-  const [reset, setReset] = useState<{ email: string; resetToken: string }>();
+  const [pendingReset, setPendingReset] = useState<{ email: string; resetToken: string }>();
 
   async function sendCode(email: string): Promise<void> {
     const { resetToken } = await requestPasswordReset(client, { email });
-    setReset({ email, resetToken });
+    setPendingReset({ email, resetToken });
   }
 
   return (
     <StackScreen title="Reset password">
-      {reset ? (
+      {pendingReset ? (
         <ResetCodeForm
-          email={reset.email}
-          onResend={() => sendCode(reset.email)}
+          email={pendingReset.email}
+          onResend={() => sendCode(pendingReset.email)}
           onSubmit={async (fields) =>
-            startSession(await confirmPasswordReset(client, { ...fields, resetToken: reset.resetToken }))
+            startSession(await confirmPasswordReset(client, { ...fields, resetToken: pendingReset.resetToken }))
           }
         />
       ) : (

@@ -11,6 +11,7 @@ import { ErrorMessage } from '@/components/form/error-message';
 import { NoticeCard } from '@/components/notice-card';
 import { Text } from '@/components/text';
 import { GUTTER, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { authenticateWithPasskey } from './passkey-ceremonies';
 import { useSession } from './session/session-provider';
@@ -42,7 +43,12 @@ export function WelcomeScreen() {
         <View style={styles.mosaicArea}>
           <WelcomeMosaic />
         </View>
-        <Text role="heading" variant="headingLarge" maxFontSizeMultiplier={1.3} style={styles.wordmark}>
+        <Text
+          role="heading"
+          variant="headingLarge"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          style={styles.wordmark}
+        >
           Evenweek
         </Text>
         {endReason && endReason !== 'signedOut' ? (

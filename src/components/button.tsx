@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { createThemedStyles, useColors } from '@/hooks/use-colors';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -73,7 +74,7 @@ export function Button(props: ButtonProps) {
             variant={size === 'small' ? 'bodySmall' : 'body'}
             weight="bold"
             color={contentColor}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
             style={styles.label}
           >
             {label}

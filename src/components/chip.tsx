@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -42,7 +43,7 @@ export function Chip({
           variant="bodySmall"
           weight="bold"
           color={color}
-          maxFontSizeMultiplier={isStretched ? 1.2 : 2}
+          maxFontSizeMultiplier={isStretched ? MAX_FONT_SCALES.fixedSize : MAX_FONT_SCALES.body}
           style={styles.label}
         >
           {label}

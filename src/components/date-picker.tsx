@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { chunk } from 'remeda';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatDate, formatWeekday } from '@/domain/date-format';
 import {
   getWeekRange,
@@ -51,7 +52,7 @@ export function DatePicker({ value, maxDate, onChange }: Props) {
         onPress={() => onChange(date)}
         style={[styles.day, isSelected && styles.selected, date > maxDate && styles.disabled]}
       >
-        <Text weight="bold" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.4}>
+        <Text weight="bold" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALES.table}>
           {formatDate(date, 'day')}
         </Text>
       </Touchable>
@@ -84,7 +85,7 @@ export function DatePicker({ value, maxDate, onChange }: Props) {
             weight="bold"
             color="textSecondary"
             align="center"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.table}
             style={styles.fill}
           >
             {formatWeekday(weekday, 'shortWeekday')}

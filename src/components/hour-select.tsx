@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { chunk, range } from 'remeda';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatHour } from '@/domain/date-format';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
@@ -30,7 +31,7 @@ export function HourSelect({ label, value, onChange }: Props) {
             >
               <Text
                 variant={variant}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
                 weight="bold"
                 align="center"
                 color={hour === value ? 'onPrimary' : 'text'}

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALES } from '@/constants/typography';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { createThemedStyles, useColors } from '@/hooks/use-colors';
 import { Icon } from './icon';
@@ -25,7 +25,7 @@ export function SearchField({ label, value, onChange, style }: Props) {
         value={value}
         onChangeText={onChange}
         maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '@/constants/colors';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 
@@ -12,7 +13,13 @@ export function Section({ title, icon, area, trailing, children }: Props) {
     <View role="region" aria-label={title} style={styles.section}>
       <View style={styles.header}>
         {icon && <IconTile icon={icon} area={area} size={32} />}
-        <Text role="heading" variant="headingSmall" weight="bold" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          role="heading"
+          variant="headingSmall"
+          weight="bold"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          style={styles.title}
+        >
           {title}
         </Text>
         {trailing}

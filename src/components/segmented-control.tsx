@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { GUTTER, MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-colors';
 import type { Option } from './options';
 import { Text } from './text';
@@ -31,7 +32,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: Props<Valu
                 variant="bodySmall"
                 weight="bold"
                 align="center"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
                 color={isSelected ? 'text' : 'textSecondary'}
               >
                 {option.label}

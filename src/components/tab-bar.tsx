@@ -3,6 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { useBottomOffsets } from '@/hooks/use-bottom-offsets';
 import { createThemedStyles, useColors } from '@/hooks/use-colors';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
@@ -51,7 +52,7 @@ function TabButton({ tab, isSelected, onSelect }: Pick<Props, 'onSelect'> & { ta
         variant="caption"
         weight="bold"
         color={color}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.tabBar}
         style={isNarrow && styles.narrowLabel}
       >
         {tab.label}

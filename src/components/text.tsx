@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { mapValues } from 'remeda';
 import type { ColorName } from '@/constants/colors';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_VARIANTS } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-colors';
 
 type Props = TextProps & {
@@ -17,7 +17,7 @@ export function Text({ variant = 'body', weight, color = 'text', align, isTabula
   const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       {...props}
       style={[
         variantStyles[variant],

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatDateRange } from '@/domain/date-format';
 import { useSelectedWeek, type SelectedWeek } from '@/hooks/use-selected-week';
 import { IconButton } from './icon-button';
@@ -15,7 +16,13 @@ export function WeekPager() {
 
 export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate }: SelectedWeek) {
   const title = (
-    <Text role="heading" variant="bodyLarge" weight="black" align="center" maxFontSizeMultiplier={1.3}>
+    <Text
+      role="heading"
+      variant="bodyLarge"
+      weight="black"
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+    >
       {formatDateRange(week)}
     </Text>
   );
@@ -34,7 +41,7 @@ export function ControlledWeekPager({ week, isCurrentWeek, shiftWeek, selectDate
             color="mealAccent"
             align="center"
             style={styles.link}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
           >
             Back to this week
           </Text>

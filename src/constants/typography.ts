@@ -1,5 +1,8 @@
 export const FONT_FAMILIES = { medium: 'Figtree-Medium', bold: 'Figtree-Bold', black: 'Figtree-Black' };
 
+/** How far the system's font size may enlarge text. The less its container can grow, the lower the limit. */
+export const MAX_FONT_SCALES = { body: 2, control: 1.5, table: 1.4, compact: 1.3, fixedSize: 1.2, tabBar: 1.15 };
+
 export const TEXT_VARIANTS = {
   headingLarge: { fontSize: 32, lineHeight: 38, letterSpacing: -0.5, fontFamily: FONT_FAMILIES.black },
   heading: { fontSize: 24, lineHeight: 29, letterSpacing: -0.3, fontFamily: FONT_FAMILIES.black },

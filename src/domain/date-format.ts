@@ -25,6 +25,7 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
+export type WeekdayStyle = 'weekday' | 'shortWeekday';
 
 const ANY_SUNDAY = '2023-01-01';
 
@@ -55,7 +56,7 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate, style: Dat
   return formatDate(date, style);
 }
 
-export function formatWeekday(weekday: number, style: 'weekday' | 'shortWeekday'): string {
+export function formatWeekday(weekday: number, style: WeekdayStyle): string {
   return formatDate(shiftDate(ANY_SUNDAY, weekday), style);
 }
 

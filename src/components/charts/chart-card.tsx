@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
 import type { Area } from '@/constants/colors';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { Chart, ChartPoint } from '@/domain/progress/chart';
 import { formatPeriod } from '@/domain/progress/chart-text';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
@@ -39,10 +40,15 @@ export function ChartCard({ chart, area, width }: Props) {
           variant={isNarrow ? 'heading' : 'headingLarge'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
           {selectedPoint.text}{' '}
-          <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.remark}>
+          <Text
+            variant="bodySmall"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+            style={styles.remark}
+          >
             {selectedPoint.remark}
           </Text>
         </Text>
@@ -58,7 +64,7 @@ export function ChartCard({ chart, area, width }: Props) {
         icon={List}
         label={`${chart.title} as a list`}
         color="textSecondary"
-        onPress={() => openSheet(() => <ChartValuesSheet chart={chart} />)}
+        onPress={() => openSheet(() => <ChartValuesSheet chart={chart} area={area} />)}
         style={styles.listButton}
       />
     </Card>

@@ -3,13 +3,13 @@ import Svg, { Path } from 'react-native-svg';
 import { firstBy } from 'remeda';
 import { Text } from '@/components/text';
 import type { Area } from '@/constants/colors';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { Chart, ChartPoint } from '@/domain/progress/chart';
 import { listDateLabels, summariseChart } from '@/domain/progress/chart-text';
 import { useColors } from '@/hooks/use-colors';
 import { buildChartLayout, PLOT_HEIGHT } from './chart-layout';
 import { ChartMarks, SelectedMark } from './chart-marks';
 
-const MAX_FONT_SCALE = 1.3;
 const DIGIT_WIDTH = 8;
 const AXIS_GAP = 8;
 
@@ -23,7 +23,7 @@ type Props = {
 
 function AxisLabel({ label }: { label: string }) {
   return (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
       {label}
     </Text>
   );
@@ -34,7 +34,7 @@ export function ChartPlot({ chart, area, width, selectedPoint, onSelect }: Props
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const maxLabelLength = Math.max(...chart.ticks.map(({ label }) => label.length));
-  const axisWidth = maxLabelLength * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) + AXIS_GAP;
+  const axisWidth = maxLabelLength * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.compact) + AXIS_GAP;
   const plotWidth = width - axisWidth;
   const layout = buildChartLayout(chart, plotWidth);
 

@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useInputStyles } from './input-styles';
 
@@ -16,7 +17,7 @@ export function Input({ label, isInvalid, style, onFocus, onBlur, ...props }: In
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primaryBorder}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       {...props}
       onFocus={(event) => {
         setIsFocused(true);

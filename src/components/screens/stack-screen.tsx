@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { HeaderBar } from './header-bar';
 import { navigateBack } from './navigate-back';
 
@@ -25,12 +26,12 @@ export function StackScreen({ title, subtitle, backIcon = ChevronLeft, headerAct
             role="heading"
             variant={subtitle ? 'headingSmall' : 'heading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
           >
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
+            <Text variant="bodySmall" color="textSecondary" isTabular maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
               {subtitle}
             </Text>
           )}

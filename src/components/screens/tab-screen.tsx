@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { HeaderBar } from './header-bar';
 
 type Props = PropsWithChildren<{ title: string; icon: LucideIcon; headerAction?: ReactNode }>;
@@ -16,7 +17,7 @@ export function TabScreen({ title, icon, headerAction, children }: Props) {
       <HeaderBar>
         <View style={styles.title}>
           <Icon icon={icon} size={30} />
-          <Text role="heading" variant="headingLarge" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="headingLarge" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
             {title}
           </Text>
         </View>

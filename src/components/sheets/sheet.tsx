@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { GUTTER, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { OpenedSheetContext } from './use-sheet';
 
@@ -40,11 +41,16 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.title}>
-          <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={4} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="bodySmall"
+              color="textSecondary"
+              numberOfLines={4}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+            >
               {subtitle}
             </Text>
           )}

@@ -4,7 +4,7 @@ import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { GUTTER } from '@/constants/layout';
-import { TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_FONT_SCALES, TEXT_VARIANTS } from '@/constants/typography';
 import type { RecipeOption } from '@/domain/adapt/quicker-recipes';
 import { formatDate } from '@/domain/date-format';
 import type { Meal } from '@/domain/meal-plan/meals';
@@ -21,7 +21,7 @@ export type MealOption = RecipeOption & { laterMeal: Meal | undefined };
 function useCardWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return Math.max(
-    MIN_CARD_WIDTH * Math.min(fontScale, 2),
+    MIN_CARD_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.body),
     (width - 2 * GUTTER + CARD_GAP) / VISIBLE_CARD_COUNT - CARD_GAP
   );
 }

@@ -3,6 +3,7 @@ import { LabelledField } from '@/components/form/labelled-field';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatDate } from '@/domain/date-format';
 import type { LocalDate } from '@/domain/dates';
 import type { NextSession } from '@/domain/programs/next-session';
@@ -31,10 +32,15 @@ export function WorkoutDayPicker({ nextSession, onSelect }: Props) {
             onPress={() => onSelect(date)}
             style={styles.day}
           >
-            <Text variant="caption" weight="bold" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="caption"
+              weight="bold"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}
+            >
               {date === today ? 'Today' : formatDate(date, 'shortWeekday')}
             </Text>
-            <Text variant="headingSmall" maxFontSizeMultiplier={1.2}>
+            <Text variant="headingSmall" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}>
               {formatDate(date, 'day')}
             </Text>
           </Touchable>

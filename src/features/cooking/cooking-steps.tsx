@@ -6,6 +6,7 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { Meal } from '@/domain/meal-plan/meals';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useOptimisticToggle } from '@/hooks/use-optimistic-toggle';
@@ -58,7 +59,11 @@ function StepCard({ number, text, isCurrent, isStoredAsChecked, onChange }: Step
           {isChecked ? (
             <Icon icon={Check} size={18} color="workoutAccent" />
           ) : (
-            <Text weight="black" color={isCurrent ? 'onPrimary' : 'mealAccent'} maxFontSizeMultiplier={1.3}>
+            <Text
+              weight="black"
+              color={isCurrent ? 'onPrimary' : 'mealAccent'}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+            >
               {number}
             </Text>
           )}

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheets/sheet';
 import { addLeftovers } from '@/database/repositories/leftovers';
-import { formatCell } from '@/domain/meal-plan/cells';
+import { formatCell, isSameCell } from '@/domain/meal-plan/cells';
 import { getLeftoverRange, proposeLeftoverCell } from '@/domain/meal-plan/leftover-cells';
 import { getMealName, isInLeftoverRange, type Meal, type PlanCell } from '@/domain/meal-plan/meals';
 import { formatCount } from '@/domain/numbers';
@@ -25,6 +25,8 @@ export function LeftoversSheet({ source, onClose }: { source: Meal; onClose: () 
   const [chosenCell, setChosenCell] = useState<PlanCell | null>(null);
   const [servings, setServings] = useState(source.servings);
   const cell = chosenCell ?? proposeLeftoverCell(source, meals ?? []);
+  const cellMealNames = (meals ?? []).filter((meal) => isSameCell(meal, cell)).map(getMealName);
+  const remark = cellMealNames.length > 0 ? `beside ${cellMealNames.join(', ')}` : 'no prep';
 
   async function saveLeftovers(): Promise<void> {
     // The proposal would otherwise jump to the next free cell while the sheet closes.
@@ -55,7 +57,8 @@ export function LeftoversSheet({ source, onClose }: { source: Meal; onClose: () 
         <ListRow
           icon={Refrigerator}
           title={formatCell(cell, today)}
-          subtitle={`${formatCount(servings, 'serving')} of leftovers, no prep`}
+          subtitle={`${formatCount(servings, 'serving')} of leftovers, ${remark}`}
+          maxSubtitleLines={3}
         />
       </ListCard>
     </Sheet>

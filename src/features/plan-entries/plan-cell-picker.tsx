@@ -5,14 +5,15 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatDate } from '@/domain/date-format';
 import { listDates, type DateRange } from '@/domain/dates';
-import { MEAL_SLOT_LABELS } from '@/domain/labels';
 import { formatCell, isSameCell } from '@/domain/meal-plan/cells';
 import { getMealName, type PlanCell } from '@/domain/meal-plan/meals';
 import { RecipeImage } from '@/features/photos/recipe-image';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useToday } from '@/hooks/use-today';
+import { SlotHeading } from './slot-heading';
 import { useMeals } from './use-meals';
 
 type Props = {
@@ -65,19 +66,7 @@ export function PlanCellPicker({ range, selectedCell, isCellDisabled, onSelect }
       <View aria-hidden style={styles.row}>
         <View style={styles.day} />
         {mealSlotValues.map((slot) => (
-          <Text
-            key={slot}
-            variant="caption"
-            weight="bold"
-            color="mealAccent"
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
-            style={styles.column}
-          >
-            {MEAL_SLOT_LABELS[slot]}
-          </Text>
+          <SlotHeading key={slot} slot={slot} variant="caption" align="center" style={styles.column} />
         ))}
       </View>
       {listDates(range).map((date) => {
@@ -85,10 +74,10 @@ export function PlanCellPicker({ range, selectedCell, isCellDisabled, onSelect }
         return (
           <View key={date} style={styles.row}>
             <View aria-hidden style={[styles.day, date === today && styles.today]}>
-              <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.3}>
+              <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
                 {formatDate(date, 'shortWeekday')}
               </Text>
-              <Text variant="bodySmall" weight="black" color={color} maxFontSizeMultiplier={1.3}>
+              <Text variant="bodySmall" weight="black" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
                 {formatDate(date, 'day')}
               </Text>
             </View>

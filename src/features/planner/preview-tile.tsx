@@ -4,6 +4,7 @@ import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatRelativeDate } from '@/domain/date-format';
 import { formatCell } from '@/domain/meal-plan/cells';
 import { getMealName } from '@/domain/meal-plan/meals';
@@ -42,7 +43,12 @@ export function PreviewTile({ entry, caption, onOpen, onReplace }: PreviewItem) 
   return (
     <Card role="listitem" style={styles.fill}>
       <View style={styles.header}>
-        <Text variant="overline" color="mealAccent" maxFontSizeMultiplier={1.2} style={styles.day}>
+        <Text
+          variant="overline"
+          color="mealAccent"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}
+          style={styles.day}
+        >
           {formatRelativeDate(entry.date, today, 'weekday')}
         </Text>
         {onReplace && (

@@ -43,7 +43,7 @@ function ProgramCard({ latestProgram, enrollment, hasCover }: ProgramListing & {
   return (
     <Touchable onPress={() => router.navigate({ pathname: '/programs/[id]', params: { id: program.id } })}>
       <Card>
-        {showsCover && <WorkoutCover kind={kind} height={108} />}
+        {showsCover && <WorkoutCover kind={kind} height={96} />}
         <View style={styles.body}>
           <View style={styles.header}>
             {!showsCover && <WorkoutThumbnail kind={kind} />}

@@ -52,6 +52,7 @@ export function ChartsView<Day>({ history, buildCharts, area, toolbarItem, child
         {history && charts.length === 0 && (
           <EmptyState
             illustration="progress"
+            isCompact
             title="Nothing in this range"
             message={`Latest entry: ${formatDate(history.latestDate, 'dayMonthYear')}`}
           >

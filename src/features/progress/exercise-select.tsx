@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useState } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -12,6 +13,7 @@ import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { ExerciseListing } from '@/database/repositories/exercise-progress';
 import { formatRelativeDate } from '@/domain/date-format';
 import { normaliseExerciseName } from '@/domain/training/exercise-library';
@@ -45,7 +47,7 @@ export function ExerciseSelect({ exercises, value, onChange }: Props) {
         variant={isNarrow ? 'caption' : 'bodySmall'}
         weight="bold"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         style={styles.name}
       >
         {value}
@@ -85,7 +87,9 @@ function LoggedExercisesSheet({ exercises, value, onChange }: Props) {
             <ListRow
               key={name}
               title={name}
-              subtitle={formatRelativeDate(lastDate, today, 'dayMonthYear')}
+              subtitle={`Last logged: ${formatRelativeDate(lastDate, today, 'dayMonthYear')}`}
+              icon={Dumbbell}
+              area="workout"
               trailing={name === value && <Icon icon={Check} color="workoutAccent" />}
               onPress={() => onChange(name)}
             />

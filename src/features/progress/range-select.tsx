@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-colors';
 
 const RANGES = [
@@ -41,7 +42,7 @@ function RangeOption({ range, isSelected, onChange }: RangeOptionProps) {
           variant="bodySmall"
           weight="bold"
           color={isSelected ? 'onPrimary' : 'textSecondary'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
           {range.label}
         </Text>

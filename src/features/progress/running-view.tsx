@@ -3,6 +3,7 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { TabScrollView } from '@/components/screens/tab-scroll-view';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { Database } from '@/database/database';
 import { listChartedExercises, listRunDays } from '@/database/repositories/exercise-progress';
 import { buildRunningCharts, isRunningExercise, type RunDay } from '@/domain/progress/running-charts';
@@ -51,7 +52,7 @@ export function RunningView({ isFocused }: { isFocused: boolean }) {
       buildCharts={buildRunningCharts}
       area="workout"
       toolbarItem={
-        <Text weight="bold" maxFontSizeMultiplier={1.3}>
+        <Text weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           Your runs
         </Text>
       }

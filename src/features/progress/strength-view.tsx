@@ -70,6 +70,7 @@ export function StrengthView({ isFocused }: { isFocused: boolean }) {
       <TabScrollView>
         <EmptyState
           illustration="progress"
+          isCompact
           title="No workouts yet"
           message="Save a workout to see your best set and total volume for each exercise."
         >

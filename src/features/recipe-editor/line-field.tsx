@@ -6,6 +6,7 @@ import { ErrorMessage } from '@/components/form/error-message';
 import { useFieldInputRef } from '@/components/form/field-focus';
 import { useFieldContext } from '@/components/form/form-contexts';
 import { Input } from '@/components/form/input';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 
 type Props = PropsWithChildren<{
   /** What one line becomes, such as "step". */
@@ -47,7 +48,7 @@ export function LineField({ itemName, placeholder, findError, onAdd, children }:
           label={`New ${itemName}`}
           placeholder={placeholder}
           multiline
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
           value={text}
           onChangeText={handleChangeText}
           isInvalid={Boolean(errorMessage)}

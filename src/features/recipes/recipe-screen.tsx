@@ -9,6 +9,7 @@ import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { ListSkeleton, SkeletonBlock } from '@/components/skeleton';
 import { createVocabularySchema } from '@/domain/input-schemas';
 import { RecipeDetail } from './detail/recipe-detail';
+import { RecipeDetailSkeleton } from './detail/recipe-detail-skeleton';
 import { useRecipes } from './use-recipes';
 
 const cellSchema = z.object({ date: z.string().date(), slot: createVocabularySchema(mealSlotValues) });
@@ -16,11 +17,11 @@ const cellSchema = z.object({ date: z.string().date(), slot: createVocabularySch
 /** The optional parameters `date` and `slot` preselect the cell that "Add to plan" fills. */
 export function RecipeScreen() {
   const params = useLocalSearchParams<{ id: string; date?: string; slot?: string }>();
-  const { recipes } = useRecipes();
+  const { recipes, isCatalogPending } = useRecipes();
   const recipe = recipes?.find(({ id }) => id === params.id);
 
   if (recipe) return <RecipeDetail key={recipe.id} recipe={recipe} initialCell={cellSchema.safeParse(params).data} />;
-  return <MissingRecipeScreen />;
+  return !recipes || isCatalogPending ? <RecipeDetailSkeleton /> : <MissingRecipeScreen />;
 }
 
 /** Stands in for a recipe that is loading, not downloaded or deleted. */

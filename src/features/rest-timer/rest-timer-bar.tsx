@@ -5,6 +5,7 @@ import { CountdownRing } from '@/components/countdown-ring';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatClockDuration } from '@/domain/training/measure-format';
 import { calculateRemainingSec, extendRestTimer, REST_STEP_SEC, type RestTimer } from '@/domain/training/rest-timer';
 import { useSecondClock } from '@/hooks/use-clock';
@@ -43,14 +44,14 @@ export function RestTimerBar({ timer, size, actionLabel, onPress }: Props) {
           trackColor="onTabBar"
         />
         <View>
-          <Text variant="overline" color="onTabBar" maxFontSizeMultiplier={1.2}>
+          <Text variant="overline" color="onTabBar" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}>
             Rest
           </Text>
           <Text
             variant={isLarge ? 'headingLarge' : 'headingSmall'}
             color="onTabBar"
             isTabular
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}
           >
             {remainingText}
           </Text>
@@ -60,7 +61,7 @@ export function RestTimerBar({ timer, size, actionLabel, onPress }: Props) {
         onPress={() => write((writer) => updateRunningTimer(writer, extendRestTimer))}
         style={styles.extendButton}
       >
-        <Text variant="bodySmall" weight="bold" color="onTabBar" maxFontSizeMultiplier={1.2}>
+        <Text variant="bodySmall" weight="bold" color="onTabBar" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}>
           +{REST_STEP_SEC} s
         </Text>
       </Touchable>

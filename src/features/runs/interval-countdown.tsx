@@ -3,6 +3,7 @@ import { Card } from '@/components/card';
 import { CountdownRing } from '@/components/countdown-ring';
 import { Text } from '@/components/text';
 import type { ColorName } from '@/constants/colors';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { Interval } from '@/domain/runs/intervals';
 import { formatClockDuration } from '@/domain/training/measure-format';
 import { useColors } from '@/hooks/use-colors';
@@ -46,7 +47,13 @@ export function IntervalCountdown({ interval, remainingSec, caption, isRunning }
         <Text weight="black" color={content} isTabular allowFontScaling={false} style={styles.time}>
           {formatClockDuration(remainingSec)}
         </Text>
-        <Text variant="headingSmall" weight="bold" color={content} align="center" maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="headingSmall"
+          weight="bold"
+          color={content}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize}
+        >
           {caption}
         </Text>
       </View>

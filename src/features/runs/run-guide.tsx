@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatRunPosition } from '@/domain/runs/cues';
 import { getClockStatus, type RunProgress } from '@/domain/runs/run-clock';
 import { formatClockDuration, formatDuration } from '@/domain/training/measure-format';
@@ -31,7 +32,7 @@ export function RunGuide({ run, progress }: Props) {
         />
       )}
       <View style={styles.overview}>
-        <Text variant="heading" align="center" maxFontSizeMultiplier={1.3}>
+        <Text variant="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           Next: {nextInterval ? `${nextInterval.activity} ${formatDuration(nextInterval.durationSec)}` : 'finish'}
         </Text>
         <IntervalTimeline intervals={intervals} positionSec={progress.positionSec} />

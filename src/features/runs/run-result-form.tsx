@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { FORM_BEHAVIOUR, useAppForm } from '@/components/form/use-app-form';
 import { StackScrollView } from '@/components/screens/stack-scroll-view';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { buildDistanceSchema } from '@/domain/runs/distance-input';
 import type { RunProgress } from '@/domain/runs/run-clock';
 import { formatClockDuration } from '@/domain/training/measure-format';
@@ -55,7 +56,7 @@ export function RunResultForm({ run, progress, onContinue, onDiscard }: Props) {
             <Text variant="overline" color="workoutAccent">
               Time, walks included
             </Text>
-            <Text weight="black" isTabular maxFontSizeMultiplier={1.2} style={styles.time}>
+            <Text weight="black" isTabular maxFontSizeMultiplier={MAX_FONT_SCALES.fixedSize} style={styles.time}>
               {formatClockDuration(progress.elapsedSec)}
             </Text>
           </View>

@@ -1,11 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { navigateBack } from '@/components/screens/navigate-back';
 import { StackScreen } from '@/components/screens/stack-screen';
-import { Skeleton, SkeletonBlock } from '@/components/skeleton';
-import { GUTTER } from '@/constants/layout';
+import { RunPreviewSkeleton } from './run-preview';
 import { RunView } from './run-view';
 import { useGuidedRun } from './use-guided-run';
 
@@ -18,10 +16,7 @@ export function RunScreen() {
   return (
     <StackScreen title="Run">
       {run === undefined ? (
-        <Skeleton style={styles.skeleton}>
-          <SkeletonBlock height={320} />
-          <SkeletonBlock height={100} />
-        </Skeleton>
+        <RunPreviewSkeleton />
       ) : (
         <EmptyState illustration="workout" title="This run is closed" message="Find your next session in Train.">
           <Button label="Go back" onPress={navigateBack} />
@@ -30,7 +25,3 @@ export function RunScreen() {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: 20, padding: GUTTER },
-});

@@ -3,22 +3,18 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { UnitSystem } from '@/api/generated/schema';
 import { ListCard } from '@/components/card';
 import { Section } from '@/components/section';
-import { formatWeekday } from '@/domain/date-format';
-import { listWeekdays } from '@/domain/dates';
 import { DayStartRow } from '@/features/profile/day-start-row';
+import { buildWeekdayOptions, UNIT_SYSTEM_OPTIONS } from '@/features/profile/profile-options';
 import { useProfile } from '@/hooks/use-profile';
-import { ChoiceRow, type Choice } from './choice-row';
+import { ChoiceRow } from './choice-row';
 import { useUpdatePreferences } from './use-update-preferences';
 
-const UNIT_CHOICES: Choice<UnitSystem>[] = [
-  { value: 'metric', label: 'Metric', description: 'Grams, kilograms and kilometres' },
-  { value: 'imperial', label: 'Imperial', description: 'Ounces, pounds and miles' },
-];
-
-const WEEKDAY_CHOICES = listWeekdays(1).map((weekday) => ({
-  value: weekday,
-  label: formatWeekday(weekday, 'weekday'),
-}));
+const UNIT_DESCRIPTIONS: Record<UnitSystem, string> = {
+  metric: 'Grams, kilograms and kilometres',
+  imperial: 'Ounces, pounds and miles',
+};
+const UNIT_CHOICES = UNIT_SYSTEM_OPTIONS.map((option) => ({ ...option, description: UNIT_DESCRIPTIONS[option.value] }));
+const WEEKDAY_CHOICES = buildWeekdayOptions(1, 'weekday');
 
 export function UnitAndTimePreferences() {
   const profile = useProfile();

@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import type { LocalDate } from '@/domain/dates';
 import { MEAL_STATUS_LABELS } from '@/domain/labels';
 import { formatCell } from '@/domain/meal-plan/cells';
@@ -63,11 +64,11 @@ export function MealTile({ meal, today, onPress }: MealTileProps) {
           </View>
         )}
       </View>
-      <Text variant="caption" weight="bold" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" weight="bold" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
         {getMealName(meal)}
       </Text>
       {!isCounted(meal) && (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
           not counted
         </Text>
       )}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { mealSlotValues, type MealSlot } from '@/api/generated/schema';
-import { Text } from '@/components/text';
 import { GUTTER } from '@/constants/layout';
-import { MEAL_SLOT_LABELS } from '@/domain/labels';
+import { SlotHeading } from '@/features/plan-entries/slot-heading';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 
@@ -29,21 +28,7 @@ export function SlotHeadings() {
   const variant = useIsNarrowWindow() ? 'caption' : 'overline';
   return (
     <View aria-hidden style={styles.headings}>
-      <SlotColumns
-        renderSlot={(slot) => (
-          <Text
-            variant={variant}
-            weight="bold"
-            color="mealAccent"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
-            style={styles.label}
-          >
-            {MEAL_SLOT_LABELS[slot]}
-          </Text>
-        )}
-      />
+      <SlotColumns renderSlot={(slot) => <SlotHeading slot={slot} variant={variant} style={styles.label} />} />
     </View>
   );
 }

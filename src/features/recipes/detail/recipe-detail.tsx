@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Recipe } from '@/api/generated/schema';
 import { Button } from '@/components/button';
@@ -20,16 +20,15 @@ import { RecipeHeader } from './recipe-header';
 import { RecipeIngredients } from './recipe-ingredients';
 import { RecipeSteps } from './recipe-steps';
 import { RecipeSummary } from './recipe-summary';
+import { useCoverHeight } from './use-cover-height';
 import { useDefaultCell } from './use-default-cell';
-
-const COVER_ASPECT_RATIO = 1.35;
 
 type Props = { recipe: Recipe; initialCell?: PlanCell };
 
 export function RecipeDetail({ recipe, initialCell }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const coverHeight = useWindowDimensions().width / COVER_ASPECT_RATIO;
+  const coverHeight = useCoverHeight();
   const today = useToday();
   const { defaultServings } = useProfile();
   const defaultCell = useDefaultCell(recipe);

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/icon-button';
 import { navigateBack } from '@/components/screens/navigate-back';
 import { Text } from '@/components/text';
 import { RADIUS } from '@/constants/layout';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { FavouriteButton } from '@/features/recipes/favourite-button';
 import { useFavouriteIds } from '@/features/recipes/use-favourite-ids';
 import { createThemedStyles } from '@/hooks/use-colors';
@@ -31,7 +32,12 @@ export function RecipeHeader({ recipe, isOpaque }: Props) {
       {isOpaque && <Animated.View entering={FadeIn.duration(120)} style={[StyleSheet.absoluteFill, styles.bar]} />}
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.button} />
       {isOpaque && (
-        <Text variant="headingSmall" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          variant="headingSmall"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          style={styles.title}
+        >
           {recipe.name}
         </Text>
       )}

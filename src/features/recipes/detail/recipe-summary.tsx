@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '@/api/generated/schema';
 import { Badge } from '@/components/badge';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { DIET_TAG_LABELS } from '@/domain/labels';
 import { omitImpliedTags } from '@/domain/recipes/diet';
 import { formatMacros } from '@/domain/recipes/macro-format';
@@ -25,7 +26,7 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }) {
         <Text
           role="heading"
           variant={recipe.name.length > LONG_NAME_LENGTH ? 'heading' : 'headingLarge'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
         >
           {recipe.name}
         </Text>

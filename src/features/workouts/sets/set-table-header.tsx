@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { EffortType, MeasureType } from '@/api/generated/schema';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { getFieldLabel, listSetFields } from '@/domain/training/set-fields';
 import { useProfile } from '@/hooks/use-profile';
-import { columnStyles, MAX_TABLE_FONT_SCALE, useHasLastTimeColumn } from './set-table-layout';
+import { columnStyles, useHasLastTimeColumn } from './set-table-layout';
 
 type Props = { measureType: MeasureType; effortType: EffortType };
 
@@ -30,7 +31,7 @@ function ColumnHeading({ column, label }: { column: keyof typeof columnStyles; l
       weight="bold"
       color="textSecondary"
       align="center"
-      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.table}
       style={columnStyles[column]}
     >
       {label}

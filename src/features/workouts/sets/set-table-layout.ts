@@ -3,8 +3,6 @@ import { MIN_TOUCH_SIZE } from '@/constants/layout';
 
 const MIN_FULL_TABLE_WINDOW_WIDTH = 375;
 
-export const MAX_TABLE_FONT_SCALE = 1.4;
-
 /** On a narrow phone, or with large text, last time's result moves from its column to a line under the row. */
 export function useHasLastTimeColumn(): boolean {
   const { width, fontScale } = useWindowDimensions();

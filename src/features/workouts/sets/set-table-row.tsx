@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { useSheet } from '@/components/sheets/use-sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { capitaliseName } from '@/domain/names';
 import { formatSet, formatSetWithoutUnits } from '@/domain/training/measure-format';
 import { getFieldLabel } from '@/domain/training/set-fields';
@@ -16,7 +17,7 @@ import { useOptimisticValue } from '@/hooks/use-optimistic-value';
 import { useProfile } from '@/hooks/use-profile';
 import { SetOptionsSheet, type SetOption } from './set-options-sheet';
 import { CHECK_ICON_COLORS, useSetRowStyles } from './set-row-styles';
-import { columnStyles, MAX_TABLE_FONT_SCALE, useHasLastTimeColumn } from './set-table-layout';
+import { columnStyles, useHasLastTimeColumn } from './set-table-layout';
 import type { SetRowActions } from './use-set-rows';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -70,7 +71,7 @@ export function SetTableRow({ row, exerciseName, isNext, actions }: Props) {
           <Text
             weight="black"
             color={values.isWarmup ? 'mealAccent' : 'text'}
-            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.table}
           >
             {values.isWarmup ? 'W' : row.setNumber}
           </Text>
@@ -95,7 +96,7 @@ export function SetTableRow({ row, exerciseName, isNext, actions }: Props) {
             inputMode={field === 'reps' || field === 'durationSec' ? 'numeric' : 'decimal'}
             enterKeyHint="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.table}
             isInvalid={shownErrors.some((error) => error.field === field)}
             onChangeText={(typedText) =>
               actions.changeText(row, field, field === 'durationSec' ? maskClockDuration(typedText) : typedText)

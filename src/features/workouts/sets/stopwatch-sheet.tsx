@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { CountdownRing } from '@/components/countdown-ring';
 import { Sheet } from '@/components/sheets/sheet';
 import { Text } from '@/components/text';
+import { MAX_FONT_SCALES } from '@/constants/typography';
 import { formatClockDuration } from '@/domain/training/measure-format';
 import { MAX_DURATION_SEC } from '@/domain/training/set-limits';
 import { useSecondClock } from '@/hooks/use-clock';
@@ -56,7 +57,7 @@ export function StopwatchSheet({ title, subtitle, openedAt, targetSec, onStop }:
           <Text weight="black" isTabular allowFontScaling={false} style={styles.time}>
             {isStarted ? formatClockDuration(elapsedSec) : -elapsedSec}
           </Text>
-          <Text weight="bold" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text weight="bold" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
             {isStarted ? targetText : 'Get ready'}
           </Text>
         </View>

@@ -19,13 +19,13 @@ export function DietFilterSheet({ initialTags, onChange, onClose }: DietChipsPro
   );
 }
 
+/** Holds the selection, so that a tap does not render the whole sheet again. */
 function DietChips({ initialTags, onChange }: DietChipsProps) {
   const [dietTags, setDietTags] = useState(initialTags);
 
   function changeTags(changedTags: DietTag[]): void {
     setDietTags(changedTags);
-    // The tapped chip is painted first, and the screen behind the sheet follows.
-    requestAnimationFrame(() => onChange(changedTags));
+    onChange(changedTags);
   }
 
   return <ChipMultiSelect label="Diet" options={DIET_TAG_OPTIONS} value={dietTags} onChange={changeTags} />;

@@ -14,6 +14,7 @@ from evenweek.content.files import ContentError
 from evenweek.jobs.queue import run_job
 from evenweek.jobs.schedule import SCHEDULES_BY_JOB
 from evenweek.load_content import load_content
+from evenweek.serve import KEEP_ALIVE_TIMEOUT_SECONDS
 
 
 def run_dev_server() -> None:
@@ -42,7 +43,13 @@ def run_dev_server() -> None:
     print(f"API: http://localhost:{port}", flush=True)
     # A phone on the local network has to reach the development server; a scratch server is for this machine only.
     host = "127.0.0.1" if scratch_database else "0.0.0.0"
-    uvicorn.run(create_dev_app(settings), host=host, port=port, log_level="warning")
+    uvicorn.run(
+        create_dev_app(settings),
+        host=host,
+        port=port,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+    )
 
 
 if __name__ == "__main__":

@@ -11,6 +11,8 @@ from evenweek.services import Services
 from evenweek.settings import ProductionSettings, load_settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# Exceeds the usual idle timeouts of clients and proxies, which would otherwise reuse a connection as it is closed.
+KEEP_ALIVE_TIMEOUT_SECONDS = 125
 # A phone sends only its token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 
@@ -31,6 +33,7 @@ def run_command() -> None:
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
         log_config=LOGGING_CONFIG,
         access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )

@@ -62,7 +62,7 @@ function createCatalogCache(catalog: Options['catalog'] = {}) {
 
 /**
  * Renders `element` for a signed-in member who is offline, on real SQLite. There is no navigator, and True Sheet's mock
- * never closes a sheet: Playwright covers both.
+ * reports no dismissal: Playwright covers both.
  */
 export async function renderScreen(element: ReactElement, options: Options = {}) {
   const store = options.store ?? (await createStore());

@@ -10,6 +10,9 @@ import { MAX_FONT_SCALES } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { OpenedSheetContext } from './use-sheet';
 
+// True Sheet does not report every dismissal, such as one before the sheet has appeared, and `useSheet` waits for it.
+const DISMISS_TIMEOUT_MS = 2000;
+
 export type SheetProps = PropsWithChildren<{
   title: string;
   subtitle?: string;
@@ -30,12 +33,14 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
   const { height } = useWindowDimensions();
   const sheetRef = useRef<TrueSheet>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const openedSheet = use(OpenedSheetContext);
-  const isClosing = openedSheet?.isClosing;
+  const { isClosing, handleDismissed } = use(OpenedSheetContext) ?? {};
 
   useEffect(() => {
-    if (isClosing) void sheetRef.current?.dismiss();
-  }, [isClosing]);
+    if (!isClosing) return;
+    void sheetRef.current?.dismiss();
+    const timer = setTimeout(() => handleDismissed?.(), DISMISS_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing, handleDismissed]);
 
   const headerElement = (
     <View style={styles.header}>
@@ -90,7 +95,7 @@ export function Sheet({ title, subtitle, header, footer, isTall, onDismissReques
       accessibilityOptions={{ paneTitle: title }}
       dismissible={!onDismissRequest}
       onDismissAttempt={onDismissRequest}
-      onDidDismiss={openedSheet?.handleDismissed}
+      onDidDismiss={handleDismissed}
       scrollableRef={scrollRef}
       header={headerElement}
       footer={footer ? footerElement : undefined}
